@@ -1,0 +1,5 @@
+import type { FakeCoreServices } from './core';
+
+export function createFakeCameraServices(_core: FakeCoreServices) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FakeCoreServices } from './core';
+
+export function createFakeDirectServices(_core: FakeCoreServices) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FakeCoreServices } from './core';
+
+export function createFakeLocationServices(_core: FakeCoreServices) {
+  return {};
+}

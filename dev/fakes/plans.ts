@@ -1,0 +1,5 @@
+import type { FakeCoreServices } from './core';
+
+export function createFakePlansServices(_core: FakeCoreServices) {
+  return {};
+}

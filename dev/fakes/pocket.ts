@@ -1,0 +1,5 @@
+import type { FakeCoreServices } from './core';
+
+export function createFakePocketServices(_core: FakeCoreServices) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FakeCoreServices } from './core';
+
+export function createFakePowderServices(_core: FakeCoreServices) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FakeCoreServices } from './core';
+
+export function createFakeStaffServices(_core: FakeCoreServices) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function CameraSettingsRows() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeleteMyDataRow() {
+  return null;
+}

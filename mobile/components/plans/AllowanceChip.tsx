@@ -1,0 +1,3 @@
+export function AllowanceChip() {
+  return null;
+}

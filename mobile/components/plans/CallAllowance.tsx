@@ -1,0 +1,3 @@
+export function CallAllowance() {
+  return null;
+}

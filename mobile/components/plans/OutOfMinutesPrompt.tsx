@@ -1,0 +1,3 @@
+export function OutOfMinutesPrompt() {
+  return null;
+}

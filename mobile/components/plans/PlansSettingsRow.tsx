@@ -1,0 +1,3 @@
+export function PlansSettingsRow() {
+  return null;
+}

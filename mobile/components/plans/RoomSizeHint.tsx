@@ -1,0 +1,3 @@
+export function RoomSizeHint(_props: { maxMembers: number }) {
+  return null;
+}

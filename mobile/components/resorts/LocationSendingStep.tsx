@@ -1,0 +1,3 @@
+export function LocationSendingStep(_props: { onDone: () => void }) {
+  return null;
+}

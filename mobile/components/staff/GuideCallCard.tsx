@@ -1,0 +1,3 @@
+export function GuideCallCard() {
+  return null;
+}

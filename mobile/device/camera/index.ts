@@ -1,0 +1,5 @@
+import type { CameraServices } from '@/services/camera';
+
+export function createDeviceCameraServices(): CameraServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DirectServices } from '@/services/direct';
+
+export function createDeviceDirectServices(): DirectServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PlansServices } from '@/services/plans';
+
+export function createDevicePlansServices(): PlansServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PocketServices } from '@/services/pocket';
+
+export function createDevicePocketServices(): PocketServices {
+  return {};
+}

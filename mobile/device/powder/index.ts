@@ -1,0 +1,5 @@
+import type { PowderServices } from '@/services/powder';
+
+export function createDevicePowderServices(): PowderServices {
+  return {};
+}

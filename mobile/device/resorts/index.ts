@@ -1,0 +1,5 @@
+import type { ResortsServices } from '@/services/resorts';
+
+export function createDeviceResortsServices(): ResortsServices {
+  return {};
+}

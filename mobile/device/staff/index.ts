@@ -1,0 +1,5 @@
+import type { StaffServices } from '@/services/staff';
+
+export function createDeviceStaffServices(): StaffServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { camera as en } from '../en/camera';
+
+export const camera: typeof en = {};

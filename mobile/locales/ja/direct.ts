@@ -1,0 +1,3 @@
+import type { direct as en } from '../en/direct';
+
+export const direct: typeof en = {};

@@ -1,0 +1,12 @@
+import { common } from './common';
+import { call } from './call';
+import { plans } from './plans';
+import { location } from './location';
+import { pocket } from './pocket';
+import { camera } from './camera';
+import { resorts } from './resorts';
+import { powder } from './powder';
+import { staff } from './staff';
+import { direct } from './direct';
+
+export const ja = { common, call, plans, location, pocket, camera, resorts, powder, staff, direct };

@@ -1,0 +1,3 @@
+import type { pocket as en } from '../en/pocket';
+
+export const pocket: typeof en = {};

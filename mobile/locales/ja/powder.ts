@@ -1,0 +1,3 @@
+import type { powder as en } from '../en/powder';
+
+export const powder: typeof en = {};

@@ -1,0 +1,5 @@
+import type { ScreenMap } from './screenMap';
+
+export type CameraRouteParams = Record<never, undefined>;
+
+export const cameraScreens: ScreenMap<CameraRouteParams> = {};

@@ -1,0 +1,5 @@
+import type { ScreenMap } from './screenMap';
+
+export type DirectRouteParams = Record<never, undefined>;
+
+export const directScreens: ScreenMap<DirectRouteParams> = {};

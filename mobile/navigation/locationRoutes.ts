@@ -1,0 +1,5 @@
+import type { ScreenMap } from './screenMap';
+
+export type LocationRouteParams = Record<never, undefined>;
+
+export const locationScreens: ScreenMap<LocationRouteParams> = {};

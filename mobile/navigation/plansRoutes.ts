@@ -1,0 +1,5 @@
+import type { ScreenMap } from './screenMap';
+
+export type PlansRouteParams = Record<never, undefined>;
+
+export const plansScreens: ScreenMap<PlansRouteParams> = {};

@@ -1,0 +1,5 @@
+import type { ScreenMap } from './screenMap';
+
+export type PocketRouteParams = Record<never, undefined>;
+
+export const pocketScreens: ScreenMap<PocketRouteParams> = {};

@@ -1,0 +1,5 @@
+import type { ScreenMap } from './screenMap';
+
+export type ResortsRouteParams = Record<never, undefined>;
+
+export const resortsScreens: ScreenMap<ResortsRouteParams> = {};

@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
+import { createRuntime } from '@/runtime/createRuntime';
+import type { Runtime } from '@/runtime/types';
+import type { Services } from '@/services';
+
+/** The runtime starts here and not in a component, because a background launch mounts none. */
+export function registerApp(services: Services): Promise<Runtime> {
+  const runtimePromise = createRuntime(services);
+  registerRootComponent(() => <App runtimePromise={runtimePromise} />);
+  return runtimePromise;
+}

@@ -1,0 +1,28 @@
+import type { CallRuntime } from './call';
+import type { PlansRuntime } from './plans';
+import type { LocationRuntime } from './location';
+import type { PocketRuntime } from './pocket';
+import type { CameraRuntime } from './camera';
+import type { ResortsRuntime } from './resorts';
+import type { PowderRuntime } from './powder';
+import type { StaffRuntime } from './staff';
+import type { DirectRuntime } from './direct';
+import type { CoreRuntime } from './core';
+
+interface FeatureRuntimes {
+  call: CallRuntime;
+  plans: PlansRuntime;
+  location: LocationRuntime;
+  pocket: PocketRuntime;
+  camera: CameraRuntime;
+  resorts: ResortsRuntime;
+  powder: PowderRuntime;
+  staff: StaffRuntime;
+  direct: DirectRuntime;
+}
+
+/** The core and the named features: what a feature declares as its dependencies. */
+export type RuntimeWith<Feature extends keyof FeatureRuntimes> = CoreRuntime & Pick<FeatureRuntimes, Feature>;
+
+/** Every store and controller of one app instance. It lives as long as the process and needs no mounted screen. */
+export type Runtime = CoreRuntime & FeatureRuntimes;
