@@ -1,0 +1,50 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, spacing, touchTargets } from '@/theme';
+
+import { SpringPressable } from './SpringPressable';
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  /** A short upper-case qualifier after the label, such as "Trial". */
+  tag?: string;
+  selected: boolean;
+  onPress: () => void;
+}
+
+/** One option of a single choice. */
+export function Chip({ label, tag, selected, onPress }: ChipProps) {
+  return (
+    <SpringPressable
+      role="radio"
+      aria-checked={selected}
+      onPress={onPress}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      <Text weight="semibold" color={selected ? 'primary' : 'text'} maxScale={1.5}>
+        {label}
+      </Text>
+      {tag && (
+        <Text variant="label" color="warning" maxScale={1.5}>
+          {tag}
+        </Text>
+      )}
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: touchTargets.minimum,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised,
+  },
+  selected: { borderColor: colors.primary },
+});

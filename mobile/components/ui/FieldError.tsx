@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface FieldErrorProps {
+  message: string;
+  /** What to do next. */
+  hint?: string;
+}
+
+export function FieldError({ message, hint }: FieldErrorProps) {
+  return (
+    <View role="alert" aria-live="assertive" style={styles.error}>
+      <Icon name="alert-circle" size={20} color="error" />
+      <View style={styles.text}>
+        <Text weight="semibold" color="error">
+          {message}
+        </Text>
+        {hint && (
+          <Text variant="caption" color="textSecondary">
+            {hint}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { flexDirection: 'row', gap: spacing.sm },
+  text: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { Button, type ButtonProps } from './Button';
+import { useIsCompactHeight } from './contexts';
+import type { Action } from './EmptyState';
+import type { IconName } from './Icon';
+import { Orb } from './Orb';
+import { OrbStage } from './OrbStage';
+import { Text } from './Text';
+
+interface OnboardingStepProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  accept: Pick<ButtonProps, 'label' | 'onPress' | 'loading'>;
+  skip: Action;
+  /** Shown between the message and the buttons. */
+  children?: ReactNode;
+}
+
+/** The body of one onboarding page: a request that can be accepted or skipped. */
+export function OnboardingStep({ icon, title, message, accept, skip, children }: OnboardingStepProps) {
+  const isCompact = useIsCompactHeight();
+
+  return (
+    <View style={styles.step}>
+      <OrbStage minSize={96} maxSize={190}>
+        {(size) => <Orb size={size} icon={icon} />}
+      </OrbStage>
+      <Text role="heading" variant={isCompact ? 'headline' : 'title'}>
+        {title}
+      </Text>
+      <Text variant={isCompact ? 'body' : 'bodyLarge'} color="textSecondary">
+        {message}
+      </Text>
+      {children}
+      <View style={styles.actions}>
+        <Button {...accept} />
+        <Button variant="plain" label={skip.label} onPress={() => skip.onPress()} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexGrow: 1, gap: spacing.md },
+  actions: { gap: spacing.xs, marginTop: spacing.md },
+});

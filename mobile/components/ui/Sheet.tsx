@@ -1,0 +1,127 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface SheetProps {
+  visible: boolean;
+  /** Called when the user dismisses the sheet; the parent then sets `visible` to false. */
+  onClose: () => void;
+  title: string;
+  children: ReactNode;
+  /** Stays under the title while the content scrolls. */
+  pinned?: ReactNode;
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.7} />;
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  return <View style={styles.handle} />;
+}
+
+/** A modal bottom sheet as tall as its content. Keep text fields out of it. */
+export function Sheet({ visible, onClose, title, children, pinned }: SheetProps) {
+  const { t } = useTranslation('common');
+  const modalRef = useRef<BottomSheetModal>(null);
+  // BottomSheetModal never opens again after `dismiss` is called while it is closed.
+  const isPresentedRef = useRef(false);
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+
+  useEffect(() => {
+    if (visible === isPresentedRef.current) return;
+    isPresentedRef.current = visible;
+    if (visible) modalRef.current?.present();
+    else modalRef.current?.dismiss();
+  }, [visible]);
+
+  useEffect(() => {
+    if (!visible) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [visible, onClose]);
+
+  function handleDismiss() {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      maxDynamicContentSize={height - insets.top - spacing.xl}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView role="dialog" aria-modal aria-label={title} stickyHeaderIndices={[0]}>
+        <View>
+          <View style={styles.header}>
+            <View style={styles.titleRow}>
+              <Text role="heading" variant="headline" maxScale={1.25} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('close')} onPress={onClose} />
+            </View>
+            {pinned}
+          </View>
+        </View>
+        <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>{children}</View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.track,
+  },
+  header: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.sm,
+    backgroundColor: colors.surface,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.screen },
+});
