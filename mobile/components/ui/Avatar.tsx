@@ -22,7 +22,9 @@ export function Avatar({ name, size = 44, color = colors.primary, ringColor, pho
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor: color }]}>
       {ringColor && (
-        <View style={[styles.ring, { borderColor: ringColor, boxShadow: `0 0 16px ${applyOpacity(ringColor, 0.55)}` }]} />
+        <View
+          style={[styles.ring, { borderColor: ringColor, boxShadow: `0 0 16px ${applyOpacity(ringColor, 0.55)}` }]}
+        />
       )}
       <Text weight="extrabold" color="onAccent" style={{ fontSize: size * 0.4, lineHeight: size * 0.56 }}>
         {getInitial(name)}

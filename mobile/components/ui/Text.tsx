@@ -31,9 +31,7 @@ export function useTypography({ variant = 'body', weight, maxScale, numeric }: T
     lineHeight: Math.round(base.lineHeight * scale),
     fontVariant: numeric ? ['tabular-nums'] : undefined,
     textTransform: variant === 'label' ? 'uppercase' : undefined,
-    ...(usesSystemFont
-      ? { fontWeight: font.systemWeight }
-      : { fontFamily: font.family, letterSpacing: base.tracking }),
+    ...(usesSystemFont ? { fontWeight: font.systemWeight } : { fontFamily: font.family, letterSpacing: base.tracking }),
   };
 }
 

@@ -6,7 +6,14 @@ export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
-export { FontScaleContext, PressFeedbackContext, SystemFontContext, useFontScale, useIsCompactHeight, useIsLargeText } from './contexts';
+export {
+  FontScaleContext,
+  PressFeedbackContext,
+  SystemFontContext,
+  useFontScale,
+  useIsCompactHeight,
+  useIsLargeText,
+} from './contexts';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { FieldError } from './FieldError';

@@ -1,3 +1,15 @@
 import type { common as en } from '../en/common';
 
-export const common: typeof en = {};
+export const common: typeof en = {
+  back: '戻る',
+  cancel: 'キャンセル',
+  close: '閉じる',
+  loading: '読み込み中',
+  notNow: 'あとで',
+  openSettings: '設定を開く',
+  retry: 'もう一度試す',
+  save: '保存',
+  you: '自分',
+  error: { title: 'うまくいきませんでした', message: '問題が発生しました。少し待ってからもう一度お試しください。' },
+  offline: { title: '接続できません', message: '電波の届く場所で、もう一度お試しください。' },
+};
