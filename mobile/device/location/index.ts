@@ -1,5 +1,7 @@
 import type { LocationServices } from '@/services/location';
 
+import { expoLocationProvider } from './expoLocationProvider';
+
 export function createDeviceLocationServices(): LocationServices {
-  return {};
+  return { locationProvider: expoLocationProvider, mapTiles: {}, NativeMap: null };
 }

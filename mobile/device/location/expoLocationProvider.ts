@@ -1,0 +1,87 @@
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+
+import type { LocationFix, LocationProvider, LocationUpdateOptions } from '@/services/location';
+import type { PermissionStatus } from '@/services/system';
+
+const TASK_NAME = 'yamabiko-location';
+const MAX_CACHED_FIX_AGE_MS = 5 * 60_000;
+/** iOS reports `kCLErrorLocationUnknown` while it is still searching, and keeps trying. */
+const LOCATION_UNKNOWN_ERROR_CODE = 0;
+
+type FixHandler = Parameters<LocationProvider['setFixHandler']>[0];
+
+let resolveFixHandler: (handler: FixHandler) => void;
+const pendingFixHandler = new Promise<FixHandler>((resolve) => {
+  resolveFixHandler = resolve;
+});
+
+// At module scope, because expo-task-manager unregisters a task that is undefined when its first event arrives.
+TaskManager.defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
+  if (error?.code === LOCATION_UNKNOWN_ERROR_CODE) return;
+  if (error) throw new Error(`location task failed with code ${error.code}: ${error.message}`);
+  const handleFix = await pendingFixHandler;
+  for (const location of data.locations) await handleFix(convertLocation(location));
+});
+
+/** An unknown accuracy becomes -1, which is how iOS marks an invalid fix. */
+function convertLocation({ coords, timestamp }: Location.LocationObject): LocationFix {
+  return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy ?? -1, atMs: Math.round(timestamp) };
+}
+
+function convertPermission({ status, canAskAgain }: Location.PermissionResponse): PermissionStatus {
+  if (status === 'granted') return 'granted';
+  if (status === 'undetermined') return 'undetermined';
+  return canAskAgain ? 'denied' : 'blocked';
+}
+
+async function startUpdates({ intervalMs, accuracy, notification }: LocationUpdateOptions): Promise<void> {
+  const options: Location.LocationTaskOptions = {
+    accuracy: accuracy === 'high' ? Location.Accuracy.High : Location.Accuracy.Low,
+    timeInterval: intervalMs,
+    // Android's default depends on `accuracy` and would silence a phone that stands still.
+    distanceInterval: 0,
+    activityType: Location.ActivityType.Fitness,
+    pausesUpdatesAutomatically: false,
+    showsBackgroundLocationIndicator: true,
+  };
+  const foregroundService = { notificationTitle: notification.title, notificationBody: notification.body };
+  try {
+    await Location.startLocationUpdatesAsync(TASK_NAME, { ...options, foregroundService });
+  } catch (error) {
+    if ((error as { code?: string }).code !== 'ERR_FOREGROUND_SERVICE_START_NOT_ALLOWED') throw error;
+    // Android refuses the service option in the background. Without the option, a running service stays up.
+    // Without the background permission no change is allowed, and the previous options stay in effect.
+    const { granted } = await Location.getBackgroundPermissionsAsync();
+    if (granted) await Location.startLocationUpdatesAsync(TASK_NAME, options);
+  }
+}
+
+export const expoLocationProvider: LocationProvider = {
+  async getPermissions() {
+    return {
+      foreground: convertPermission(await Location.getForegroundPermissionsAsync()),
+      background: convertPermission(await Location.getBackgroundPermissionsAsync()),
+    };
+  },
+  async requestPermission(scope) {
+    if (scope === 'foreground') await Location.requestForegroundPermissionsAsync();
+    else await Location.requestBackgroundPermissionsAsync();
+  },
+  isEnabled: () => Location.hasServicesEnabledAsync(),
+  async getCurrentFix() {
+    const location =
+      (await Location.getLastKnownPositionAsync({ maxAge: MAX_CACHED_FIX_AGE_MS })) ??
+      (await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.Balanced,
+        mayShowUserSettingsDialog: false,
+      }));
+    return convertLocation(location);
+  },
+  startUpdates,
+  async stopUpdates() {
+    // Not `hasStartedLocationUpdatesAsync`: this check must also work after the permission was revoked.
+    if (await TaskManager.isTaskRegisteredAsync(TASK_NAME)) await Location.stopLocationUpdatesAsync(TASK_NAME);
+  },
+  setFixHandler: (handler) => resolveFixHandler(handler),
+};
