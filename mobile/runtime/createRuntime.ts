@@ -24,5 +24,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const powder = await createPowderRuntime({ ...core, call, plans, location, pocket, camera, resorts });
   const staff = await createStaffRuntime({ ...core, call, plans, location, pocket, camera, resorts, powder });
   const direct = await createDirectRuntime({ ...core, call, plans, location, pocket, camera, resorts, powder, staff });
+  // Started last, once every feature has restored its demand for positions.
+  location.hub.start();
   return { ...core, call, plans, location, pocket, camera, resorts, powder, staff, direct };
 }

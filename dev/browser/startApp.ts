@@ -1,0 +1,72 @@
+import { registerApp } from '@/registerApp';
+
+import { measureToneDurationMs } from '../fakes/testVoice';
+import { createBrowserCore } from './core';
+import { createBrowserPocket } from './features/pocket';
+import { createBrowserPlans } from './features/plans';
+import { createBrowserLocation } from './features/location';
+import { createBrowserCamera } from './features/camera';
+import { createBrowserResorts } from './features/resorts';
+import { createBrowserPowder } from './features/powder';
+import { createBrowserStaff } from './features/staff';
+import { createBrowserDirect } from './features/direct';
+import { fillPanel } from './panel';
+import { readSetup } from './setup';
+
+/** Starts the app on the browser stand-ins and returns the handles that Playwright drives. */
+export async function startApp() {
+  const core = await createBrowserCore(readSetup());
+  const pocket = createBrowserPocket(core.services);
+  const plans = createBrowserPlans(core.services);
+  const location = createBrowserLocation(core.services);
+  const camera = createBrowserCamera(core.services);
+  const resorts = createBrowserResorts(core.services);
+  const powder = createBrowserPowder(core.services);
+  const staff = createBrowserStaff(core.services);
+  const direct = createBrowserDirect(core.services);
+
+  fillPanel({
+    Phone: core.panelItems,
+    Pocket: pocket.panelItems,
+    Plans: plans.panelItems,
+    Location: location.panelItems,
+    Camera: camera.panelItems,
+    Resorts: resorts.panelItems,
+    Powder: powder.panelItems,
+    Staff: staff.panelItems,
+    Direct: direct.panelItems,
+  });
+
+  const runtime = await registerApp({
+    ...core.services,
+    ...pocket.services,
+    ...plans.services,
+    ...location.services,
+    ...camera.services,
+    ...resorts.services,
+    ...powder.services,
+    ...staff.services,
+    ...direct.services,
+  });
+
+  return {
+    runtime,
+    ...core.services,
+    ...core.controls,
+    measurePlayedToneMs: (frequencyHz: number) => measureToneDurationMs(core.services.audio.getPlayback(), frequencyHz),
+    pocket: pocket.controls,
+    plans: plans.controls,
+    location: location.controls,
+    camera: camera.controls,
+    resorts: resorts.controls,
+    powder: powder.controls,
+    staff: staff.controls,
+    direct: direct.controls,
+  };
+}
+
+declare global {
+  interface Window {
+    yamabiko: Awaited<ReturnType<typeof startApp>>;
+  }
+}
