@@ -1,4 +1,5 @@
 import { VOICE_SAMPLE_RATE_HZ } from '@/services/audio';
+import { mixSamples } from '@/voice/samples';
 
 /** Marker frequencies for up to three talkers: above the cues' pitches, and inside Opus narrowband. */
 export const MARKER_FREQUENCIES_HZ = [1900, 2500, 3100] as const;
@@ -56,4 +57,38 @@ function measureAmplitude(block: Float32Array, cyclesPerSample: number): number 
     imaginary += windowed * Math.sin(2 * Math.PI * cyclesPerSample * index);
   });
   return (2 * Math.hypot(real, imaginary)) / block.length;
+}
+
+export function createTone(frequencyHz: number, amplitude = MARKER_AMPLITUDE): SignalSource {
+  let phase = 0;
+  return (output, sampleRateHz) => {
+    for (let index = 0; index < output.length; index++) {
+      phase += (2 * Math.PI * frequencyHz) / sampleRateHz;
+      output[index] = amplitude * Math.sin(phase);
+    }
+  };
+}
+
+/** Low-passed noise that swells and fades. The noise is the same in every run. */
+export function createWind(amplitude: number): SignalSource {
+  let randomState = 1;
+  let lowPassed = 0;
+  let timeS = 0;
+  return (output, sampleRateHz) => {
+    for (let index = 0; index < output.length; index++) {
+      timeS += 1 / sampleRateHz;
+      randomState = (Math.imul(randomState, 1_664_525) + 1_013_904_223) | 0;
+      lowPassed = 0.95 * lowPassed + (0.5 * randomState) / 2 ** 31;
+      output[index] = amplitude * lowPassed * (1 + 0.7 * Math.sin(2 * Math.PI * 0.3 * timeS));
+    }
+  };
+}
+
+export function mixSignals(first: SignalSource, second: SignalSource): SignalSource {
+  return (output, sampleRateHz) => {
+    const secondOutput = new Float32Array(output.length);
+    first(output, sampleRateHz);
+    second(secondOutput, sampleRateHz);
+    mixSamples(output, 0, secondOutput, 0, output.length);
+  };
 }
