@@ -1,0 +1,716 @@
+openapi: 3.0.3
+info:
+  title: Yamabiko
+  version: 1.0.0
+  description: >-
+    The HTTP routes of the Yamabiko server, and its socket messages as component schemas. Every failure is an
+    Error with a stable code. A request body is limited to 64 KiB unless its operation sets x-max-body-bytes.
+paths:
+  /health:
+    get:
+      tags: [ health ]
+      operationId: getHealth
+      summary: Reports that the process is running.
+      responses:
+        '200':
+          description: The process is running.
+  /ready:
+    get:
+      tags: [ health ]
+      operationId: getReadiness
+      summary: Reports whether a load balancer should send traffic to this node.
+      description: >-
+        A node stays ready while PostgreSQL or Redis is down, because its calls continue. It stops being ready
+        when it begins to shut down.
+      responses:
+        '200':
+          description: The node accepts traffic.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Readiness' }
+        default: { $ref: '#/components/responses/Error' }
+  /devices:
+    post:
+      tags: [ device ]
+      operationId: registerDevice
+      summary: Registers an anonymous device.
+      responses:
+        '201':
+          description: The new device's identifier and credential.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeviceRegistration' }
+        default: { $ref: '#/components/responses/Error' }
+  /devices/me/data:
+    delete:
+      tags: [ device ]
+      operationId: deleteDeviceData
+      summary: Deletes the device's routes, positions, photos and past memberships. Its plan is kept.
+      security: [ { deviceToken: [] } ]
+      responses:
+        '204':
+          description: The data is deleted.
+        default: { $ref: '#/components/responses/Error' }
+  /rooms:
+    post:
+      tags: [ room ]
+      operationId: createRoom
+      summary: Creates a room hosted by the device.
+      security: [ { deviceToken: [] } ]
+      responses:
+        '201':
+          description: The new room.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CreatedRoom' }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{code}/route:
+    get:
+      tags: [ room ]
+      operationId: getOwnRoute
+      summary: Returns the route that the device stored in a room, oldest point first.
+      description: The route is empty when the room is unknown or the device has stored no point in it.
+      security: [ { deviceToken: [] } ]
+      parameters:
+        - { name: code, in: path, required: true, schema: { type: string, maxLength: 32 } }
+      responses:
+        '200':
+          description: The device's own route.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OwnRoute' }
+        default: { $ref: '#/components/responses/Error' }
+  /powder/{resortId}:
+    get:
+      tags: [ powder ]
+      operationId: getPowderMap
+      summary: Estimate where snow collected at a resort
+      description: An estimate of snow that has already fallen; not a forecast or an avalanche rating. Needs no
+        credential.
+      parameters:
+        - name: resortId
+          in: path
+          required: true
+          description: "`niseko-united`, `rusutsu` or `kiroro`. Any other value gets 404 `powder_not_covered`."
+          schema: { type: string }
+        - name: window
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/PowderWindow' }
+      responses:
+        '200':
+          description: A GeoJSON feature collection. It has no features when there is too little data for an estimate.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PowderMap' }
+        '304':
+          description: Unchanged since the `ETag` given in `If-None-Match`.
+        default:
+          $ref: '#/components/responses/Error'
+  /resorts/{id}:
+    get:
+      tags: [ resort ]
+      operationId: getResort
+      summary: Lift status, waits, snow, weather and notices of one resort
+      description: Needs no credential. Supports gzip and `If-None-Match`.
+      security: []
+      parameters:
+        - name: id
+          in: path
+          required: true
+          description: One of `niseko-united`, `kiroro`, `rusutsu` and `niseko-moiwa`.
+          schema: { type: string }
+      responses:
+        '200':
+          description: The latest data read from the resort's public sources.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ResortStatus' }
+        '304':
+          description: The document is unchanged.
+        default: { $ref: '#/components/responses/Error' }
+  /wait:
+    post:
+      tags: [ waittime ]
+      operationId: createWaitPing
+      summary: Submit an anonymous position for lift wait estimation
+      description: >-
+        Carries no credential. A ping that is not near a lift is accepted and discarded. `at` must be at most
+        10 minutes before and 2 minutes after the server's time.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/WaitPing' }
+      responses:
+        '202':
+          description: Accepted.
+        default: { $ref: '#/components/responses/Error' }
+components:
+  securitySchemes:
+    deviceToken:
+      type: http
+      scheme: bearer
+      description: The deviceToken from registerDevice. A missing or invalid one gets 401 with code invalid_device_token.
+  responses:
+    Error:
+      description: The request failed.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+  schemas:
+    Error:
+      type: object
+      required: [ code, message ]
+      properties:
+        code:
+          type: string
+          description: >-
+            Stable and machine-readable. Any route can return invalid_request, not_found, body_too_large,
+            rate_limited, unavailable or internal_error.
+        message:
+          type: string
+          description: Technical English for developers; not shown to users.
+        retryAfterS:
+          type: integer
+          description: Seconds until a rate limit or a lockout ends. Also sent as the Retry-After header.
+    Readiness:
+      type: object
+      required: [ postgresReachable, redisReachable ]
+      properties:
+        postgresReachable: { type: boolean }
+        redisReachable: { type: boolean }
+    DeviceRegistration:
+      type: object
+      required: [ deviceId, deviceToken ]
+      properties:
+        deviceId: { type: string, format: uuid }
+        deviceToken: { type: string }
+    CreatedRoom:
+      type: object
+      required: [ code, planTier, maxMembers, inviteUrl ]
+      properties:
+        code: { type: string }
+        planTier: { $ref: '#/components/schemas/PlanTier' }
+        maxMembers: { type: integer }
+        inviteUrl:
+          type: string
+          description: PUBLIC_URL/r/code, for the QR code and the share sheet.
+    OwnRoute:
+      type: object
+      required: [ points ]
+      properties:
+        points:
+          type: array
+          items: { $ref: '#/components/schemas/Position' }
+    PowderWindow:
+      type: integer
+      description: Length in hours of the period that ends at `observedAt`.
+      enum: [ 12, 24, 48 ]
+    PowderMap:
+      type: object
+      required: [ type, resortId, window, missingHourCount, features ]
+      properties:
+        type: { type: string, enum: [ FeatureCollection ] }
+        resortId: { type: string }
+        window: { $ref: '#/components/schemas/PowderWindow' }
+        observedAt:
+          type: string
+          format: date-time
+          description: Time of the newest observation used. Absent until the first observations are stored.
+        missingHourCount:
+          type: integer
+          description: Hours of the window in which no gauge had a usable value.
+        features:
+          type: array
+          description: Equal rectangles on one latitude and longitude lattice.
+          items: { $ref: '#/components/schemas/PowderCell' }
+    PowderCell:
+      type: object
+      required: [ type, geometry, properties ]
+      properties:
+        type: { type: string, enum: [ Feature ] }
+        geometry: { $ref: '#/components/schemas/PowderPolygon' }
+        properties: { $ref: '#/components/schemas/PowderCellProperties' }
+    PowderPolygon:
+      type: object
+      required: [ type, coordinates ]
+      properties:
+        type: { type: string, enum: [ Polygon ] }
+        coordinates:
+          type: array
+          description: One ring of `[lng, lat]`, counterclockwise from the south-west corner.
+          items:
+            type: array
+            items:
+              type: array
+              items: { type: number, format: double }
+    PowderCellProperties:
+      type: object
+      required: [ snowCm ]
+      properties:
+        snowCm: { type: number, format: double, minimum: 0 }
+    WaitPing:
+      type: object
+      required: [ dailyToken, lat, lng, at ]
+      properties:
+        dailyToken:
+          type: string
+          pattern: '^[A-Za-z0-9_-]{8,64}$'
+          description: Random, and replaced at the sender's local midnight.
+        lat: { type: number, format: double, minimum: -90, maximum: 90 }
+        lng: { type: number, format: double, minimum: -180, maximum: 180 }
+        at: { type: string, format: date-time }
+    ResortStatus:
+      type: object
+      required:
+        [
+          id,
+          name,
+          centerLat,
+          centerLng,
+          radiusKm,
+          powderTrial,
+          lifts,
+          report,
+          sourceReports,
+          notices,
+          updatedAt
+        ]
+      properties:
+        id: { type: string }
+        name: { type: string }
+        centerLat: { type: number, format: double }
+        centerLng: { type: number, format: double }
+        radiusKm: { type: number, format: double }
+        powderTrial: { type: boolean }
+        lifts:
+          type: array
+          description: Every lift of the catalog, in catalog order.
+          items: { $ref: '#/components/schemas/Lift' }
+        report: { $ref: '#/components/schemas/ResortReport' }
+        sourceReports:
+          type: array
+          description: The report of each area, then that of the nearest weather station.
+          items: { $ref: '#/components/schemas/ResortReport' }
+        notices:
+          type: array
+          description: Newest first.
+          items: { $ref: '#/components/schemas/ResortNotice' }
+        updatedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The latest `updatedAt` of the lifts, or of the report when no lift has been read.
+    LiftStatus:
+      type: string
+      enum: [ open, closed, hold, unknown ]
+      x-enum-varnames: [ LiftStatusOpen, LiftStatusClosed, LiftStatusHold, LiftStatusUnknown ]
+    Lift:
+      type: object
+      required: [ id, resortId, name, status, waitMin, updatedAt, stale ]
+      properties:
+        id: { type: string }
+        resortId: { type: string }
+        name: { type: string }
+        status: { $ref: '#/components/schemas/LiftStatus' }
+        waitMin:
+          type: integer
+          nullable: true
+          description: Null unless at least three riders support an estimate.
+        hours:
+          type: string
+          description: Operating hours in JST, as `08:30–16:00`.
+          x-go-type-skip-optional-pointer: true
+        note:
+          type: string
+          description: The resort's remark on this lift.
+          x-go-type-skip-optional-pointer: true
+        updatedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: When the source last confirmed the status. Null if it never has.
+        stale:
+          type: boolean
+          description: The status has not been confirmed for 30 minutes.
+    ResortReport:
+      type: object
+      description: >-
+        A null measurement is missing, not zero. The headline report (`ResortStatus.report`) repeats the most
+        useful source report and lists the notices of all sources.
+      required:
+        [
+          resortId,
+          snowCm,
+          depthCm,
+          baseDepthCm,
+          tempC,
+          baseTempC,
+          windMps,
+          conditions,
+          snowQuality,
+          notices,
+          updatedAt,
+          stale
+        ]
+      properties:
+        resortId: { type: string }
+        source: { $ref: '#/components/schemas/ReportSource' }
+        snowCm: { type: number, format: double, nullable: true, description: New snow in 24 hours. }
+        depthCm:
+          {
+            type: number,
+            format: double,
+            nullable: true,
+            description: 'At the summit, or at the only measuring point.'
+          }
+        baseDepthCm: { type: number, format: double, nullable: true }
+        tempC:
+          {
+            type: number,
+            format: double,
+            nullable: true,
+            description: 'At the summit, or at the only measuring point.'
+          }
+        baseTempC: { type: number, format: double, nullable: true }
+        windMps: { type: number, format: double, nullable: true }
+        conditions:
+          type: string
+          description: '`clear`, `cloudy`, `snow`, `blizzard`, `sleet`, `rain` or `fog`; otherwise the source''s own
+            words, or empty.'
+        snowQuality:
+          type: string
+          description: '`powder`, `fresh`, `packed`, `wet`, `granular` or `spring`; otherwise the source''s own words,
+            or empty.'
+        notices:
+          type: array
+          items: { type: string }
+        updatedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The time that the source gives for its report.
+        stale:
+          type: boolean
+          description: The source is failing, or has not renewed its report.
+    ReportSource:
+      type: object
+      required: [ name, nameJa, isStation ]
+      properties:
+        name: { type: string }
+        nameJa: { type: string }
+        isStation: { type: boolean, description: 'A JMA AMeDAS station in the valley, not the resort.' }
+    ResortNotice:
+      type: object
+      required: [ id, text, firstSeenAt ]
+      properties:
+        id: { type: string, description: Stable while the text is unchanged. }
+        text: { type: string }
+        areaId: { type: string, x-go-type-skip-optional-pointer: true }
+        firstSeenAt: { type: string, format: date-time }
+    ClientMessages:
+      description: >-
+        Index of the text frames that a client sends on the room socket. A frame is `{"type", "payload"}`;
+        each property here is a `type` and its schema is the `payload`. docs/protocol.md has the rules.
+      type: object
+      required: [ join, mute, ptt, status, muteAll, loc, locBatch, rec, removeMember, leave ]
+      properties:
+        join: { $ref: '#/components/schemas/JoinPayload' }
+        mute: { $ref: '#/components/schemas/MutePayload' }
+        ptt: { $ref: '#/components/schemas/PttPayload' }
+        status: { $ref: '#/components/schemas/MemberStatus' }
+        muteAll: { $ref: '#/components/schemas/MuteAllPayload' }
+        loc: { $ref: '#/components/schemas/Position' }
+        locBatch: { $ref: '#/components/schemas/LocBatchPayload' }
+        rec: { $ref: '#/components/schemas/RecPayload' }
+        removeMember: { $ref: '#/components/schemas/RemoveMemberPayload' }
+        leave: { $ref: '#/components/schemas/LeavePayload' }
+    ServerMessages:
+      description: Index of the text frames that the server sends on the room socket, in the form of ClientMessages.
+      type: object
+      required:
+        [
+          joinAccepted,
+          requestRejected,
+          roomUpdated,
+          memberUpdated,
+          memberRemoved,
+          muteAll,
+          loc,
+          locAck,
+          rec
+        ]
+      properties:
+        joinAccepted: { $ref: '#/components/schemas/JoinAcceptedPayload' }
+        requestRejected: { $ref: '#/components/schemas/RequestRejectedPayload' }
+        roomUpdated: { $ref: '#/components/schemas/RoomInfo' }
+        memberUpdated: { $ref: '#/components/schemas/Member' }
+        memberRemoved: { $ref: '#/components/schemas/MemberRemovedPayload' }
+        muteAll: { $ref: '#/components/schemas/MuteAllEvent' }
+        loc: { $ref: '#/components/schemas/MemberLocPayload' }
+        locAck: { $ref: '#/components/schemas/LocAckPayload' }
+        rec: { $ref: '#/components/schemas/MemberRecPayload' }
+    PlanTier:
+      type: string
+      enum: [ free, day24, month2, month5 ]
+    MuteState:
+      type: string
+      enum: [ open, muted, ptt ]
+    VoiceProfile:
+      description: Bitrate profile, named after the quality badge.
+      type: string
+      enum: [ good, fair, poor ]
+    MemberConnection:
+      description: '`reconnecting` keeps the slot for 60 s; `outOfContact` is still listed but holds no slot.'
+      type: string
+      enum: [ connected, reconnecting, outOfContact ]
+    DevicePlatform:
+      type: string
+      enum: [ ios, android ]
+    RecordingEventType:
+      type: string
+      enum: [ start, stop ]
+    RejectionReason:
+      type: string
+      enum:
+        - room_not_found
+        - room_full
+        - removed_from_room
+        - unauthenticated
+        - invalid_display_name
+        - stale_join
+        - join_required
+        - rate_limited
+        - unavailable
+        - invalid_message
+        - message_too_large
+        - invalid_location
+        - not_host
+        - member_not_found
+    MemberRemovalReason:
+      type: string
+      enum: [ left, removedByHost ]
+    Position:
+      type: object
+      required: [ lat, lng, accuracyM, at ]
+      properties:
+        lat: { type: number, format: double, minimum: -90, maximum: 90 }
+        lng: { type: number, format: double, minimum: -180, maximum: 180 }
+        accuracyM: { type: number, format: double, minimum: 0 }
+        at:
+          {
+            type: string,
+            format: date-time,
+            description: Time of the fix on the server's clock with millisecond precision.
+          }
+    MemberStatus:
+      description: State that a member declares about itself. Each `status` message replaces all of it.
+      type: object
+      required: [ onHold, outOfMinutes, listenOnly, directMode, requestedProfile ]
+      properties:
+        onHold: { type: boolean, description: Another app holds the audio session. }
+        outOfMinutes: { type: boolean }
+        listenOnly: { type: boolean, description: The microphone permission is missing. }
+        directMode: { type: boolean, description: Direct Mode is switched on at this phone. }
+        requestedProfile: { $ref: '#/components/schemas/VoiceProfile' }
+        directIdentity: { $ref: '#/components/schemas/DirectIdentity' }
+    DirectIdentity:
+      description: Absent on a phone that does not support Direct Mode. The server relays it without interpreting it.
+      type: object
+      required: [ platform, publicKey ]
+      properties:
+        platform: { $ref: '#/components/schemas/DevicePlatform' }
+        publicKey: { type: string, maxLength: 128 }
+    DirectKey:
+      description: Room secret for Direct Mode. It survives a server restart and is replaced when the host removes a
+        member.
+      type: object
+      required: [ version, key ]
+      properties:
+        version: { type: integer, description: Starts at 1 and increases with each rotation. }
+        key: { type: string, description: 32 random bytes in standard Base64. }
+    RoomGuideCompany:
+      type: object
+      required: [ id, name ]
+      properties:
+        id: { type: string }
+        name: { type: string }
+    MuteAllEvent:
+      type: object
+      required: [ id, memberId, displayName ]
+      properties:
+        id: { type: string }
+        memberId: { type: string }
+        displayName: { type: string }
+    RoomInfo:
+      description: The room as one recipient sees it.
+      type: object
+      required: [ id, code, planTier, maxMembers, metered, directMode, directKey ]
+      properties:
+        id: { type: string }
+        code: { type: string }
+        planTier: { $ref: '#/components/schemas/PlanTier' }
+        maxMembers: { type: integer }
+        metered:
+          {
+            type: boolean,
+            description: The recipient spends free minutes. False in a paid or guide room and for a paid member.
+          }
+        directMode: { type: boolean, description: At most three members are listed and one of them has Direct Mode on. }
+        directKey: { $ref: '#/components/schemas/DirectKey' }
+        guideCompany: { $ref: '#/components/schemas/RoomGuideCompany' }
+    Member:
+      type: object
+      required:
+        [
+          id,
+          participantId,
+          voiceId,
+          displayName,
+          isHost,
+          connection,
+          lastSeen,
+          muteState,
+          pttHeld,
+          earphones,
+          recording,
+          status
+        ]
+      properties:
+        id: { type: string, description: Member id. A device that rejoins after its slot expired gets a new one. }
+        participantId:
+          type: string
+          description: Opaque and constant for one device in one room. Member lists are keyed by it. It does not reveal
+            the device id.
+        voiceId:
+          type: integer
+          minimum: 0
+          maximum: 255
+          description: Sender byte of relayed voice frames; unique among the listed members.
+        displayName: { type: string }
+        isHost: { type: boolean, description: In a guide room the host is the guide. }
+        connection: { $ref: '#/components/schemas/MemberConnection' }
+        lastSeen: { type: string, format: date-time, description: Time of the last frame received from the member. }
+        muteState: { $ref: '#/components/schemas/MuteState' }
+        pttHeld: { type: boolean }
+        earphones: { type: boolean }
+        recording: { type: boolean }
+        status: { $ref: '#/components/schemas/MemberStatus' }
+        photoUrl: { type: string, description: Path of the face photo. Only the room's guide can fetch it. }
+    JoinPayload:
+      type: object
+      required: [ code, deviceId, deviceToken, displayName, joinSequence ]
+      properties:
+        code: { type: string }
+        deviceId: { type: string }
+        deviceToken: { type: string }
+        displayName: { type: string }
+        joinSequence: { type: integer, format: int64, minimum: 0 }
+        muteState: { $ref: '#/components/schemas/MuteState' }
+        pttHeld: { type: boolean }
+        earphones: { type: boolean }
+        recording: { type: boolean }
+        status: { $ref: '#/components/schemas/MemberStatus' }
+        lastMuteAllId:
+          type: string
+          maxLength: 64
+          description: Present on a reconnect only. Id of the last All that the server reported to this client, or empty
+            if none.
+    MutePayload:
+      type: object
+      required: [ state ]
+      properties:
+        state: { $ref: '#/components/schemas/MuteState' }
+        earphones: { type: boolean, description: Unchanged when absent. }
+    PttPayload:
+      type: object
+      required: [ held ]
+      properties:
+        held: { type: boolean }
+    MuteAllPayload:
+      type: object
+      properties:
+        id:
+          {
+            type: string,
+            maxLength: 64,
+            description: Identifies one All across transports. The server generates it when absent.
+          }
+    LocBatchPayload:
+      type: object
+      required: [ points ]
+      properties:
+        code: { type: string, description: Room in which the points were taken when it is not the socket's room. }
+        points:
+          type: array
+          minItems: 1
+          maxItems: 30
+          items: { $ref: '#/components/schemas/Position' }
+    RecPayload:
+      type: object
+      required: [ type ]
+      properties:
+        type: { $ref: '#/components/schemas/RecordingEventType' }
+    RemoveMemberPayload:
+      type: object
+      required: [ memberId ]
+      properties:
+        memberId: { type: string }
+    LeavePayload:
+      type: object
+    JoinAcceptedPayload:
+      type: object
+      required: [ memberId, members, room, positions, serverTimeMs ]
+      properties:
+        memberId: { type: string }
+        members:
+          description: Every listed member in order of first join, the recipient included.
+          type: array
+          items: { $ref: '#/components/schemas/Member' }
+        room: { $ref: '#/components/schemas/RoomInfo' }
+        positions:
+          description: Latest position of each listed member that has one.
+          type: array
+          items: { $ref: '#/components/schemas/MemberLocPayload' }
+        serverTimeMs: { type: integer, format: int64, description: Unix time in milliseconds. }
+        lastMuteAll: { $ref: '#/components/schemas/MuteAllEvent' }
+    RequestRejectedPayload:
+      type: object
+      required: [ reason, message ]
+      properties:
+        reason: { $ref: '#/components/schemas/RejectionReason' }
+        message: { type: string, description: Diagnostic text for logs; never shown to users. }
+        requestType: { type: string, description: The `type` of the rejected frame when it could be read. }
+        maxMembers: { type: integer, description: Set with `room_full`. }
+    MemberRemovedPayload:
+      type: object
+      required: [ memberId, participantId, reason ]
+      properties:
+        memberId: { type: string }
+        participantId: { type: string }
+        reason: { $ref: '#/components/schemas/MemberRemovalReason' }
+    MemberLocPayload:
+      type: object
+      required: [ memberId, lat, lng, accuracyM, at ]
+      properties:
+        memberId: { type: string }
+        lat: { type: number, format: double }
+        lng: { type: number, format: double }
+        accuracyM: { type: number, format: double }
+        at: { type: string, format: date-time }
+    LocAckPayload:
+      type: object
+      required: [ atMs ]
+      properties:
+        atMs:
+          description: The `at` of each point that may leave the outbox, as Unix time in milliseconds.
+          type: array
+          items: { type: integer, format: int64 }
+    MemberRecPayload:
+      type: object
+      required: [ memberId, type ]
+      properties:
+        memberId: { type: string }
+        type: { $ref: '#/components/schemas/RecordingEventType' }

@@ -1,0 +1,83 @@
+// Command dev runs the server for development and end-to-end tests, with local stand-ins for every vendor and
+// unauthenticated control routes under /dev. It must never be deployed.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/gin-gonic/gin"
+
+	"yamabiko/server/internal/app"
+	"yamabiko/server/internal/database"
+	"yamabiko/server/internal/upstream/upstreamtest"
+)
+
+// devServer is the state shared by the features' configure steps, which run before app.New, and their
+// setUp steps, which run after it. The context that both receive ends at shutdown.
+type devServer struct {
+	options app.Options
+	app     *app.App
+	// routes is the /dev route group.
+	routes gin.IRouter
+}
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := run(ctx)
+	stop()
+	if err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func run(ctx context.Context) error {
+	options, err := app.LoadOptions(loadEnvironment())
+	if err != nil {
+		return err
+	}
+	options.Logger = slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: options.Config.LogLevel}))
+	database.SetRedisLogger(options.Logger)
+	options.Middleware = []gin.HandlerFunc{allowCrossOrigin}
+	options.CheckOrigin = func(*http.Request) bool { return true }
+	options.Upstream = upstreamtest.NewClient(http.NotFoundHandler())
+	if err := prepareStores(ctx, &options.Config); err != nil {
+		return err
+	}
+	listener, err := net.Listen("tcp", fmt.Sprintf(":%d", options.Config.Port))
+	if err != nil {
+		return fmt.Errorf("port %d is not available: free it or set PORT (%w)", options.Config.Port, err)
+	}
+
+	s := &devServer{options: options}
+	if err := runSteps(ctx, s.configureEntitlement, s.configureResort, s.configurePowder, s.configureStaff); err != nil {
+		return err
+	}
+	if s.app, err = app.New(s.options); err != nil {
+		return err
+	}
+	defer s.app.Close()
+	s.routes = s.app.Router.Engine.Group("/dev")
+	if err := runSteps(ctx, s.setUpEntitlement, s.setUpResort, s.setUpPowder, s.setUpStaff); err != nil {
+		return err
+	}
+
+	fmt.Printf("Server listening on http://localhost:%d\n", listener.Addr().(*net.TCPAddr).Port)
+	return s.app.Serve(ctx, listener)
+}
+
+func runSteps(ctx context.Context, steps ...func(context.Context) error) error {
+	for _, step := range steps {
+		if err := step(ctx); err != nil {
+			return err
+		}
+	}
+	return nil
+}
