@@ -80,6 +80,41 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/OwnRoute' }
         default: { $ref: '#/components/responses/Error' }
+  /entitlement:
+    get:
+      tags: [ entitlement ]
+      operationId: getEntitlement
+      summary: Returns the device's active plan with the largest room, or the free tier.
+      security: [ { deviceToken: [] } ]
+      responses:
+        '200':
+          description: The entitlement.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Entitlement' }
+        default: { $ref: '#/components/responses/Error' }
+  /purchases:
+    post:
+      tags: [ entitlement ]
+      operationId: submitPurchase
+      summary: Verifies a store receipt and assigns its purchase to the device.
+      description: >-
+        One purchase is one entitlement: submitting it again changes nothing, and submitting it from another
+        device moves it there. Fails with invalid_receipt, purchase_ended (expired or refunded) or
+        store_not_connected.
+      security: [ { deviceToken: [] } ]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PurchaseSubmission' }
+      responses:
+        '200':
+          description: The device's entitlement after the purchase.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Entitlement' }
+        default: { $ref: '#/components/responses/Error' }
   /powder/{resortId}:
     get:
       tags: [ powder ]
@@ -204,6 +239,21 @@ components:
         points:
           type: array
           items: { $ref: '#/components/schemas/Position' }
+    Entitlement:
+      type: object
+      required: [ tier, maxMembers ]
+      properties:
+        tier: { $ref: '#/components/schemas/PlanTier' }
+        maxMembers: { type: integer }
+        expiresAt:
+          description: Absent for the free tier.
+          type: string
+          format: date-time
+    PurchaseSubmission:
+      type: object
+      required: [ receipt ]
+      properties:
+        receipt: { type: string, minLength: 1, maxLength: 32768 }
     PowderWindow:
       type: integer
       description: Length in hours of the period that ends at `observedAt`.
