@@ -105,3 +105,13 @@ export function fitCamera(bounds: Bounds, size: Size, insets: Insets): MapCamera
   });
   return { center, zoom };
 }
+
+/** The inverse of `getViewportBounds`. */
+export function getCameraOfBounds(bounds: Bounds, { width }: Size): MapCamera {
+  const northWest = projectToWorld({ lat: bounds.north, lng: bounds.west });
+  const southEast = projectToWorld({ lat: bounds.south, lng: bounds.east });
+  return {
+    center: unprojectFromWorld({ x: (northWest.x + southEast.x) / 2, y: (northWest.y + southEast.y) / 2 }),
+    zoom: clampZoom(Math.log2(width / (southEast.x - northWest.x) / getWorldSize(0))),
+  };
+}

@@ -37,8 +37,8 @@ export interface MapPin {
   id: string;
   coordinate: Coordinate;
   color: string;
-  /** Without `initial` and `photo`, the pin is a small spot marker. */
-  initial?: string;
+  /** The pin shows this name's initial, or `photo`. Without it, the pin is a small spot marker. */
+  avatarName?: string;
   photo?: { uri: string; headers?: Record<string, string> };
   /** Truncated when long, so that `detail` stays visible. */
   title: string;
@@ -57,14 +57,24 @@ export interface MapOverlay {
   pins?: readonly MapPin[];
 }
 
-/** The input of both renderers. Fields, and the items of each, are in drawing order. */
-export interface MapScene {
+export interface MapShapes {
   areas: MapArea[];
   lines: MapLine[];
   dots: MapDot[];
+}
+
+/** The input of both renderers. Fields, and the items of each, are in drawing order. */
+export interface MapScene {
+  /** Keeps its identity while only pins change, so that renderers can skip it. */
+  terrain: MapShapes;
   labels: MapLabel[];
+  /** Connects each displaced pin to its true position. */
+  leaders: MapShapes;
   pins: MapPin[];
 }
+
+/** Points of scene beyond each edge of the viewport, which a pan reveals before the scene is rebuilt. */
+export const SCENE_MARGIN = 120;
 
 export interface MapRendererProps {
   scene: MapScene;

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, Text } from '@/components/ui';
+import { formatDistance } from '@/lib/formatDistance';
+import { getGridCell } from '@/lib/map/grid';
+import { clampZoom, type MapCamera, type Viewport } from '@/lib/map/projection';
+import { colors, radii, spacing } from '@/theme';
+
+/** On a shorter map the zoom buttons would cover too much of it. */
+const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 400;
+const GOOGLE_LOGO_WIDTH = 76;
+
+interface MapFooterProps {
+  viewport: Viewport;
+  credits?: string;
+  /** Google's terms require its logo, in the bottom-left corner, to stay visible. */
+  hasGoogleLogo: boolean;
+  onCameraChange(camera: MapCamera): void;
+}
+
+/** The zoom buttons, which work in gloves where a pinch does not, the scale and the attribution. */
+export function MapFooter({ viewport, credits, hasGoogleLogo, onCameraChange }: MapFooterProps) {
+  const { t } = useTranslation('location');
+  const { center, zoom } = viewport;
+  const cell = getGridCell(viewport);
+  const changeZoom = (delta: number) => onCameraChange({ center, zoom: clampZoom(zoom + delta) });
+
+  return (
+    <View style={styles.footer}>
+      <View style={[styles.legal, hasGoogleLogo && { marginLeft: GOOGLE_LOGO_WIDTH }]}>
+        <View aria-hidden style={[styles.scale, { width: cell.size }]}>
+          <Text variant="caption" color="textSecondary" numeric style={styles.smallText}>
+            {formatDistance(cell.distanceM)}
+          </Text>
+        </View>
+        <Text variant="caption" color="textSecondary" style={[styles.smallText, styles.attribution]}>
+          {credits ? `${t('map.attribution')} · ${credits}` : t('map.attribution')}
+        </Text>
+      </View>
+      {viewport.height >= MIN_HEIGHT_FOR_ZOOM_BUTTONS && (
+        <View style={styles.zoomButtons}>
+          <IconButton icon="add" label={t('map.zoomIn')} variant="overlay" onPress={() => changeZoom(1)} />
+          <IconButton icon="remove" label={t('map.zoomOut')} variant="overlay" onPress={() => changeZoom(-1)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.screen,
+    bottom: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  legal: { flex: 1, alignItems: 'flex-start', gap: spacing.xs, pointerEvents: 'none' },
+  smallText: { fontSize: 11, lineHeight: 16 },
+  scale: { marginLeft: spacing.xs, borderBottomWidth: 1.5, borderColor: colors.textSecondary },
+  attribution: {
+    overflow: 'hidden',
+    paddingHorizontal: spacing.xs,
+    borderRadius: spacing.xs,
+    backgroundColor: colors.scrim,
+  },
+  zoomButtons: { gap: spacing.sm, marginBottom: spacing.xs, borderRadius: radii.pill },
+});
