@@ -356,7 +356,6 @@ components:
     LiftStatus:
       type: string
       enum: [ open, closed, hold, unknown ]
-      x-enum-varnames: [ LiftStatusOpen, LiftStatusClosed, LiftStatusHold, LiftStatusUnknown ]
     Lift:
       type: object
       required: [ id, resortId, name, status, waitMin, updatedAt, stale ]
