@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FRAME_DURATION_MS, SEQUENCE_MODULUS, type VoicePacket } from './format';
 import { JitterBuffer, MAX_QUEUED_PACKET_COUNT } from './JitterBuffer';
