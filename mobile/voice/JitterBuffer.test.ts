@@ -29,7 +29,7 @@ function createTalkspurt({ firstSequence = 0, startMs = 0, frameCount = 10, tran
 function simulatePlayout(arrivals: Arrival[]) {
   const buffer = new JitterBuffer({ getMaxAgeMs: () => MAX_AGE_MS, statistics: createPlayoutStatistics() });
   const pending = [...arrivals].sort((first, second) => first.timeMs - second.timeMs);
-  const endMs = (pending.at(-1)?.timeMs ?? 0) + 2 * MAX_AGE_MS;
+  const endMs = Math.max(0, pending.at(-1)?.timeMs ?? 0) + 2 * MAX_AGE_MS;
   const played: (VoicePacket & { delayMs: number })[] = [];
   let maxQueuedCount = 0;
   for (let nowMs = 0, frameEndMs = 0; nowMs < endMs; nowMs += TICK_MS) {
