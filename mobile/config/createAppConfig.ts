@@ -48,7 +48,8 @@ export function createAppConfig({ name, applicationId, mobileDirectory, apiUrl }
       adaptiveIcon: { foregroundImage: getAssetPath('adaptive-icon.png'), backgroundColor: BACKGROUND_COLOR },
       // A restored backup would give two phones one device identity.
       allowBackup: false,
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      // Libraries declare these, and the app does not use them.
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.SCHEDULE_EXACT_ALARM'],
       intentFilters: linkHosts.map((host) => ({
         action: 'VIEW',
         autoVerify: true,
