@@ -1,0 +1,119 @@
+import type { StoreApi } from 'zustand';
+
+import type { MuteState, VoiceProfile } from '@/call/protocol/messages';
+import type {
+  CallError,
+  CallPhase,
+  DeclaredState,
+  DirectStatus,
+  MuteAllNotice,
+  SessionView,
+  SuspensionReason,
+} from '@/call/types';
+import { findLowestProfile } from '@/call/voiceProfiles';
+import type { AudioRoute } from '@/services/audio';
+
+/** What holds push-to-talk. `latch` is a click-only button, which transmits until the next click. */
+export type TalkSource = 'screen' | 'button' | 'latch';
+
+export interface LastRoom {
+  code: string;
+  /** Wall time at which this phone was last in the room. */
+  occupiedAtMs: number;
+}
+
+/** The state that starts afresh with every call. */
+interface PerCallState extends SessionView {
+  phase: CallPhase;
+  /** Wall time of the first join. */
+  startedAtMs: number | null;
+  /** This phone's own id is listed while it transmits. */
+  talkingParticipantIds: string[];
+  muteState: MuteState;
+  pttHeld: boolean;
+  talkSource: TalkSource | null;
+  audioRoute: AudioRoute;
+  isListenOnly: boolean;
+  isRecording: boolean;
+  muteAllNotice: MuteAllNotice | null;
+}
+
+export interface CallData extends PerCallState {
+  /** While there is any, audio is stopped in both directions. */
+  suspensions: SuspensionReason[];
+  directStatus: DirectStatus;
+  /** Why the last create or join failed, or why the call ended without a Leave. */
+  error: CallError | null;
+  lastRoom: LastRoom | null;
+}
+
+export interface MicrophoneActions {
+  pressTalk(): void;
+  releaseTalk(): void;
+  toggleMute(): void;
+  /** Toggles mute with earphones, and talks without them. */
+  pressExternalButton(button: { reportsRelease: boolean }): void;
+  releaseExternalButton(): void;
+}
+
+export interface CallActions extends MicrophoneActions {
+  /** Creates a room and joins it. Resolves to false when cancelled, or when it fails with `error`. */
+  createRoom(displayName: string): Promise<boolean>;
+  /** Leaves any current call first. `code` is normalised. Resolves as `createRoom` does. */
+  joinRoom(code: string, displayName: string): Promise<boolean>;
+  /** Also cancels a create or a join. */
+  leaveCall(): void;
+  clearError(): void;
+  muteAll(): void;
+  dismissMuteAllNotice(): void;
+  /** Host only. Returns false when the server is unreachable. */
+  removeMember(memberId: string): boolean;
+  setRecording(isRecording: boolean): void;
+  suspend(reason: SuspensionReason): void;
+  /** Ending an interruption reopens the audio device. Resolves to false, and stays on hold, when that is refused. */
+  resume(reason: SuspensionReason): Promise<boolean>;
+}
+
+export type CallState = CallData & CallActions;
+export type CallStore = StoreApi<CallState>;
+
+export const IDLE_CALL_STATE: PerCallState = {
+  phase: 'idle',
+  room: null,
+  members: [],
+  ownParticipantId: null,
+  connection: 'connected',
+  isServerConnected: false,
+  quality: 'good',
+  startedAtMs: null,
+  talkingParticipantIds: [],
+  muteState: 'ptt',
+  pttHeld: false,
+  talkSource: null,
+  audioRoute: { kind: 'speaker' },
+  isListenOnly: false,
+  isRecording: false,
+  muteAllNotice: null,
+};
+
+export function getDeclaredState(state: CallData): DeclaredState {
+  return {
+    muteState: state.muteState,
+    pttHeld: state.pttHeld,
+    earphones: state.audioRoute.kind === 'earphones',
+    recording: state.isRecording,
+    status: {
+      onHold: state.suspensions.includes('interruption'),
+      outOfMinutes: state.suspensions.includes('outOfMinutes'),
+      listenOnly: state.isListenOnly,
+      requestedProfile: state.quality,
+      ...state.directStatus,
+    },
+  };
+}
+
+/** Voice is encoded once for everyone, so the weakest link in the room sets the profile. */
+export function getVoiceProfile({ quality, members }: CallData): VoiceProfile {
+  const connectedMembers = members.filter(({ connection }) => connection === 'connected');
+  return findLowestProfile([quality, ...connectedMembers.map(({ status }) => status.requestedProfile)]);
+}
