@@ -4,8 +4,8 @@ import { Linking, PermissionsAndroid, type Permission } from 'react-native';
 import { createTaskQueue } from '@/lib/taskQueue';
 import type { Permissions, PermissionStatus } from '@/services/system';
 
-// Android cancels a permission request that starts while another prompt is open.
-const enqueuePrompt = createTaskQueue();
+/** Android cancels a permission request that starts while another prompt is open. */
+export const enqueuePrompt = createTaskQueue();
 
 export function toPermissionStatus({ status, canAskAgain }: PermissionResponse): PermissionStatus {
   if (status !== 'denied') return status;
