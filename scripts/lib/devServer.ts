@@ -7,7 +7,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { REPOSITORY_ROOT } from './paths';
 
-const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/postgres?sslmode=disable';
+const DEFAULT_DATABASE_URL = 'postgres://127.0.0.1:5432/postgres';
 const HEALTH_POLL_INTERVAL_MS = 100;
 
 /** Compiles the server's dev entry and returns the path of the executable. */
