@@ -2,11 +2,13 @@ package main
 
 import (
 	"context"
+	"encoding/json"
 	"time"
 
 	"github.com/google/uuid"
 
 	"yamabiko/server/internal/api"
+	"yamabiko/server/internal/entitlement"
 )
 
 type grantRequest struct {
@@ -14,8 +16,30 @@ type grantRequest struct {
 	Tier     api.PlanTier `json:"tier"`
 }
 
-// configureEntitlement hands in the entitlement stand-ins.
+// fakeReceipt is what the app's FakeBilling issues. It is unsigned, so only this entry may accept it.
+type fakeReceipt struct {
+	FakeTransactionID string       `json:"fakeTransactionId"`
+	Tier              api.PlanTier `json:"tier"`
+	ExpiresAt         time.Time    `json:"expiresAt"`
+}
+
+type fakePurchaseVerifier struct{}
+
+func (fakePurchaseVerifier) VerifyReceipt(_ context.Context, receipt string) (entitlement.Purchase, error) {
+	var parsed fakeReceipt
+	if err := json.Unmarshal([]byte(receipt), &parsed); err != nil || parsed.FakeTransactionID == "" {
+		return entitlement.Purchase{}, entitlement.ErrInvalidReceipt
+	}
+	return entitlement.Purchase{
+		OriginalTransactionID: parsed.FakeTransactionID,
+		Tier:                  parsed.Tier,
+		ExpiresAt:             parsed.ExpiresAt,
+	}, nil
+}
+
+// configureEntitlement hands in the verifier of FakeBilling's receipts.
 func (s *devServer) configureEntitlement(context.Context) error {
+	s.options.Entitlement.PurchaseVerifier = fakePurchaseVerifier{}
 	return nil
 }
 
