@@ -55,7 +55,7 @@ module.exports = defineConfig([
   // Playwright names a fixture's callback `use`, which is not the React hook.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   restrictImports(['mobile/**'], appRestrictions),
-  restrictImports(['mobile/{stores,runtime,location}/**'], [...appRestrictions, viewImports]),
+  restrictImports(['mobile/{stores,runtime,location,plans}/**'], [...appRestrictions, viewImports]),
   restrictImports(['mobile/runtime/RuntimeContext.ts'], appRestrictions),
   restrictImports(['mobile/{call,voice,services}/**'], [...appRestrictions, viewImports, storeImports]),
   restrictImports(['mobile/index.ts', 'mobile/{device,modules}/**'], [devImports]),

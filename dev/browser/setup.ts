@@ -11,6 +11,8 @@ export interface BrowserSetup {
   microphone: MicrophoneSource;
   route: AudioRoute;
   permissions: Partial<Record<PermissionKind, PermissionStatus>>;
+  /** False models the production build, which has no store and no ads. */
+  isStoreConnected?: boolean;
   /** The link that launched the app. */
   initialUrl: string | null;
   /** Audible text-to-speech. Tests turn it off. */

@@ -1,3 +1,62 @@
 import type { plans as en } from '../en/plans';
 
-export const plans: typeof en = {};
+export const plans: typeof en = {
+  title: 'プラン',
+  seePlans: 'プランを見る',
+  tier: { free: '無料プラン', day24: '24時間パス', month2: '月額2人プラン', month5: '月額5人プラン' },
+  tierDetail: { day24: '5人まで・1回払い', month2: '2人まで', month5: '5人まで' },
+  buy: { day24: '24時間パスを購入', month2: '月額2人プランに登録', month5: '月額5人プランに登録' },
+  minutesLeft: '残り{{count}}分',
+  noTimeLimit: '時間制限なし',
+  freeToday: '今日の無料時間',
+  ofMinutesLeft: '分 / {{count}}分',
+  freeSummary: '無料プラン・今日は残り{{count}}分',
+  resetsAtMidnight: '無料時間は0時に戻ります。',
+  coveredByRoom: 'このルームでは無料時間は減りません。',
+  yourPlan: 'ご利用中のプラン',
+  planDetail: '{{count}}人まで・{{time}}まで有効',
+  planSummary: '{{plan}}・{{time}}まで',
+  coversRoom: 'ルームの全員があなたのプランで話せます。',
+  renewsMonthly: 'ルームの全員が話せます。ストアで解約するまで毎月更新されます。',
+  roomSize: { free: '無料ルームは2人までです。', paid: 'このルームは{{count}}人までです。' },
+  restore: '復元',
+  restoreLabel: '購入を復元',
+  watchAd: '広告を見て+15分・あと{{count}}回',
+  noAdsLeft: '今日の広告は終了しました',
+  pricesError: '価格を読み込めません',
+  pricesErrorMessage: 'ストアにつながりません。電波を確認して、もう一度お試しください。',
+  noStore: {
+    title: 'プランは販売前です',
+    message: 'このバージョンには購入も広告もありません。プランの提供を受けるときは、このIDを伝えてください。',
+    deviceId: '端末ID',
+  },
+  outOfMinutes: {
+    title: '無料時間が終了しました',
+    message: '通話はできませんが、ルームとマップには残っています。',
+  },
+  outcome: {
+    purchased: { title: '購入が完了しました', message: 'プランが有効になりました。' },
+    pending: { title: 'お支払いの確認待ちです', message: 'ストアで確認されるとプランが始まります。' },
+    unconfirmed: { title: 'お支払い済み・電波待ちです', message: 'つながるとプランが始まります。再購入は不要です。' },
+    cancelled: { title: '購入をキャンセルしました', message: '料金はかかりません。' },
+    purchaseFailed: { title: 'お支払いできませんでした', message: 'お支払い方法を確認して、もう一度お試しください。' },
+    purchaseRefused: {
+      title: '購入を確認できません',
+      message: '請求された場合は「復元」を押すか、ストアに返金を依頼してください。',
+    },
+    restored: { title: 'プランを復元しました', message: 'この端末で使えます。' },
+    nothingToRestore: {
+      title: '復元できる購入がありません',
+      message: 'このストアアカウントに有効なプランはありません。',
+    },
+    restoreFailed: { title: '復元できませんでした', message: '電波を確認して、もう一度お試しください。' },
+    rewarded: { title: '15分追加しました', message: '今日中に使えます。' },
+    closedEarly: { title: '広告が途中で閉じられました', message: '最後まで見ると時間が追加されます。' },
+    unavailable: { title: '今は広告がありません', message: '少し待ってからお試しください。' },
+  },
+  speech: {
+    warning_one: '無料時間は残り1分です。',
+    warning_other: '無料時間は残り{{count}}分です。',
+    exhausted: '無料時間が終了しました。あなたの声は届いていません。',
+  },
+};
