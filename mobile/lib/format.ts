@@ -1,4 +1,5 @@
 import { format } from 'date-fns';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -22,8 +23,8 @@ export function formatRoomCode(code: string): string {
   return `${code.slice(0, 3)} ${code.slice(3)}`;
 }
 
-/** Returns the first code point of `name` in upper case, so that an emoji is not cut in half. */
+/** Returns the first character of `name` in upper case; an emoji sequence stays whole. */
 export function getInitial(name: string): string {
-  const [initial = ''] = name.trim();
+  const [initial = ''] = splitGraphemes(name.trim());
   return initial.toUpperCase();
 }

@@ -102,6 +102,7 @@ export const textVariants = {
   bodyLarge: { size: 17, lineHeight: 24, weight: 'regular', tracking: 0, maxScale: 2 },
   body: { size: 15, lineHeight: 21, weight: 'regular', tracking: 0, maxScale: 2 },
   caption: { size: 13, lineHeight: 18, weight: 'regular', tracking: 0, maxScale: 2 },
+  footnote: { size: 12, lineHeight: 16, weight: 'regular', tracking: 0, maxScale: 2 },
   label: { size: 12, lineHeight: 16, weight: 'bold', tracking: 1.2, maxScale: 2 },
 } as const satisfies Record<string, TextVariantStyle>;
 

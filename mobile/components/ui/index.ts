@@ -2,7 +2,7 @@ export { Avatar, type AvatarProps } from './Avatar';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { BottomPanel } from './BottomPanel';
-export { Button } from './Button';
+export { Button, type ButtonVariant } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';

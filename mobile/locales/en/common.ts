@@ -10,4 +10,13 @@ export const common = {
   you: 'You',
   error: { title: 'That didn’t work', message: 'Something went wrong on our side. Try again in a moment.' },
   offline: { title: 'No connection', message: 'Move to where you have signal, then try again.' },
+  ok: 'OK',
+  tabs: { Home: 'Home', Resorts: 'Resorts', Settings: 'Settings' },
+  crash: {
+    title: 'This screen stopped working',
+    message: 'Your settings and videos are safe.',
+    messageInCall: 'Your call is still on, and you can keep talking.',
+    action: 'Back to Home',
+  },
+  startupError: 'Yamabiko couldn’t start. Close the app and open it again.',
 };

@@ -1,4 +1,6 @@
 import { common } from './common';
+import { start } from './start';
+import { settings } from './settings';
 import { call } from './call';
 import { plans } from './plans';
 import { location } from './location';
@@ -9,4 +11,4 @@ import { powder } from './powder';
 import { staff } from './staff';
 import { direct } from './direct';
 
-export const en = { common, call, plans, location, pocket, camera, resorts, powder, staff, direct };
+export const en = { common, start, settings, call, plans, location, pocket, camera, resorts, powder, staff, direct };

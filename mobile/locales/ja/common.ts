@@ -12,4 +12,13 @@ export const common: typeof en = {
   you: '自分',
   error: { title: 'うまくいきませんでした', message: '問題が発生しました。少し待ってからもう一度お試しください。' },
   offline: { title: '接続できません', message: '電波の届く場所で、もう一度お試しください。' },
+  ok: 'OK',
+  tabs: { Home: 'ホーム', Resorts: 'スキー場', Settings: '設定' },
+  crash: {
+    title: '画面を表示できません',
+    message: '設定や動画はそのまま残っています。',
+    messageInCall: '通話は続いています。そのまま話せます。',
+    action: 'ホームに戻る',
+  },
+  startupError: '起動できませんでした。アプリを終了して、もう一度開いてください。',
 };

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { CallAllowance } from '@/components/plans/CallAllowance';
+import { IconButton, ScreenHeader, Text } from '@/components/ui';
+import { formatRoomCode } from '@/lib/format';
+
+import { CallTimer } from './CallTimer';
+
+export function CallHeader({ code, onInvite }: { code: string; onInvite: () => void }) {
+  const { t } = useTranslation('call');
+
+  return (
+    <ScreenHeader
+      backIcon="chevron-down"
+      backLabel={t('minimize')}
+      center={
+        <>
+          <Text role="heading" variant="subheadline" numeric maxScale={1.2} style={styles.code}>
+            {formatRoomCode(code)}
+          </Text>
+          <Text variant="caption" color="textSecondary" align="center" maxScale={1.2} style={styles.timer}>
+            <CallTimer />
+            <CallAllowance />
+          </Text>
+        </>
+      }
+      right={<IconButton icon="qr-code-outline" label={t('invite.title')} onPress={onInvite} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { letterSpacing: 2.5 },
+  timer: { fontVariant: ['tabular-nums'] },
+});

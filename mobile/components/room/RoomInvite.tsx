@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { Glow, Skeleton, Text } from '@/components/ui';
+import { formatRoomCode } from '@/lib/format';
+import { buildInviteLink } from '@/lib/roomCode';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { colors, spacing } from '@/theme';
+
+const MAX_CARD_SIZE = 270;
+/** The height that the header, the code and the buttons need on the same screen. */
+const RESERVED_HEIGHT = 410;
+const CARD_RADIUS_RATIO = 0.12;
+/** The rest of the card is the quiet zone that scanners need. */
+const QR_SIZE_RATIO = 0.8;
+
+function useCardSize(): number {
+  return Math.min(MAX_CARD_SIZE, useWindowDimensions().height - RESERVED_HEIGHT);
+}
+
+export function RoomInvite({ code }: { code: string }) {
+  const { t } = useTranslation('start');
+  const { apiUrl } = useRuntime().services.network;
+  const size = useCardSize();
+
+  return (
+    <View style={styles.invite}>
+      <View style={styles.cardFrame}>
+        <Glow size={size * 1.9} color={colors.primary} />
+        <View
+          accessible
+          role="img"
+          aria-label={t('invite.qrLabel')}
+          style={[styles.card, { width: size, height: size, borderRadius: size * CARD_RADIUS_RATIO }]}
+        >
+          <QRCode value={buildInviteLink(apiUrl, code)} size={size * QR_SIZE_RATIO} color={colors.background} />
+        </View>
+      </View>
+      <Text variant="label" maxScale={1.5}>
+        {t('code.label')}
+      </Text>
+      <Text testID="room-code" variant="display" numeric selectable maxScale={1} style={styles.code}>
+        {formatRoomCode(code)}
+      </Text>
+    </View>
+  );
+}
+
+export function RoomInviteSkeleton() {
+  const { t } = useTranslation('start');
+  const size = useCardSize();
+
+  return (
+    <View style={styles.invite}>
+      <Skeleton width={size} height={size} radius={size * CARD_RADIUS_RATIO} style={styles.cardFrame} />
+      <Text role="status" variant="label" maxScale={1.5}>
+        {t('create.inProgress')}
+      </Text>
+      <Skeleton width={240} height={52} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  invite: { alignItems: 'center', gap: spacing.xs },
+  cardFrame: { marginBottom: spacing.lg },
+  card: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.text },
+  code: { letterSpacing: 4 },
+});

@@ -1,0 +1,89 @@
+export const settings = {
+  title: 'Settings',
+  sections: { location: 'Location', calls: 'Calls', more: 'More' },
+  profile: {
+    addName: 'Add your name',
+    subtitle: 'The name friends see in calls',
+    appliesToNextCall: 'Friends see the new name from your next call.',
+    discardTitle: 'Discard the new name?',
+    discardMessage: 'You haven’t saved it yet.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+  language: { title: 'Language', system: 'Same as phone', en: 'English', ja: '日本語' },
+  privacy: {
+    title: 'Privacy and data',
+    headline: 'No account, and little to keep',
+    introduction:
+      'Our server knows this phone only by a random number. Choosing your nearest resort happens on the phone.',
+    seenBy: 'Seen by',
+    deleted: 'Deleted',
+    data: {
+      voice: {
+        title: 'Voice',
+        note: 'Passes through our server, or straight between phones in Direct Mode. A friend’s video can include it; a sound plays when they record.',
+        seenBy: 'People in your room, live',
+        deleted: 'Never stored by us',
+      },
+      name: {
+        title: 'Name',
+        note: 'Kept with the rooms you join.',
+        seenBy: 'People in your room',
+        deleted: 'With the room’s records',
+      },
+      position: {
+        title: 'Latest position',
+        note: 'Shared during a call, if you allow location.',
+        seenBy: 'People in your room',
+        deleted: 'With the room',
+      },
+      route: {
+        title: 'Route',
+        note: 'The line you leave on the map during a call.',
+        seenBy: 'Only you',
+        deleted: 'After 7 days, or with “Delete my data”',
+      },
+      waitPing: {
+        title: 'Location for lift waits',
+        note: 'Off until you turn it on, and sent only inside a resort. It carries a number that changes daily, not your identity, but one day’s points still form a track.',
+        seenBy: 'Nobody; only wait times are shown',
+        deleted: 'After 2 hours',
+      },
+      video: {
+        title: 'Videos',
+        note: 'Saved on your phone and never uploaded.',
+        seenBy: 'You, and whoever you share them with',
+        deleted: 'When you delete them',
+      },
+      photo: {
+        title: 'Face photo',
+        note: 'Only in a guide’s room, after you agree for that company.',
+        seenBy: 'That room’s guide',
+        deleted: 'When you leave or withdraw it; 24 hours at most',
+      },
+      purchase: {
+        title: 'Plan',
+        note: 'The app store handles payment. We keep the purchase’s number and end date.',
+        seenBy: 'People in a room you host see which plan it has',
+        deleted: 'After the plan ends',
+      },
+    },
+  },
+  about: {
+    title: 'About',
+    meaning: '山彦: the echo of a voice in the mountains',
+    version: 'Version {{version}}',
+    dataSources: 'Data sources',
+    disclaimer:
+      'Yamabiko is not an official resort app. Resort information comes from public sources and may be late or wrong. Follow signs and ski patrol.',
+    sources: {
+      openStreetMap: { name: '© OpenStreetMap contributors', use: 'Runs and lifts, under the Open Database License' },
+      jma: {
+        name: 'Japan Meteorological Agency (JMA)',
+        use: 'AMeDAS observations, processed by Yamabiko. Not a JMA forecast',
+      },
+      gsi: { name: 'Geospatial Information Authority of Japan (GSI)', use: 'Elevation tiles, processed by Yamabiko' },
+    },
+    licenses: 'Open-source licences',
+  },
+};

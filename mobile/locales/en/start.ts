@@ -1,0 +1,66 @@
+export const start = {
+  onboarding: {
+    progress: 'Step {{stepNumber}} of {{stepCount}}',
+    title: 'Talk all the way down',
+    message: 'Yamabiko uses the microphone only during a call or a recording. No account needed.',
+    allow: 'Allow microphone',
+  },
+  home: { openCall: 'Open call', rejoin: 'Rejoin {{code}}' },
+  name: {
+    question: 'What do friends call you?',
+    label: 'Your name',
+    placeholder: 'First name or nickname',
+    hint: 'Only people in your room see it.',
+    empty: 'Enter a name so friends know it’s you',
+    tooLong: 'Use {{maxLength}} characters or fewer',
+    forbiddenCharacter: 'This name has hidden characters. Type it again',
+  },
+  code: { label: 'Room code', incomplete: 'Enter all {{length}} characters' },
+  create: {
+    title: 'Create room',
+    submit: 'Continue',
+    inProgress: 'Making your room…',
+    createdTitle: 'Your room',
+    instruction: 'Friends scan this or type the code.',
+    guestJoined: '{{name}} joined',
+    goToCall: 'Go to call',
+  },
+  invite: {
+    share: 'Share invite',
+    qrLabel: 'QR code of the invite',
+    message: 'Join my call on Yamabiko. Room code: {{code}}\n{{link}}',
+  },
+  join: {
+    title: 'Join room',
+    method: 'How to join',
+    type: 'Type code',
+    scan: 'Scan QR',
+    submit: 'Join',
+    leavesCall: 'Joining ends the call you’re in',
+  },
+  scan: {
+    instruction: 'Point the camera at your friend’s QR code.',
+    foreignCode: 'That isn’t a Yamabiko invite',
+    foreignCodeHint: 'Scan the QR code on your friend’s room screen.',
+    deniedTitle: 'Camera is off',
+    deniedMessage: 'Allow the camera to scan an invite, or type the code instead.',
+  },
+  callEnded: 'Call ended',
+  errors: {
+    room_not_found: { message: 'Room not found', hint: 'Check the code with whoever made the room.' },
+    room_full: {
+      message: 'Room full',
+      hint: 'The host can remove someone to make space, or you can wait for someone to leave.',
+      upgradeHint:
+        'Ask the host to get a plan for {{planMemberCount}} people. It covers everyone, and you can join straight away.',
+    },
+    removed_from_room: {
+      message: 'The host removed you from this room',
+      hint: 'You can still create a room or join another one.',
+    },
+    invalid_display_name: { message: 'That name can’t be used', hint: 'Try a shorter name with ordinary characters.' },
+    rate_limited: { message: 'Too many tries', hint: 'Wait a little, then try again.' },
+    replaced: { message: 'You joined this room again somewhere else', hint: 'Rejoin from Home to talk here.' },
+    unreachable: { message: 'No connection', hint: 'Move to where you have signal, then try again.' },
+  },
+};

@@ -1,0 +1,46 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { CameraRouteParams } from './cameraRoutes';
+import type { DirectRouteParams } from './directRoutes';
+import type { LocationRouteParams } from './locationRoutes';
+import type { PlansRouteParams } from './plansRoutes';
+import type { PocketRouteParams } from './pocketRoutes';
+import type { PowderRouteParams } from './powderRoutes';
+import type { ResortsRouteParams } from './resortsRoutes';
+import type { StaffRouteParams } from './staffRoutes';
+
+export type TabRouteParams = {
+  Home: undefined;
+  Resorts: undefined;
+  Settings: undefined;
+};
+
+type CoreRouteParams = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
+  CreateRoom: undefined;
+  /** Only a tap inside the app may set `joinsImmediately`, because joining can open the microphone. */
+  JoinRoom: { code: string; joinsImmediately?: boolean } | undefined;
+  Call: undefined;
+  DisplayName: undefined;
+  Privacy: undefined;
+  About: undefined;
+};
+
+export type RootRouteParams = CoreRouteParams &
+  CameraRouteParams &
+  DirectRouteParams &
+  LocationRouteParams &
+  PlansRouteParams &
+  PocketRouteParams &
+  PowderRouteParams &
+  ResortsRouteParams &
+  StaffRouteParams;
+
+declare global {
+  // React Navigation reads the route types from this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootRouteParams {}
+  }
+}

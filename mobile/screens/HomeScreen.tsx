@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DirectResumeCard } from '@/components/direct/DirectResumeCard';
+import { ContourBackground } from '@/components/home/ContourBackground';
+import { AllowanceChip } from '@/components/plans/AllowanceChip';
+import { PowderCard } from '@/components/powder/PowderCard';
+import { BroadcastBanner } from '@/components/staff/BroadcastBanner';
+import { Button, Orb, OrbStage, Screen, SpringPressable, Text } from '@/components/ui';
+import { useCallState } from '@/hooks/useCall';
+import { formatRoomCode } from '@/lib/format';
+import { radii, spacing, touchTargets } from '@/theme';
+
+export function HomeScreen() {
+  const { t } = useTranslation('start');
+  const navigation = useNavigation();
+  const isInCall = useCallState((state) => state.phase === 'active');
+  const lastRoomCode = useCallState((state) => state.lastRoom?.code);
+
+  return (
+    <Screen background={<ContourBackground />}>
+      <View style={styles.header}>
+        <Text role="heading" variant="headline" numeric maxScale={1.1}>
+          Yamabiko
+        </Text>
+        <AllowanceChip />
+      </View>
+      <BroadcastBanner />
+      <OrbStage minSize={136}>
+        {(size) => (
+          <SpringPressable
+            onPress={() => navigation.navigate(isInCall ? 'Call' : 'CreateRoom')}
+            style={styles.orbButton}
+          >
+            <Orb
+              size={size}
+              icon={isInCall ? 'call' : 'people'}
+              tone={isInCall ? 'success' : 'primary'}
+              label={isInCall ? t('home.openCall') : t('create.title')}
+              ringCount={1}
+            />
+          </SpringPressable>
+        )}
+      </OrbStage>
+      {lastRoomCode && !isInCall && (
+        <Button
+          variant="tinted"
+          icon="return-up-back"
+          label={t('home.rejoin', { code: formatRoomCode(lastRoomCode) })}
+          onPress={() => navigation.navigate('JoinRoom', { code: lastRoomCode, joinsImmediately: true })}
+        />
+      )}
+      <DirectResumeCard />
+      <Button
+        variant="secondary"
+        icon="scan-outline"
+        label={t('join.title')}
+        onPress={() => navigation.navigate('JoinRoom')}
+      />
+      <PowderCard />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: touchTargets.minimum,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  orbButton: { borderRadius: radii.pill },
+});
