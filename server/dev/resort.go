@@ -70,7 +70,10 @@ func (s *devServer) setUpResort(ctx context.Context) error {
 	if err := s.simulateSkiers(ctx); err != nil {
 		return err
 	}
-	return s.app.Resort.Statuses.IngestAllSources(ctx)
+	if err := s.app.Resort.Statuses.IngestAllSources(ctx); err != nil {
+		s.app.Logger.Warn("ingest fake sites", "error", err)
+	}
+	return nil
 }
 
 type fakeSitesChange struct {
