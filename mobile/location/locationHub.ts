@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { isValidCoordinate } from '@/lib/geometry';
+import { createTaskQueue } from '@/lib/taskQueue';
 import type {
   LocationAccuracy,
   LocationFix,
@@ -11,7 +12,8 @@ import type {
 import type { SystemServices } from '@/services/system';
 
 const MAX_FIX_AGE_MS = 60 * 60_000;
-const MAX_FIX_LEAD_MS = 60_000;
+/** How far in the future a fix may be dated, to allow for clock error. */
+export const MAX_FIX_LEAD_MS = 60_000;
 /** Delivery jitter must not make a fix that is almost due wait for the next one. */
 const INTERVAL_TOLERANCE = 0.05;
 
@@ -57,8 +59,8 @@ export async function createLocationHub(
   }));
   const demands = new Map<LocationDemandName, LocationDemand>();
   const lastFixTimesMs = new Map<LocationDemandName, number>();
+  const enqueueUpdate = createTaskQueue();
   let isStarted = false;
-  let pendingUpdate = Promise.resolve();
 
   async function refreshStatus(): Promise<void> {
     try {
@@ -97,9 +99,7 @@ export async function createLocationHub(
   /** Serialized, so that a slow start cannot overtake a later stop. A failure is retried on foreground. */
   function updateTask(): void {
     if (!isStarted) return;
-    pendingUpdate = pendingUpdate
-      .then(applyDemands)
-      .catch((error: unknown) => logError('updating the location task', error));
+    enqueueUpdate(applyDemands).catch((error: unknown) => logError('updating the location task', error));
   }
 
   function isPossibleFix(fix: LocationFix): boolean {

@@ -21,7 +21,7 @@ const PASSENGER_LIFT_TYPES = new Set([
 ]);
 
 /** Japanese resorts use three grades: green, red and black. */
-const RUN_DIFFICULTIES = new Map<string | undefined, RunDifficulty>([
+const RUN_DIFFICULTIES = new Map<string, RunDifficulty>([
   ['novice', 'easy'],
   ['easy', 'easy'],
   ['intermediate', 'intermediate'],
@@ -78,17 +78,21 @@ function getLiftName(tags: Tags): LocalizedName | undefined {
 }
 
 function classifyPath(tags: Tags, path: Coordinate[]): Omit<SkiFeature, 'id' | 'path'> | null {
-  if (tags.abandoned === 'yes' || tags.disused === 'yes') return null;
-  if (PASSENGER_LIFT_TYPES.has(tags.aerialway ?? '')) {
-    return { kind: 'lift', name: getLiftName(tags) };
-  }
-  if (tags['piste:type']?.split(/\s*;\s*/).includes('downhill')) {
+  // Mappers type tag values freely, some with a full-width keyboard.
+  const getValue = (key: string) => (tags[key] ?? '').normalize('NFKC').trim().toLowerCase();
+  if (getValue('abandoned') === 'yes' || getValue('disused') === 'yes') return null;
+  if (PASSENGER_LIFT_TYPES.has(getValue('aerialway'))) return { kind: 'lift', name: getLiftName(tags) };
+  if (
+    getValue('piste:type')
+      .split(/\s*;\s*/)
+      .includes('downhill')
+  ) {
     return {
-      kind: isRing(path) && tags.area !== 'no' ? 'runArea' : 'run',
-      difficulty: RUN_DIFFICULTIES.get(tags['piste:difficulty']) ?? 'unknown',
+      kind: isRing(path) && getValue('area') !== 'no' ? 'runArea' : 'run',
+      difficulty: RUN_DIFFICULTIES.get(getValue('piste:difficulty')) ?? 'unknown',
     };
   }
-  return tags.landuse === 'winter_sports' && isRing(path) ? { kind: 'skiArea' } : null;
+  return getValue('landuse') === 'winter_sports' && isRing(path) ? { kind: 'skiArea' } : null;
 }
 
 function listElementPaths({ type, tags, geometry, members }: OverpassElement): Coordinate[][] {

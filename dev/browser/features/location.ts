@@ -1,3 +1,4 @@
+import mapTiles from '@/assets/mapTiles/index.json';
 import type { Coordinate } from '@/lib/geometry';
 import { listResortLifts, RESORTS } from '@/lib/resortCatalog';
 import type { LocationPermissions, LocationServices } from '@/services/location';
@@ -78,7 +79,7 @@ export function createBrowserLocation({ clock, appState }: BrowserCore) {
   selectLocation(locationNames[0]);
 
   return {
-    services: { locationProvider: provider, mapTiles: {}, NativeMap: null },
+    services: { locationProvider: provider, mapTiles, NativeMap: null },
     controls,
     panelItems: [
       { kind: 'select', label: 'Location', options: locationNames, onChange: selectLocation },

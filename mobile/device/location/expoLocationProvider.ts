@@ -2,7 +2,8 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 
 import type { LocationFix, LocationProvider, LocationUpdateOptions } from '@/services/location';
-import type { PermissionStatus } from '@/services/system';
+
+import { enqueuePrompt, toPermissionStatus } from '../permissions';
 
 const TASK_NAME = 'yamabiko-location';
 const MAX_CACHED_FIX_AGE_MS = 5 * 60_000;
@@ -27,12 +28,6 @@ TaskManager.defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, asyn
 /** An unknown accuracy becomes -1, which is how iOS marks an invalid fix. */
 function convertLocation({ coords, timestamp }: Location.LocationObject): LocationFix {
   return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy ?? -1, atMs: Math.round(timestamp) };
-}
-
-function convertPermission({ status, canAskAgain }: Location.PermissionResponse): PermissionStatus {
-  if (status === 'granted') return 'granted';
-  if (status === 'undetermined') return 'undetermined';
-  return canAskAgain ? 'denied' : 'blocked';
 }
 
 async function startUpdates({ intervalMs, accuracy, notification }: LocationUpdateOptions): Promise<void> {
@@ -60,13 +55,14 @@ async function startUpdates({ intervalMs, accuracy, notification }: LocationUpda
 export const expoLocationProvider: LocationProvider = {
   async getPermissions() {
     return {
-      foreground: convertPermission(await Location.getForegroundPermissionsAsync()),
-      background: convertPermission(await Location.getBackgroundPermissionsAsync()),
+      foreground: toPermissionStatus(await Location.getForegroundPermissionsAsync()),
+      background: toPermissionStatus(await Location.getBackgroundPermissionsAsync()),
     };
   },
   async requestPermission(scope) {
-    if (scope === 'foreground') await Location.requestForegroundPermissionsAsync();
-    else await Location.requestBackgroundPermissionsAsync();
+    await enqueuePrompt(
+      scope === 'foreground' ? Location.requestForegroundPermissionsAsync : Location.requestBackgroundPermissionsAsync,
+    );
   },
   isEnabled: () => Location.hasServicesEnabledAsync(),
   async getCurrentFix() {
