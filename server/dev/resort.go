@@ -56,6 +56,7 @@ func (s *devServer) configureResort(context.Context) error {
 	mux := http.NewServeMux()
 	fakeSites = fakeresorts.NewSites(s.options.Clock.Now)
 	fakeSites.RegisterRoutes(mux)
+	registerPowderUpstream(mux)
 	s.options.Upstream = upstreamtest.NewClient(mux)
 	return nil
 }
