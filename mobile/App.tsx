@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppProviders } from '@/components/app/AppProviders';
 import { CrashScreen } from '@/components/app/CrashScreen';
 import { StartupErrorScreen } from '@/components/app/StartupErrorScreen';
+import { RecordingNotices } from '@/components/camera/RecordingNotices';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Runtime } from '@/runtime/types';
 import { colors } from '@/theme';
@@ -23,6 +24,7 @@ function LoadedApp({ runtimePromise }: AppProps) {
 
   return (
     <AppProviders runtime={runtime}>
+      <RecordingNotices />
       <ErrorBoundary
         FallbackComponent={CrashScreen}
         onError={(error) => runtime.services.logError('rendering a screen', error)}

@@ -22,17 +22,18 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   return (
-    <View
-      style={[styles.container, { paddingBottom: Math.max(insets.bottom - spacing.xs, spacing.sm) }]}
-      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-    >
+    <View style={styles.container} onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}>
       <LinearGradient
         colors={[applyOpacity(colors.background, 0), colors.background]}
         locations={[0, 0.6]}
         style={styles.fade}
       />
       <ReturnToCallBar />
-      <BlurView tint="dark" intensity={40} style={styles.blur}>
+      <BlurView
+        tint="dark"
+        intensity={40}
+        style={[styles.blur, { marginBottom: Math.max(insets.bottom - spacing.xs, spacing.sm) }]}
+      >
         <View style={styles.pill}>
           <View role="tablist" style={styles.tabs}>
             <SlidingIndicator
@@ -73,7 +74,7 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.screen,
     pointerEvents: 'box-none',
   },
   fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },

@@ -1,4 +1,5 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -17,7 +18,9 @@ import { InfoCallAction } from '@/components/resorts/InfoCallAction';
 import { GuideCallCard } from '@/components/staff/GuideCallCard';
 import { Screen, useIsCompactHeight, useIsLargeText } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
-import { spacing } from '@/theme';
+import { applyOpacity, colors, spacing } from '@/theme';
+
+const FADE_COLORS = [applyOpacity(colors.background, 0), colors.background] as const;
 
 /** Removes this screen, and every screen opened from it, when the call ends. */
 function useCloseWhenCallEnds(): void {
@@ -86,6 +89,7 @@ export function CallScreen() {
         {areCardsScrolling && cards}
       </ScrollView>
       <View style={styles.notice}>
+        <LinearGradient colors={FADE_COLORS} style={styles.fade} />
         <CallNotice />
       </View>
       {!isOutOfMinutes && <TalkStage />}
@@ -102,8 +106,10 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.md,
   },
-  notice: { paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
+  notice: { paddingHorizontal: spacing.screen },
+  // Softens the edge where the details scroll out of view.
+  fade: { position: 'absolute', left: 0, right: 0, top: -spacing.lg, height: spacing.lg, pointerEvents: 'none' },
   actions: { flexDirection: 'row', justifyContent: 'space-around' },
 });

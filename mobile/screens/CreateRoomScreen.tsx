@@ -6,13 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { RoomSizeHint } from '@/components/plans/RoomSizeHint';
 import { describeCallError } from '@/components/room/describeCallError';
 import { RoomInvite, RoomInviteSkeleton } from '@/components/room/RoomInvite';
-import { Badge, Button, ErrorState, Screen, ScreenHeader, Text, TextField } from '@/components/ui';
+import { Badge, Button, ErrorState, Glow, Screen, ScreenHeader, Text, TextField } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
 import { useDisplayNameField } from '@/hooks/useDisplayNameField';
 import { useRoomEntry } from '@/hooks/useRoomEntry';
 import { useShareInvite } from '@/hooks/useShareInvite';
 import { useRuntime } from '@/runtime/RuntimeContext';
-import { spacing } from '@/theme';
+import { colors, spacing } from '@/theme';
+
+const GLOW_SIZE = 560;
 
 function CreatedRoom() {
   const { t } = useTranslation('start');
@@ -29,6 +31,11 @@ function CreatedRoom() {
   return (
     <Screen
       header={<ScreenHeader title={t('create.createdTitle')} />}
+      background={
+        <View style={styles.glowArea}>
+          <Glow size={GLOW_SIZE} color={colors.primary} />
+        </View>
+      }
       footer={
         <>
           <Button
@@ -112,6 +119,7 @@ export function CreateRoomScreen() {
 }
 
 const styles = StyleSheet.create({
+  glowArea: { height: '60%' },
   form: { gap: spacing.xl, paddingTop: spacing.sm },
   hints: { alignItems: 'center', gap: spacing.xxs },
 });

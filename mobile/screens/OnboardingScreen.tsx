@@ -40,7 +40,8 @@ export function OnboardingScreen() {
   }
 
   return (
-    <Screen background={<ContourBackground />} header={<StepProgress stepNumber={stepNumber} />}>
+    <Screen background={<ContourBackground />}>
+      <StepProgress stepNumber={stepNumber} />
       {stepNumber === 1 ? (
         <OnboardingStep
           icon="mic"
@@ -57,7 +58,7 @@ export function OnboardingScreen() {
 }
 
 const styles = StyleSheet.create({
-  progress: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.screen, paddingTop: spacing.screen },
+  progress: { flexDirection: 'row', gap: 6, paddingTop: spacing.md },
   segment: { flex: 1, height: 4, borderRadius: radii.pill, backgroundColor: colors.track },
   reached: { backgroundColor: colors.primary },
 });

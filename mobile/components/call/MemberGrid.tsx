@@ -22,7 +22,7 @@ function useTileSize(tileCount: number): TileSize {
 
   return {
     width: Math.floor(Math.min(gridWidth / columnCount, rowCount === 1 ? MAX_TILE_WIDTH * textScale : Infinity)),
-    avatarSize: rowCount > 1 || isCompact ? 42 : 56,
+    avatarSize: rowCount > 1 || isCompact ? 44 : 54,
   };
 }
 

@@ -47,7 +47,7 @@ export function MemberTile({ member, width, avatarSize, onPress }: MemberTilePro
         {member.recording && <AvatarMarker icon="videocam" color="error" corner="top" />}
         {!isIconInline && <AvatarMarker icon={icon} color={colorName} corner="bottom" />}
       </View>
-      <Text weight="semibold" numberOfLines={1} maxScale={TILE_MAX_TEXT_SCALE} style={{ maxWidth: width - spacing.xs }}>
+      <Text weight="semibold" numberOfLines={1} maxScale={TILE_MAX_TEXT_SCALE} style={{ maxWidth: width - spacing.sm }}>
         {name}
       </Text>
       <View style={styles.status}>
@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     borderColor: colors.background,
     backgroundColor: colors.surfaceRaised,
   },
-  status: { flexDirection: 'row', alignItems: 'center', gap: 3, paddingHorizontal: spacing.xxs },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { normalizeRoomCode, ROOM_CODE_LENGTH } from '@/lib/roomCode';
-import { colors, radii, spacing } from '@/theme';
+import { colors, spacing } from '@/theme';
 
 interface RoomCodeFieldProps {
   code: string;
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     height: 64,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.field,
+    borderRadius: 14,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { Glow, Skeleton, Text } from '@/components/ui';
+import { Skeleton, Text } from '@/components/ui';
 import { formatRoomCode } from '@/lib/format';
 import { buildInviteLink } from '@/lib/roomCode';
 import { useRuntime } from '@/runtime/RuntimeContext';
@@ -26,16 +26,13 @@ export function RoomInvite({ code }: { code: string }) {
 
   return (
     <View style={styles.invite}>
-      <View style={styles.cardFrame}>
-        <Glow size={size * 1.9} color={colors.primary} />
-        <View
-          accessible
-          role="img"
-          aria-label={t('invite.qrLabel')}
-          style={[styles.card, { width: size, height: size, borderRadius: size * CARD_RADIUS_RATIO }]}
-        >
-          <QRCode value={buildInviteLink(apiUrl, code)} size={size * QR_SIZE_RATIO} color={colors.background} />
-        </View>
+      <View
+        accessible
+        role="img"
+        aria-label={t('invite.qrLabel')}
+        style={[styles.card, styles.cardFrame, { width: size, height: size, borderRadius: size * CARD_RADIUS_RATIO }]}
+      >
+        <QRCode value={buildInviteLink(apiUrl, code)} size={size * QR_SIZE_RATIO} color={colors.background} />
       </View>
       <Text variant="label" maxScale={1.5}>
         {t('code.label')}

@@ -46,7 +46,7 @@ export function ScreenHeader({
       </View>
       <View style={styles.center}>
         {center ?? (
-          <Text role="heading" variant="subheadline" align="center" maxScale={1.2} numberOfLines={2}>
+          <Text role="heading" variant="bodyLarge" weight="extrabold" align="center" maxScale={1.2} numberOfLines={2}>
             {title}
           </Text>
         )}

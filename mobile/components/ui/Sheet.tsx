@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '@/theme';
 
+import { useIsCompactHeight } from './contexts';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -43,6 +44,7 @@ export function Sheet({ visible, onClose, title, children, pinned }: SheetProps)
   const modalRef = useRef<BottomSheetModal>(null);
   // BottomSheetModal never opens again after `dismiss` is called while it is closed.
   const isPresentedRef = useRef(false);
+  const isCompact = useIsCompactHeight();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
 
@@ -85,7 +87,12 @@ export function Sheet({ visible, onClose, title, children, pinned }: SheetProps)
         <View>
           <View style={styles.header}>
             <View style={styles.titleRow}>
-              <Text role="heading" variant="headline" maxScale={1.25} style={styles.title}>
+              <Text
+                role="heading"
+                variant={isCompact ? 'subheadline' : 'headline'}
+                maxScale={1.25}
+                style={styles.title}
+              >
                 {title}
               </Text>
               <IconButton icon="close" label={t('close')} onPress={onClose} />

@@ -7,7 +7,7 @@ export const start = {
   },
   home: { openCall: 'Open call', rejoin: 'Rejoin {{code}}' },
   name: {
-    question: 'What do friends call you?',
+    question: 'What’s your name?',
     label: 'Your name',
     placeholder: 'First name or nickname',
     hint: 'Only people in your room see it.',

@@ -52,7 +52,7 @@ export const call: typeof en = {
     onHoldDetail: 'ほかのアプリが音声を使用中',
     listenOnly: '聞くだけ',
     listenOnlyDetail: '話すにはマイクを許可',
-    mutedAll: '{{name}}さんが全員をミュートしました',
+    mutedAll: '{{name}}さんが全員をミュート',
     mutedAllBySelf: '全員をミュートしました',
   },
   remove: {

@@ -5,17 +5,17 @@ export const settings: typeof en = {
   sections: { location: '位置情報', calls: '通話', more: 'その他' },
   profile: {
     addName: '名前を登録',
-    subtitle: '通話で仲間に表示される名前',
+    subtitle: '仲間に表示される名前',
     appliesToNextCall: '新しい名前は次の通話から表示されます。',
     discardTitle: '変更を破棄しますか？',
-    discardMessage: '新しい名前はまだ保存されていません。',
+    discardMessage: 'まだ保存されていません。',
     discard: '破棄',
     keepEditing: '編集を続ける',
   },
   language: { title: '言語', system: '端末の設定に合わせる', en: 'English', ja: '日本語' },
   privacy: {
-    title: 'プライバシーとデータ',
-    headline: '登録不要、残すのは最小限',
+    title: 'プライバシー',
+    headline: '残すデータは最小限',
     introduction: 'サーバーはこの端末をランダムな番号でのみ識別します。最寄りのスキー場の判定は端末内で行います。',
     seenBy: '見える人',
     deleted: '削除',
@@ -23,7 +23,7 @@ export const settings: typeof en = {
       voice: {
         title: '音声',
         note: 'サーバー経由、またはダイレクトモードでは端末間で直接届きます。仲間の動画に入ることがあり、撮影時には音でお知らせします。',
-        seenBy: '同じルームの人（通話中のみ）',
+        seenBy: '同じルームの人',
         deleted: 'サーバーには保存しません',
       },
       name: {

@@ -9,7 +9,7 @@ export const start: typeof en = {
   },
   home: { openCall: '通話を開く', rejoin: '{{code}} に再参加' },
   name: {
-    question: 'なんて呼ばれてる？',
+    question: 'お名前は？',
     label: '名前',
     placeholder: '名前やニックネーム',
     hint: '同じルームの人にだけ表示されます。',
@@ -41,7 +41,7 @@ export const start: typeof en = {
     leavesCall: '参加すると今の通話から退出します',
   },
   scan: {
-    instruction: '仲間のQRコードにカメラを向けてください。',
+    instruction: '仲間のQRコードを写してください。',
     foreignCode: 'Yamabikoの招待ではありません',
     foreignCodeHint: '仲間のルーム画面にあるQRコードを読み取ってください。',
     deniedTitle: 'カメラがオフです',

@@ -1,0 +1,88 @@
+import { createRoom, joinRoom, submitRoomCode } from '../support/call';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+
+test('Onboarding and Home', async ({ openPhone }) => {
+  const phone = await openPhone('Host', { isFreshInstall: true });
+  await captureScreen(phone, 'onboarding-microphone');
+  await phone.page.evaluate(() => window.yamabiko.runtime.settings.setState({ hasCompletedOnboarding: true }));
+  await captureScreen(phone, 'home');
+  await phone.findButton('Create room').click();
+  await captureScreen(phone, 'create-name');
+});
+
+test('Create room', async ({ openPhone }) => {
+  const phone = await openPhone('Host');
+  await phone.setSignal(false);
+  await phone.findButton('Create room').click();
+  await expect(phone.findButton('Try again')).toBeVisible();
+  await captureScreen(phone, 'create-offline');
+
+  await phone.setSignal(true);
+  await phone.page.route('**/rooms', () => undefined);
+  await phone.findButton('Try again').click();
+  await captureScreen(phone, 'create-loading');
+  await phone.findButton('Back').click();
+  await phone.page.unrouteAll();
+
+  await phone.findButton('Create room').click();
+  await expect(phone.findButton('Go to call')).toBeVisible();
+  await captureScreen(phone, 'create');
+  await phone.findButton('Go to call').click();
+  await phone.findButton('Leave').click();
+  await captureScreen(phone, 'home-rejoin');
+});
+
+test('Join room refusals', async ({ openPhone }) => {
+  const code = await createRoom(await openPhone('Host'));
+  await joinRoom(await openPhone('Guest'), code);
+  const phone = await openPhone('Third');
+
+  await submitRoomCode(phone, 'K7M4QZ');
+  await expect(phone.findText('Room not found')).toBeVisible();
+  await captureScreen(phone, 'join-not-found');
+
+  await phone.findButton('Back').click();
+  await submitRoomCode(phone, code);
+  await expect(phone.findText('Room full')).toBeVisible();
+  await captureScreen(phone, 'join-full');
+});
+
+test('Join room input', async ({ openPhone }) => {
+  const phone = await openPhone('Guest');
+  await phone.findButton('Join room').click();
+  await captureScreen(phone, 'join');
+
+  await phone.page.getByRole('radio', { name: 'Scan QR' }).click();
+  await captureScreen(phone, 'join-scan');
+  await phone.page.evaluate(() => window.yamabiko.showQrCode('Lift ticket'));
+  await captureScreen(phone, 'join-scan-foreign-code');
+
+  await phone.page.evaluate(() => (window.yamabiko.permissions.statuses.camera = 'blocked'));
+  await phone.setLocked(false);
+  await captureScreen(phone, 'join-scan-denied');
+});
+
+test('Settings', async ({ openPhone }) => {
+  const phone = await openPhone('Twenty Character Nam');
+  await phone.page.getByRole('tab', { name: 'Settings' }).click();
+  await captureScreen(phone, 'settings');
+
+  await phone.findButton(/^Twenty Character Nam/).click();
+  await phone.page.getByRole('textbox', { name: 'Your name' }).fill('Twenty-one characters');
+  await captureScreen(phone, 'settings-name');
+  await phone.findButton('Back').click();
+  await captureScreen(phone, 'settings-name-discard');
+  await phone.findButton('Discard').click();
+
+  await phone.findButton(/^Language/).click();
+  await captureScreen(phone, 'settings-language');
+  await phone.findButton('Close').click();
+
+  await phone.findButton('Privacy and data').click();
+  await captureScreen(phone, 'privacy');
+  await phone.findButton('Back').click();
+
+  await phone.findButton('About').click();
+  await captureScreen(phone, 'about');
+});
