@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { REPOSITORY_ROOT } from '../../scripts/lib/paths';
+import { expectAccessibleScreen } from './accessibility';
 import type { Phone } from './Phone';
 
 const SMALL = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
@@ -33,7 +34,7 @@ async function applyVariant({ page }: Phone, variantName: VariantName): Promise<
 
 /**
  * Saves the current screen as `screenshots/<variant>/<screenName>.png` in every variant, or in those listed in
- * `SCREENSHOT_VARIANTS`, and returns to English.
+ * `SCREENSHOT_VARIANTS`, then returns to English and checks the screen with axe.
  */
 export async function captureScreen(phone: Phone, screenName: string): Promise<void> {
   const variantNames = (process.env.SCREENSHOT_VARIANTS?.split(',') ?? Object.keys(VARIANTS)) as VariantName[];
@@ -42,4 +43,5 @@ export async function captureScreen(phone: Phone, screenName: string): Promise<v
     await phone.page.screenshot({ path: path.join(REPOSITORY_ROOT, 'screenshots', variantName, `${screenName}.png`) });
   }
   await applyVariant(phone, 'en-regular');
+  await expectAccessibleScreen(phone, screenName);
 }

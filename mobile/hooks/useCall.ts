@@ -19,13 +19,17 @@ export function useIsTalking(member: Pick<CallMember, 'participantId'>): boolean
   return useCallState((state) => state.talkingParticipantIds.includes(member.participantId));
 }
 
+type MemberIdentity = Pick<CallMember, 'participantId' | 'isSelf'>;
+
 /** A member's colour on every screen. Colours follow the order of joining, so no two members share one. */
-export function useMemberColor(member: Pick<CallMember, 'participantId' | 'isSelf'>): string {
-  const index = useCallState((state) =>
-    state.members
-      .filter(({ isSelf }) => !isSelf)
-      .findIndex(({ participantId }) => participantId === member.participantId),
-  );
+export function getMemberColor(members: readonly CallMember[], member: MemberIdentity): string {
   if (member.isSelf) return colors.primary;
+  const index = members
+    .filter(({ isSelf }) => !isSelf)
+    .findIndex(({ participantId }) => participantId === member.participantId);
   return memberColors[index % memberColors.length] ?? colors.inactive;
+}
+
+export function useMemberColor(member: MemberIdentity): string {
+  return useCallState((state) => getMemberColor(state.members, member));
 }

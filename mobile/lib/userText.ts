@@ -2,8 +2,8 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 export const DISPLAY_NAME_MAX_LENGTH = 20;
 
-/** Control characters, line and paragraph separators, and text direction overrides and isolates. */
-const FORBIDDEN_CHARACTER_PATTERN = /[\p{Cc}\u2028\u2029\u202A-\u202E\u2066-\u2069]/u;
+/** Control characters, line and paragraph separators, and the characters that set text direction. */
+const FORBIDDEN_CHARACTER_PATTERN = /[\p{Cc}\u061C\u200E\u200F\u2028-\u202E\u2066-\u2069]/u;
 
 export type TextProblem = 'empty' | 'tooLong' | 'forbiddenCharacter';
 
