@@ -1,0 +1,35 @@
+import { spawnSync } from 'node:child_process';
+import path from 'node:path';
+
+import { REPOSITORY_ROOT } from '../lib/paths';
+
+/** Inside the repository, so that a project copied here resolves the installed packages. */
+export const WORK_DIRECTORY = path.join(REPOSITORY_ROOT, 'build/check-native');
+export const MOBILE_DIRECTORY = path.join(REPOSITORY_ROOT, 'mobile');
+export const DEV_PHONE_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/phone');
+export const API_HOST = 'calls.example.com';
+
+const BUILD_ENVIRONMENT = {
+  CI: '1',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_NO_GIT_STATUS: '1',
+  EXPO_PUBLIC_API_URL: `https://${API_HOST}`,
+  GOOGLE_MAPS_API_KEY: 'check-native-key',
+};
+
+/** Returns the standard output. The error of a failed command carries all of its output. */
+export function runCommand(command: string, args: string[], workingDirectory = REPOSITORY_ROOT): string {
+  const { status, stdout, stderr, error } = spawnSync(command, args, {
+    cwd: workingDirectory,
+    env: { ...process.env, ...BUILD_ENVIRONMENT },
+    encoding: 'utf8',
+    maxBuffer: Infinity,
+  });
+  if (status !== 0) throw new Error(`${command} ${args.join(' ')} failed: ${error?.message ?? stdout + stderr}`);
+  return stdout;
+}
+
+export function runExpo(args: string[], projectRoot: string): string {
+  return runCommand(process.execPath, [require.resolve('expo/bin/cli'), ...args], projectRoot);
+}

@@ -1,0 +1,34 @@
+import { mkdirSync, rmSync } from 'node:fs';
+
+import { checkAutolinking, checkPatches } from './autolinking';
+import { checkDevelopmentBundle, checkProductionBundles } from './bundles';
+import { checkCodec } from './codec';
+import { WORK_DIRECTORY } from './commands';
+import { checkNativeProjects } from './nativeProjects';
+
+const checks: [description: string, runCheck: () => unknown][] = [
+  ['The library patches are applied', checkPatches],
+  ['The C++ Opus codec passes its tests', checkCodec],
+  ['Both projects link the native modules', checkAutolinking],
+  ['The iOS and Android projects declare what the app uses', checkNativeProjects],
+  ['The production bundles hold nothing from dev/ and fit the size limit', checkProductionBundles],
+  ['The development build bundles', checkDevelopmentBundle],
+];
+
+async function runChecks(): Promise<void> {
+  rmSync(WORK_DIRECTORY, { recursive: true, force: true });
+  mkdirSync(WORK_DIRECTORY, { recursive: true });
+  for (const [description, runCheck] of checks) {
+    try {
+      await runCheck();
+      console.log(`PASS ${description}`);
+    } catch (error) {
+      console.error(`FAIL ${description}\n${error instanceof Error ? error.message : error}`);
+      process.exitCode = 1;
+    }
+  }
+  if (process.exitCode) console.error(`The generated files are in ${WORK_DIRECTORY}`);
+  else rmSync(WORK_DIRECTORY, { recursive: true });
+}
+
+void runChecks();
