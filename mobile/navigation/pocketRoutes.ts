@@ -1,5 +1,7 @@
+import { ExternalButtonScreen } from '@/screens/ExternalButtonScreen';
+
 import type { ScreenMap } from './screenMap';
 
-export type PocketRouteParams = Record<never, undefined>;
+export type PocketRouteParams = { ExternalButton: undefined };
 
-export const pocketScreens: ScreenMap<PocketRouteParams> = {};
+export const pocketScreens: ScreenMap<PocketRouteParams> = { ExternalButton: ExternalButtonScreen };

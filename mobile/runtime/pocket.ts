@@ -1,9 +1,15 @@
+import { createExternalButton, type ExternalButtonController } from '@/pocket/externalButton';
+import { startInterruptionHandling } from '@/pocket/interruptions';
+import { startLiveStatus } from '@/pocket/liveStatus';
+
 import type { RuntimeWith } from './types';
 
-export interface PocketRuntime {}
+export interface PocketRuntime {
+  externalButton: ExternalButtonController;
+}
 
-export async function createPocketRuntime(
-  _runtime: RuntimeWith<'call' | 'plans' | 'location'>,
-): Promise<PocketRuntime> {
-  return {};
+export async function createPocketRuntime(runtime: RuntimeWith<'call' | 'plans' | 'location'>): Promise<PocketRuntime> {
+  startLiveStatus(runtime);
+  startInterruptionHandling(runtime);
+  return { externalButton: await createExternalButton(runtime) };
 }

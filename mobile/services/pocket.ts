@@ -73,7 +73,9 @@ export interface Bluetooth {
   subscribeToDisconnects(listener: (deviceId: string) => void): Unsubscribe;
 }
 
-export type MediaKey = 'MediaPlayPause' | 'MediaTrackNext' | 'MediaTrackPrevious';
+export const MEDIA_KEYS = ['MediaPlayPause', 'MediaTrackNext', 'MediaTrackPrevious'] as const;
+
+export type MediaKey = (typeof MEDIA_KEYS)[number];
 
 /** Media keys arrive while the phone is locked too, but only while the app plays audio. They report no release. */
 export interface MediaKeys {

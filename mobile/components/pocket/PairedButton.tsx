@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Banner, Button, ConfirmSheet, ListRow, Text } from '@/components/ui';
+import { useExternalButton, useExternalButtonState, useFormatButtonName } from '@/hooks/useExternalButton';
+import { isKeyboardKey, type ExternalButton } from '@/pocket/externalButtonState';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { spacing } from '@/theme';
+
+import { ButtonTest } from './ButtonTest';
+
+function LockScreenRow({ button }: { button: ExternalButton }) {
+  const { t } = useTranslation('pocket');
+  const worksDetail = button.kind === 'smart' ? t('paired.worksLockedDetail') : t('paired.mediaKeyDetail');
+  const needsScreen = isKeyboardKey(button);
+
+  return (
+    <ListRow
+      icon={needsScreen ? 'warning-outline' : 'lock-closed-outline'}
+      iconColor={needsScreen ? 'warning' : 'success'}
+      title={needsScreen ? t('paired.needsScreen') : t('paired.worksLocked')}
+      subtitle={needsScreen ? t('paired.needsScreenDetail') : worksDetail}
+      divider={false}
+    />
+  );
+}
+
+export function PairedButton({ button }: { button: ExternalButton }) {
+  const { t } = useTranslation(['pocket', 'common']);
+  const { permissions } = useRuntime().services;
+  const { forgetButton } = useExternalButton();
+  const name = useFormatButtonName()(button);
+  const connection = useExternalButtonState((state) => state.connection ?? 'ready');
+  const [isConfirmingForget, setIsConfirmingForget] = useState(false);
+  const isUsable = connection === 'connected' || connection === 'ready';
+  const settingsAction = { label: t('common:openSettings'), onPress: () => void permissions.openSystemSettings() };
+
+  return (
+    <>
+      <View style={styles.identity}>
+        <Text role="heading" variant="headline" align="center" numberOfLines={2}>
+          {name}
+        </Text>
+        <Badge
+          label={t(`connection.${connection}`)}
+          icon={isUsable ? 'checkmark' : 'bluetooth'}
+          tone={isUsable ? 'success' : 'warning'}
+        />
+      </View>
+      <ButtonTest isUsable={isUsable} hint={connection === 'connecting' ? t('paired.outOfRange') : undefined} />
+      {!isUsable && connection !== 'connecting' && (
+        <Banner
+          icon="bluetooth"
+          title={t(`bluetooth.${connection}.title`)}
+          message={t(`bluetooth.${connection}.message`)}
+          action={connection === 'denied' ? settingsAction : undefined}
+        />
+      )}
+      <View>
+        <ListRow icon="headset-outline" title={t('paired.withEarphones')} subtitle={t('paired.togglesMute')} />
+        <ListRow
+          icon="volume-high-outline"
+          title={t('paired.withoutEarphones')}
+          subtitle={button.reportsRelease ? t('paired.holdToTalk') : t('paired.clickToTalk')}
+        />
+        <LockScreenRow button={button} />
+      </View>
+      <Button label={t('paired.forget')} variant="destructive" onPress={() => setIsConfirmingForget(true)} />
+      <ConfirmSheet
+        destructive
+        visible={isConfirmingForget}
+        title={t('paired.forgetTitle', { name })}
+        message={t('paired.forgetMessage')}
+        confirmLabel={t('paired.forgetConfirm')}
+        onConfirm={forgetButton}
+        onClose={() => setIsConfirmingForget(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
+});
