@@ -51,10 +51,6 @@ func run(ctx context.Context) error {
 	if err := prepareStores(ctx, &options.Config); err != nil {
 		return err
 	}
-	listener, err := net.Listen("tcp", fmt.Sprintf(":%d", options.Config.Port))
-	if err != nil {
-		return fmt.Errorf("port %d is not available: free it or set PORT (%w)", options.Config.Port, err)
-	}
 
 	s := &devServer{options: options}
 	if err := runSteps(ctx, s.configureEntitlement, s.configureResort, s.configurePowder, s.configureStaff); err != nil {
@@ -64,6 +60,10 @@ func run(ctx context.Context) error {
 		return err
 	}
 	defer s.app.Close()
+	listener, err := s.app.Listen()
+	if err != nil {
+		return err
+	}
 	s.routes = s.app.Router.Engine.Group("/dev")
 	if err := runSteps(ctx, s.setUpEntitlement, s.setUpResort, s.setUpPowder, s.setUpStaff); err != nil {
 		return err

@@ -23,12 +23,11 @@ func newServeCommand() *cobra.Command {
 }
 
 func serve(cmd *cobra.Command, a *app.App, _ []string) error {
-	settings := a.Options.Config
-	listener, err := net.Listen("tcp", fmt.Sprintf(":%d", settings.Port))
+	listener, err := a.Listen()
 	if err != nil {
-		return fmt.Errorf("listen on PORT: %w", err)
+		return err
 	}
-	metricsListener, err := net.Listen("tcp", settings.MetricsAddress)
+	metricsListener, err := net.Listen("tcp", a.Options.Config.MetricsAddress)
 	if err != nil {
 		return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
 	}

@@ -11,6 +11,7 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"yamabiko/server/internal/config"
+	"yamabiko/server/internal/realtime"
 	"yamabiko/server/internal/upstream"
 )
 
@@ -19,6 +20,7 @@ import (
 type Options struct {
 	Config      config.Config
 	Entitlement EntitlementOptions
+	Call        CallOptions
 	Resort      ResortOptions
 	Powder      PowderOptions
 	Staff       StaffOptions
@@ -42,6 +44,7 @@ func LoadOptions(environment map[string]string) (Options, error) {
 	if err != nil {
 		return Options{}, fmt.Errorf("invalid settings: %w", err)
 	}
+	options.Call.Socket = realtime.DefaultSettings()
 	options.Clock = clockwork.NewRealClock()
 	options.Logger = slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: options.Config.LogLevel}))
 	options.Upstream = upstream.NewClient(upstream.Options{RequestInterval: upstream.DefaultRequestInterval})

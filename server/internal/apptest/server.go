@@ -16,6 +16,7 @@ import (
 
 	"yamabiko/server/internal/app"
 	"yamabiko/server/internal/database/databasetest"
+	"yamabiko/server/internal/realtime"
 	"yamabiko/server/internal/upstream/upstreamtest"
 )
 
@@ -63,6 +64,8 @@ func StartServer(t testing.TB, configure ...func(options *app.Options)) *Server 
 	options.Clock = clockwork.NewFakeClockAt(StartTime)
 	options.Logger = slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
 	options.Upstream = upstreamtest.NewClient(http.NotFoundHandler())
+	// Test clients send no heartbeats.
+	options.Call.Socket = realtime.Settings{JoinTimeout: time.Hour, SilenceTimeout: time.Hour}
 	for _, apply := range configure {
 		apply(&options)
 	}

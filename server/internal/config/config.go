@@ -13,6 +13,9 @@ const minTokenSecretLength = 32
 // Config holds the core settings, read from the environment. docs/operations.md describes each one.
 type Config struct {
 	Port           int        `env:"PORT" envDefault:"8080"`
+	ListenHost     string     `env:"LISTEN_HOST"`
+	TLSCertFile    string     `env:"TLS_CERT_FILE"`
+	TLSKeyFile     string     `env:"TLS_KEY_FILE"`
 	MetricsAddress string     `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9090"`
 	PublicURL      url.URL    `env:"PUBLIC_URL,required,notEmpty"`
 	TokenSecret    string     `env:"TOKEN_SECRET,required,notEmpty"`
@@ -35,6 +38,9 @@ func (c Config) Validate() error {
 	var errs []error
 	if c.Port < 0 || c.Port > 65535 {
 		errs = append(errs, fmt.Errorf("PORT must be between 0 and 65535, got %d", c.Port))
+	}
+	if (c.TLSCertFile == "") != (c.TLSKeyFile == "") {
+		errs = append(errs, errors.New("TLS_CERT_FILE and TLS_KEY_FILE must be set together"))
 	}
 	if len(c.TokenSecret) < minTokenSecretLength {
 		errs = append(errs, fmt.Errorf("TOKEN_SECRET must have at least %d characters", minTokenSecretLength))
