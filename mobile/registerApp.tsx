@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { Fragment, type ComponentType, type PropsWithChildren } from 'react';
 
 import { App } from '@/App';
 import { createRuntime } from '@/runtime/createRuntime';
@@ -6,8 +7,15 @@ import type { Runtime } from '@/runtime/types';
 import type { Services } from '@/services';
 
 /** The runtime starts here and not in a component, because a background launch mounts none. */
-export function registerApp(services: Services): Promise<Runtime> {
+export function registerApp(
+  services: Services,
+  Wrapper: ComponentType<PropsWithChildren> = Fragment,
+): Promise<Runtime> {
   const runtimePromise = createRuntime(services);
-  registerRootComponent(() => <App runtimePromise={runtimePromise} />);
+  registerRootComponent(() => (
+    <Wrapper>
+      <App runtimePromise={runtimePromise} />
+    </Wrapper>
+  ));
   return runtimePromise;
 }

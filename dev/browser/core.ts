@@ -12,7 +12,7 @@ import { MARKER_FREQUENCIES_HZ } from '../fakes/testVoice';
 import { createWasmCodec } from '../fakes/wasmCodec';
 import { BrowserAudioDevice } from './BrowserAudioDevice';
 import type { BrowserCore, PanelItem } from './feature';
-import { installFontScale } from './fontScale';
+import { setFontScale } from './fontScale';
 import type { BrowserSetup } from './setup';
 
 const EARPHONES_ROUTE: AudioRoute = { kind: 'earphones', name: 'Earphones' };
@@ -48,8 +48,6 @@ export async function createBrowserCore(setup: BrowserSetup) {
   const links = new FakeLinks();
   links.initialUrl = setup.initialUrl;
   const { QrScanner, showQrCode } = createFakeQrScanner();
-
-  const setFontScale = installFontScale();
 
   const services = {
     platform: setup.platform,

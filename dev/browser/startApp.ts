@@ -10,6 +10,7 @@ import { createBrowserResorts } from './features/resorts';
 import { createBrowserPowder } from './features/powder';
 import { createBrowserStaff } from './features/staff';
 import { createBrowserDirect } from './features/direct';
+import { FontScaleProvider } from './fontScale';
 import { fillPanel } from './panel';
 import { readSetup } from './setup';
 
@@ -37,17 +38,20 @@ export async function startApp() {
     Direct: direct.panelItems,
   });
 
-  const runtime = await registerApp({
-    ...core.services,
-    ...pocket.services,
-    ...plans.services,
-    ...location.services,
-    ...camera.services,
-    ...resorts.services,
-    ...powder.services,
-    ...staff.services,
-    ...direct.services,
-  });
+  const runtime = await registerApp(
+    {
+      ...core.services,
+      ...pocket.services,
+      ...plans.services,
+      ...location.services,
+      ...camera.services,
+      ...resorts.services,
+      ...powder.services,
+      ...staff.services,
+      ...direct.services,
+    },
+    FontScaleProvider,
+  );
 
   return {
     runtime,
