@@ -1,5 +1,7 @@
+import { PlansScreen } from '@/screens/PlansScreen';
+
 import type { ScreenMap } from './screenMap';
 
-export type PlansRouteParams = Record<never, undefined>;
+export type PlansRouteParams = { Plans: undefined };
 
-export const plansScreens: ScreenMap<PlansRouteParams> = {};
+export const plansScreens: ScreenMap<PlansRouteParams> = { Plans: PlansScreen };
