@@ -45,7 +45,7 @@ paths:
     delete:
       tags: [ device ]
       operationId: deleteDeviceData
-      summary: Deletes the device's routes, positions, photos and past memberships. Its plan is kept.
+      summary: Deletes the device's routes, latest positions and face photos. Its plan is kept.
       security: [ { deviceToken: [] } ]
       responses:
         '204':
@@ -80,6 +80,41 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/OwnRoute' }
         default: { $ref: '#/components/responses/Error' }
+  /rooms/{code}/socket:
+    get:
+      operationId: openRoomSocket
+      summary: Opens the room's WebSocket, whose messages are ClientMessages and ServerMessages.
+      parameters:
+        - { name: code, in: path, required: true, schema: { type: string } }
+      responses:
+        '101':
+          description: The socket is open, whether or not the room exists.
+        default: { $ref: '#/components/responses/Error' }
+  /r/{code}:
+    get:
+      operationId: getInvitePage
+      summary: Shows the room code to someone whose phone did not open the invite link in the app.
+      parameters:
+        - { name: code, in: path, required: true, schema: { type: string } }
+      responses:
+        '200':
+          description: An HTML page in English or Japanese, by Accept-Language.
+        '404':
+          description: An HTML page that says that the code is malformed.
+  /.well-known/apple-app-site-association:
+    get:
+      operationId: getAppleAssociation
+      summary: Lets iOS open invite links in the app.
+      responses:
+        '200':
+          description: The association file.
+  /.well-known/assetlinks.json:
+    get:
+      operationId: getAndroidAssetLinks
+      summary: Lets Android open invite links in the app.
+      responses:
+        '200':
+          description: The Digital Asset Links statements.
   /entitlement:
     get:
       tags: [ entitlement ]
