@@ -37,7 +37,8 @@ export const CloseCode = {
 export function parseServerMessage(text: string): ServerMessage | null {
   try {
     const message = JSON.parse(text) as Partial<ServerMessage> | null;
-    const isEnvelope = typeof message?.type === 'string' && typeof message.payload === 'object';
+    const isEnvelope =
+      typeof message?.type === 'string' && typeof message.payload === 'object' && message.payload !== null;
     return isEnvelope ? (message as ServerMessage) : null;
   } catch {
     return null;
