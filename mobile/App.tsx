@@ -10,6 +10,7 @@ import { AppProviders } from '@/components/app/AppProviders';
 import { CrashScreen } from '@/components/app/CrashScreen';
 import { StartupErrorScreen } from '@/components/app/StartupErrorScreen';
 import { RecordingNotices } from '@/components/camera/RecordingNotices';
+import { RemoteKeyListener } from '@/components/pocket/RemoteKeyListener';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Runtime } from '@/runtime/types';
 import { colors } from '@/theme';
@@ -25,6 +26,7 @@ function LoadedApp({ runtimePromise }: AppProps) {
   return (
     <AppProviders runtime={runtime}>
       <RecordingNotices />
+      <RemoteKeyListener />
       <ErrorBoundary
         FallbackComponent={CrashScreen}
         onError={(error) => runtime.services.logError('rendering a screen', error)}

@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { createRuntime } from '@/runtime/createRuntime';
@@ -24,4 +24,9 @@ export async function renderApp(services: FakeServices, settings: Partial<Settin
 /** Advances the clock and renders what changed. */
 export async function advanceApp(clock: FakeClock, durationMs = 0): Promise<void> {
   await act(() => clock.advanceTime(durationMs));
+}
+
+/** Waits for the button, since a sheet mounts its content a frame late. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await fireEvent.press(await screen.findByRole('button', { name }));
 }
