@@ -44,6 +44,9 @@ export function createMicrophoneActions(
       else if (reportsRelease) pressTalk('button');
       else toggleLatch();
     },
-    releaseExternalButton: () => releaseTalk('button'),
+    releaseExternalButton() {
+      releaseTalk('button');
+      releaseTalk('latch');
+    },
   };
 }

@@ -53,6 +53,7 @@ export interface MicrophoneActions {
   toggleMute(): void;
   /** Toggles mute with earphones, and talks without them. */
   pressExternalButton(button: { reportsRelease: boolean }): void;
+  /** Also ends a click-only button's transmission, for when the button is lost. */
   releaseExternalButton(): void;
 }
 
