@@ -1,5 +1,7 @@
+import { CallMapScreen } from '@/screens/CallMapScreen';
+
 import type { ScreenMap } from './screenMap';
 
-export type LocationRouteParams = Record<never, undefined>;
+export type LocationRouteParams = { CallMap: undefined };
 
-export const locationScreens: ScreenMap<LocationRouteParams> = {};
+export const locationScreens: ScreenMap<LocationRouteParams> = { CallMap: CallMapScreen };

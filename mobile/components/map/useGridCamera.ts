@@ -100,7 +100,6 @@ export function useGridCamera(
   }
 
   const pan = Gesture.Pan()
-    .withTestId('mapPan')
     .averageTouches(true)
     .onStart(startGesture)
     .onChange((event) => moveCamera(panCamera(liveCamera.get(), event.changeX, event.changeY)))

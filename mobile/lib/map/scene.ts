@@ -87,9 +87,3 @@ export interface MapRendererProps {
   /** Reports that the renderer has drawn its first frame. */
   onLoad?(): void;
 }
-
-/** The number of native views that Google Maps needs for `scene`, its ground included. */
-export function countSceneShapes({ terrain, leaders, labels, pins }: MapScene): number {
-  const countShapes = ({ areas, lines, dots }: MapShapes) => areas.length + lines.length + dots.length;
-  return 1 + countShapes(terrain) + countShapes(leaders) + labels.length + pins.length;
-}
