@@ -1,3 +1,4 @@
+import { hex } from '@scure/base';
 import { format } from 'date-fns';
 
 import { unwrapResponse } from '@/lib/api/errors';
@@ -30,8 +31,7 @@ export async function createWaitPingSender({ services, api }: CoreRuntime): Prom
   function getDailyToken(nowMs: number): string {
     const localDate = format(nowMs, 'yyyy-MM-dd');
     if (tokenStore.getState().localDate !== localDate) {
-      const hexBytes = Array.from(services.getRandomBytes(TOKEN_BYTE_COUNT), (byte) => byte.toString(16).padStart(2, '0'));
-      tokenStore.setState({ localDate, dailyToken: hexBytes.join('') });
+      tokenStore.setState({ localDate, dailyToken: hex.encode(services.getRandomBytes(TOKEN_BYTE_COUNT)) });
     }
     return tokenStore.getState().dailyToken;
   }
