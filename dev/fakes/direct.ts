@@ -1,5 +1,7 @@
 import type { FakeCoreServices } from './core';
+import { FakePeerTransport } from './FakePeerTransport';
 
-export function createFakeDirectServices(_core: FakeCoreServices) {
-  return {};
+/** The radio reaches nobody until it is added to a `FakeRadioMedium`. */
+export function createFakeDirectServices(core: FakeCoreServices) {
+  return { peerTransport: new FakePeerTransport(core) };
 }

@@ -1,9 +1,18 @@
+import { DirectController } from '@/stores/DirectController';
+import { createDirectStores, type DirectStores } from '@/stores/directState';
+
 import type { RuntimeWith } from './types';
 
-export interface DirectRuntime {}
+export interface DirectRuntime extends DirectStores {
+  controller: DirectController;
+}
 
-export async function createDirectRuntime(
-  _runtime: RuntimeWith<'call' | 'plans' | 'location' | 'pocket' | 'camera' | 'resorts' | 'powder' | 'staff'>,
-): Promise<DirectRuntime> {
-  return {};
+export async function createDirectRuntime({
+  services,
+  call,
+}: RuntimeWith<
+  'call' | 'plans' | 'location' | 'pocket' | 'camera' | 'resorts' | 'powder' | 'staff'
+>): Promise<DirectRuntime> {
+  const stores = await createDirectStores(services);
+  return { ...stores, controller: new DirectController(services, call, stores) };
 }

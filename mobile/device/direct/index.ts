@@ -1,5 +1,7 @@
 import type { DirectServices } from '@/services/direct';
 
+import { createNearbyTransport } from './nearbyTransport';
+
 export function createDeviceDirectServices(): DirectServices {
-  return {};
+  return { peerTransport: createNearbyTransport() };
 }

@@ -1,1 +1,55 @@
-export const direct = {};
+export const direct = {
+  title: 'Direct Mode',
+  switchLabel: 'Use Direct Mode',
+  status: {
+    off: 'Talk with no signal, up to 3 people',
+    unsupported: 'This phone doesn’t support it',
+    tooManyMembers: 'Off while more than 3 people are here',
+    permission: 'Needs permission to find phones',
+    radio: 'Turn on Wi-Fi and Bluetooth',
+    alone: 'Starts when a friend joins',
+    nobodyCompatible: 'Nobody here can connect directly',
+    searching: 'Looking for friends nearby…',
+    unpaired: '{{name}} is nearby. Tap to pair',
+    awaitingPeer: 'Waiting for {{name}} to pair',
+    partlyLinked: 'Connected to {{name}}',
+    linked: 'Connected to everyone',
+  },
+  turnedOff: 'Direct Mode is off. It works with up to 3 people.',
+  sheet: {
+    introduction:
+      'Nearby phones talk straight to each other, so the call goes on with no signal. Out of range, it goes back to the network by itself.',
+    requirement: 'Everyone turns it on, with Wi-Fi and Bluetooth on.',
+    members: 'In this room',
+    forget: 'Forget paired phones',
+    forgotten: 'Paired phones forgotten',
+  },
+  problem: {
+    permission: { title: 'Allow nearby devices', message: 'Your phone also needs location access to find them.' },
+    radio: { title: 'Can’t look for phones', message: 'Turn on Wi-Fi and Bluetooth, and allow nearby devices.' },
+    localNetwork: 'Can’t find them? Move closer, and allow Local Network for Yamabiko in Settings.',
+  },
+  member: {
+    paired: 'Paired',
+    notPaired: 'Not paired yet',
+    unsupported: 'Their phone doesn’t support it',
+    otherPlatform: 'iPhone and Android can’t connect directly',
+    peerOff: 'Hasn’t turned it on',
+    unpaired: 'Pair once if you both see {{code}}',
+    awaitingPeer: 'Ask them to pair with {{code}}',
+    pair: 'Pair',
+    pairWith: 'Pair with {{name}}',
+  },
+  badge: {
+    networkOnly: 'Network only',
+    peerOff: 'Off',
+    searching: 'Searching',
+    awaitingPeer: 'Waiting',
+    linked: 'Connected',
+  },
+  resume: {
+    title: 'Resume with Direct Mode',
+    subtitle: 'Room {{code}}, no signal needed',
+    failed: 'Couldn’t resume the room. Try again.',
+  },
+};

@@ -1,3 +1,51 @@
 import type { direct as en } from '../en/direct';
 
-export const direct: typeof en = {};
+export const direct: typeof en = {
+  title: 'ダイレクトモード',
+  switchLabel: 'ダイレクトモードを使う',
+  status: {
+    off: '圏外でも3人まで話せます',
+    unsupported: 'この端末では使えません',
+    tooManyMembers: '4人以上のためオフです',
+    permission: '付近の端末を探す許可が必要です',
+    radio: 'Wi-FiとBluetoothをオンにしてください',
+    alone: '仲間が参加すると始まります',
+    nobodyCompatible: '直接つながる相手がいません',
+    searching: '近くの仲間を探しています…',
+    unpaired: '{{name}}さんを発見。タップしてペアリング',
+    awaitingPeer: '{{name}}さんのペアリング待ち',
+    partlyLinked: '{{name}}さんと接続中',
+    linked: '全員と接続中',
+  },
+  turnedOff: 'ダイレクトモードは3人までのため、オフになりました。',
+  sheet: {
+    introduction:
+      '近くのスマートフォン同士が直接つながり、圏外でも通話を続けられます。離れると自動でネットワークに戻ります。',
+    requirement: '全員がオンにし、Wi-FiとBluetoothもオンにします。',
+    members: 'このルームのメンバー',
+    forget: 'ペアリングをすべて解除',
+    forgotten: 'ペアリングを解除しました',
+  },
+  problem: {
+    permission: { title: '付近のデバイスを許可してください', message: '検索には位置情報の許可も必要です。' },
+    radio: { title: '端末を探せません', message: 'Wi-FiとBluetoothをオンにし、付近のデバイスを許可してください。' },
+    localNetwork: '見つからないときは、近づいたうえで、設定でYamabikoのローカルネットワークを許可してください。',
+  },
+  member: {
+    paired: 'ペアリング済み',
+    notPaired: '未ペアリング',
+    unsupported: '相手の端末が対応していません',
+    otherPlatform: 'iPhoneとAndroidは直接つながりません',
+    peerOff: 'まだオンにしていません',
+    unpaired: '相手も {{code}} なら、初回のみペアリング',
+    awaitingPeer: '相手に {{code}} でペアリングしてもらいます',
+    pair: 'ペアリング',
+    pairWith: '{{name}}さんとペアリング',
+  },
+  badge: { networkOnly: 'ネットのみ', peerOff: 'オフ', searching: '検索中', awaitingPeer: '待機中', linked: '接続中' },
+  resume: {
+    title: 'ダイレクトモードで再開',
+    subtitle: 'ルーム {{code}}・圏外でも使えます',
+    failed: 'ルームを再開できませんでした。もう一度お試しください。',
+  },
+};

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner, Button, Card, Section, Sheet, SwitchRow, Text, useToast } from '@/components/ui';
+import type { DirectModeView } from '@/hooks/useDirectMode';
+import { useSystemActions } from '@/hooks/useSystemActions';
+import { useRuntime } from '@/runtime/RuntimeContext';
+
+import { DirectMemberRow } from './DirectMemberRow';
+
+interface DirectModeSheetProps {
+  view: DirectModeView;
+  visible: boolean;
+  onClose(): void;
+  onSwitch(isOn: boolean): void;
+}
+
+export function DirectModeSheet({ view, visible, onClose, onSwitch }: DirectModeSheetProps) {
+  const { t } = useTranslation(['direct', 'common']);
+  const { direct, services } = useRuntime();
+  const { openSystemSettings } = useSystemActions();
+  const showToast = useToast();
+  const { isActive, unavailableReason, problem, otherMembers, hasPairings } = view;
+  // iOS does not report a refused Local Network permission; the search just finds nobody.
+  const hasLocalNetworkHint =
+    services.platform === 'ios' &&
+    !problem &&
+    otherMembers.some(({ linkState }) => linkState === 'searching') &&
+    !otherMembers.some(({ member }) => member.isDirect);
+
+  function forgetPairings(): void {
+    direct.controller.forgetPairings();
+    showToast({ message: t('sheet.forgotten'), icon: 'checkmark' });
+  }
+
+  return (
+    <Sheet visible={visible} onClose={onClose} title={t('title')}>
+      <Text color="textSecondary">{t('sheet.introduction')}</Text>
+      <Card style={styles.switchCard}>
+        <SwitchRow
+          title={t('switchLabel')}
+          subtitle={t(unavailableReason ? `status.${unavailableReason}` : 'sheet.requirement')}
+          value={isActive}
+          disabled={unavailableReason !== null}
+          onValueChange={onSwitch}
+          divider={false}
+        />
+      </Card>
+      {problem && (
+        <Banner
+          icon="alert-circle-outline"
+          title={t(`problem.${problem}.title`)}
+          message={t(`problem.${problem}.message`)}
+          action={{ label: t('common:openSettings'), onPress: openSystemSettings }}
+        />
+      )}
+      {!unavailableReason && (
+        <Section title={t('sheet.members')}>
+          {otherMembers.map((directMember) => (
+            <DirectMemberRow key={directMember.member.participantId} {...directMember} />
+          ))}
+          {otherMembers.length === 0 && <Text color="textSecondary">{t('status.alone')}</Text>}
+        </Section>
+      )}
+      {hasLocalNetworkHint && (
+        <Text variant="caption" color="textSecondary">
+          {t('problem.localNetwork')}
+        </Text>
+      )}
+      {hasPairings && !isActive && (
+        <Button variant="plain" size="small" label={t('sheet.forget')} onPress={forgetPairings} />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  switchCard: { paddingVertical: 0 },
+});
