@@ -8,7 +8,7 @@ import { createPersistedStore } from '@/stores/createPersistedStore';
 import type { AnnounceText } from './announcer';
 import { compareWithBaseline, EMPTY_BASELINE, type ResortBaseline } from './resortChanges';
 import { createResortQuery, type ResortStatus } from './resortQuery';
-import { describeChanges } from './speechText';
+import { describeChanges } from './resortText';
 
 /** Differences from an older baseline are not news, so they are adopted silently. */
 const MAX_BASELINE_AGE_MS = 30 * 60_000;

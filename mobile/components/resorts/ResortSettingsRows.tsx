@@ -1,3 +1,30 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SwitchRow } from '@/components/ui';
+import { useResortPreferences } from '@/hooks/useResortPreferences';
+import { useRuntime } from '@/runtime/RuntimeContext';
+
+import { AnnouncementsRow } from './AnnouncementsRow';
+import { LocationSendingSheet } from './LocationSendingSheet';
+
 export function ResortSettingsRows() {
-  return null;
+  const { t } = useTranslation('resorts');
+  const { resorts } = useRuntime();
+  const { isLocationSendingOn } = useResortPreferences();
+  const [isAsking, setIsAsking] = useState(false);
+
+  return (
+    <>
+      <SwitchRow
+        icon="location-outline"
+        title={t('sending.title')}
+        subtitle={t('sending.detail')}
+        value={isLocationSendingOn}
+        onValueChange={(isOn) => (isOn ? setIsAsking(true) : resorts.disableLocationSending())}
+      />
+      <AnnouncementsRow />
+      <LocationSendingSheet withAnnouncements={false} visible={isAsking} onClose={() => setIsAsking(false)} />
+    </>
+  );
 }

@@ -40,5 +40,9 @@ export function useResortStatus(resortId: ResortId, isVisible: boolean): ResortS
   // Reading errorUpdatedAt renders again after each failed request, so the cache keeps ageing while offline.
   const ageMs = Math.max(services.clock.getWallTimeMs(), errorUpdatedAt) - dataUpdatedAt;
   const failureKind = hasErrorCode(error, UNREACHABLE_CODE) ? 'offline' : 'error';
-  return { status: data && expireCachedStatus(data, ageMs), failure: error && failureKind, refreshStatus: refetch };
+  return {
+    status: data && expireCachedStatus(data, ageMs),
+    failure: error && failureKind,
+    refreshStatus: () => refetch(),
+  };
 }

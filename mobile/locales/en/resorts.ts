@@ -35,7 +35,6 @@ export const resorts = {
     unknown: 'Unknown',
     minutes: 'min',
     wait: '{{waitMin}} min wait',
-    noWait: 'No wait',
     openCount: '{{openCount}} of {{liftCount}} open',
     noStatusTitle: 'No lift status',
     noStatusMessage: 'We can’t read this resort’s lifts right now.',

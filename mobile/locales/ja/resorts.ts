@@ -37,7 +37,6 @@ export const resorts: typeof en = {
     unknown: '不明',
     minutes: '分',
     wait: '待ち時間{{waitMin}}分',
-    noWait: '待ちなし',
     openCount: '{{liftCount}}基中{{openCount}}基が運行中',
     noStatusTitle: '運行状況がありません',
     noStatusMessage: 'このスキー場の運行状況を現在取得できません。',

@@ -11,7 +11,7 @@ const MAX_NAMED_LIFT_COUNT = 4;
 const MAX_ANNOUNCED_NOTICE_LENGTH = 200;
 const ANNOUNCED_STATUSES: KnownLiftStatus[] = ['open', 'hold', 'closed'];
 
-export function getLiftName(resort: Resort, lift: Lift, language: string): string {
+function getLiftName(resort: Resort, lift: Lift, language: string): string {
   const catalogLift = listResortLifts(resort).find(({ id }) => id === lift.id);
   return catalogLift ? localizeName(catalogLift.name, language) : lift.name;
 }

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Icon, SpringPressable, Text } from '@/components/ui';
+import { useSelectedResort } from '@/hooks/useSelectedResort';
+import { localizeName } from '@/lib/resortCatalog';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import { spacing } from '@/theme';
+
+import { ResortPickerSheet } from './ResortPickerSheet';
+
+/** The selected resort's name, which opens the picker. */
+export function ResortHeader({ variant }: { variant: 'title' | 'headline' }) {
+  const { t, i18n } = useTranslation('resorts');
+  const mode = useStore(useRuntime().resorts.selection, (selection) => selection.mode);
+  const name = localizeName(useSelectedResort().name, i18n.language);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  return (
+    <>
+      <SpringPressable
+        aria-label={t('header.change', { name })}
+        pressedScale={0.98}
+        onPress={() => setIsPickerOpen(true)}
+      >
+        <View style={styles.line}>
+          {mode === 'nearest' && <Icon name="navigate" size={12} color="textSecondary" />}
+          <Text variant="label">{t(`header.${mode}`)}</Text>
+        </View>
+        <View style={styles.line}>
+          <Text variant={variant} style={styles.name}>
+            {name}
+          </Text>
+          <Icon name="chevron-down" size={20} color="textSecondary" />
+        </View>
+      </SpringPressable>
+      <ResortPickerSheet visible={isPickerOpen} onClose={() => setIsPickerOpen(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: spacing.xxs },
+  name: { flexShrink: 1 },
+});

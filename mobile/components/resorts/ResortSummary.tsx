@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, Stat, Text } from '@/components/ui';
+import { useListen } from '@/hooks/useListen';
+import { useResortTime } from '@/hooks/useResortTime';
+import type { Resort } from '@/lib/resortCatalog';
+import type { ResortStatus } from '@/resorts/resortQuery';
+import { countOpenLifts, describeResort, describeSource, translateTerm } from '@/resorts/resortText';
+import { spacing, touchTargets } from '@/theme';
+
+import { formatMeasurement } from './formatMeasurement';
+
+export function ResortSummary({ resort, status }: { resort: Resort; status: ResortStatus }) {
+  const { t, i18n } = useTranslation('resorts');
+  const formatTime = useResortTime();
+  const listen = useListen(`summary:${resort.id}`, describeResort(resort, status, i18n));
+  const { report, lifts } = status;
+  const openCount = countOpenLifts(lifts);
+  const time = report.updatedAt && formatTime(report.updatedAt);
+  const attribution = [
+    translateTerm(report.conditions, i18n),
+    describeSource(report, i18n),
+    report.stale ? t('stale', { time }) : time,
+  ].filter(Boolean);
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <View style={styles.figures}>
+          <Stat label={t('summary.newSnow')} value={formatMeasurement(report.snowCm)} unit="cm" color="primary" />
+          <View style={styles.secondaryFigures}>
+            <Stat variant="title" label={t('summary.temperature')} value={formatMeasurement(report.tempC, '°')} />
+            <Stat
+              variant="title"
+              label={t('summary.open')}
+              value={formatMeasurement(openCount)}
+              unit={`/${lifts.length}`}
+            />
+          </View>
+        </View>
+        <IconButton
+          variant="tinted"
+          size={touchTargets.primary}
+          icon={listen.icon}
+          label={listen.isSpeaking ? listen.label : t('summary.listen')}
+          onPress={listen.toggleSpeech}
+        />
+      </View>
+      {attribution.length > 0 && (
+        <Text variant="caption" color={report.stale ? 'warning' : 'textSecondary'}>
+          {attribution.join(' · ')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.xl },
+  secondaryFigures: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xl,
+    paddingBottom: spacing.xxs,
+  },
+});
