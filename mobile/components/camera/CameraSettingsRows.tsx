@@ -1,3 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { ListRow, SwitchRow } from '@/components/ui';
+import { useRuntime } from '@/runtime/RuntimeContext';
+
 export function CameraSettingsRows() {
-  return null;
+  const { t } = useTranslation('camera');
+  const navigation = useNavigation();
+  const { settings } = useRuntime().camera;
+  const includeVoicesByDefault = useStore(settings, (state) => state.includeVoicesByDefault);
+
+  return (
+    <>
+      <SwitchRow
+        icon="videocam-outline"
+        title={t('settings.voices')}
+        subtitle={t('settings.voicesDetail')}
+        value={includeVoicesByDefault}
+        onValueChange={(value) => settings.setState({ includeVoicesByDefault: value })}
+      />
+      <ListRow icon="albums-outline" title={t('recordings.title')} onPress={() => navigation.navigate('Recordings')} />
+    </>
+  );
 }

@@ -1,3 +1,71 @@
 import type { camera as en } from '../en/camera';
 
-export const camera: typeof en = {};
+export const camera: typeof en = {
+  title: 'カメラ',
+  startRecording: '録画を開始',
+  stopRecording: '録画を停止',
+  switchLens: { back: 'インカメラに切り替え', front: 'アウトカメラに切り替え' },
+  voices: { label: '仲間の声を動画に入れる', on: '仲間の声あり', off: '仲間の声なし' },
+  recordingTime: '録画中、{{time}}',
+  talking: '{{name}}が話し中',
+  talkingWithOthers: '{{name}}ほか{{otherCount}}人が話し中',
+  ownVoiceRecorded: 'ミュート中も、動画にはあなたの声が入ります。',
+  outOfMinutes: { title: '無料時間が終了しました', action: 'プランを見る' },
+  permission: {
+    title: 'カメラを許可してください',
+    message: '滑りを撮影するにはカメラの許可が必要です。通話はそのまま続きます。',
+  },
+  unavailable: {
+    title: 'カメラを起動できません',
+    message: 'ほかのアプリが使用中かもしれません。通話はそのまま続きます。',
+  },
+  settings: { voices: '動画に仲間の声を入れる', voicesDetail: '自分のマイクの音は常に録音されます' },
+  stopReason: {
+    callEnded: '通話が終わったため録画を停止しました。',
+    background: '画面のロックやアプリの切り替えで録画を停止しました。',
+    interruption: '着信やほかの音声のため録画を停止しました。',
+    outOfMinutes: '無料時間が終わったため録画を停止しました。',
+    storageFull: '空き容量が少ないため録画を停止しました。',
+    cameraStopped: 'カメラが途中で停止しました。',
+    appTerminated: '録画中にアプリが終了しました。',
+  },
+  notice: {
+    withReason: '{{reason}}{{outcome}}',
+    savedToLibrary: '動画を写真ライブラリに保存しました。',
+    keptInApp: '動画は「撮影した動画」に保存しました。写真ライブラリには未保存です。',
+    mixFailed: '動画は「撮影した動画」に残っていますが、音声がまだ入っていません。',
+    nothingRecorded: '動画は記録されませんでした。',
+    noStorage: '空き容量が足りません。容量を空けてから録画してください。',
+  },
+  recordings: {
+    title: '撮影した動画',
+    empty: {
+      title: '動画はまだありません',
+      message: '通話中に「カメラ」をタップすると、仲間の声と一緒に撮影できます。',
+    },
+    libraryOff: { title: '写真への保存がオフです', message: '許可するまで、動画はアプリ内だけに残ります。' },
+    status: {
+      mixing: '音声を追加中…',
+      mixFailed: '音声が未追加です',
+      savedToLibrary: '写真に保存済み',
+      keptInApp: 'アプリ内のみ',
+    },
+    withVoices: '仲間の声あり',
+    withoutVoices: '自分のマイクのみ',
+  },
+  clip: {
+    share: '共有',
+    save: '写真に保存',
+    saveFailed: '写真ライブラリに保存できませんでした。動画はアプリ内に残っています。',
+    retryMix: '音声を追加',
+    mixFailedDetail: '映像も音声も残っています。空き容量が少ない場合は、先に容量を空けてください。',
+    playAfterCall: '通話のあとで再生できます',
+    playFailed: 'この動画は再生できません',
+    delete: '削除',
+    deleteLabel: '動画を削除',
+    deleteTitle: 'この動画を削除しますか？',
+    deleteOnlyCopy: '写真ライブラリには保存されていないため、元に戻せません。',
+    deleteAppCopy: '写真ライブラリの動画は残ります。',
+    deleteFailed: '動画を削除できませんでした。もう一度お試しください。',
+  },
+};

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CallActionButton } from '@/components/call/CallActionButton';
+import { TalkControl } from '@/components/call/TalkControl';
+import { Text } from '@/components/ui';
+import { useCallState } from '@/hooks/useCall';
+import { useRecorderState } from '@/hooks/useCamera';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import type { VideoCamera } from '@/services/camera';
+import { colors, radii, spacing } from '@/theme';
+
+import { RecordButton } from './RecordButton';
+import { TalkerPill } from './TalkerPill';
+
+/** `camera` is null until the preview runs. */
+export function CameraControls({ camera }: { camera: VideoCamera | null }) {
+  const { t } = useTranslation('camera');
+  const { recorder } = useRuntime().camera;
+  const phase = useRecorderState((state) => state.phase);
+  const includeVoices = useRecorderState((state) => state.includeVoices);
+  const hasCallAudio = useCallState((state) => state.phase === 'active' && state.suspensions.length === 0);
+  const isMuted = useCallState((state) => state.muteState === 'muted' && !state.isListenOnly);
+
+  function toggleRecording() {
+    if (phase === 'recording') recorder.stopRecording('user');
+    else if (camera) recorder.startRecording(camera);
+  }
+
+  return (
+    <>
+      <TalkerPill />
+      {isMuted && (
+        <View style={styles.hint}>
+          <Text variant="caption" weight="semibold" align="center" maxScale={1.3}>
+            {t('ownVoiceRecorded')}
+          </Text>
+        </View>
+      )}
+      <View style={styles.row}>
+        <View style={styles.side}>
+          <CallActionButton
+            overlay
+            role="switch"
+            aria-label={t('voices.label')}
+            aria-checked={includeVoices}
+            icon={includeVoices ? 'people' : 'person-outline'}
+            tone={includeVoices ? 'primary' : 'neutral'}
+            label={t(includeVoices ? 'voices.on' : 'voices.off')}
+            onPress={() => recorder.setIncludeVoices(!includeVoices)}
+          />
+        </View>
+        <RecordButton
+          isRecording={phase !== 'idle'}
+          disabled={phase === 'stopping' || (phase === 'idle' && (!camera || !hasCallAudio))}
+          onPress={toggleRecording}
+        />
+        <View style={styles.side}>
+          <TalkControl variant="round" />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, marginHorizontal: -spacing.md },
+  side: { flex: 1, alignItems: 'center', paddingTop: spacing.md },
+  hint: {
+    alignSelf: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.scrim,
+  },
+});
