@@ -1,12 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../dev/fakes/services';
 import { EARPHONES, startTestCall } from '../../dev/fakes/testCall';
-import { advanceApp, renderRuntime } from '../../dev/jest/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { advanceApp, pressButton, renderRuntime } from '../../dev/jest/renderApp';
 
 async function openCamera(prepareServices?: (services: FakeServices) => void) {
   const { clock, phones } = await startTestCall([
