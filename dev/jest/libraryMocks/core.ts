@@ -1,0 +1,26 @@
+import { AppState, NativeModules } from 'react-native';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+AppState.currentState = 'active';
+
+/** Follows the contract of modules/opus-codec, with one byte per sample in place of Opus. */
+NativeModules.OpusCodec = {
+  createEncoder: jest.fn(() => 1),
+  createDecoder: jest.fn(() => 2),
+  setBitrate: jest.fn(),
+  releaseHandle: jest.fn(),
+  encodeFrame(_handle: number, samples: Float32Array, packet: Uint8Array) {
+    packet.set(samples.map((sample) => 128 + 64 * sample));
+    return samples.length;
+  },
+  decodePacket(_handle: number, packet: Uint8Array, samples: Float32Array) {
+    samples.set(Float32Array.from(packet, (byte) => (byte - 128) / 64));
+    return packet.length || samples.length;
+  },
+};
