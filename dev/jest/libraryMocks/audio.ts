@@ -9,7 +9,7 @@ jest.mock('react-native-worklets', () => ({
 
 const listeners = new Map<string, { eventName: string; callback: (event: object) => void }>();
 let lastListenerId = 0;
-const audioParam = { checkCurveExclusion: () => ({ status: 'success' }) };
+const audioParam = { setValueAtTime: jest.fn(), checkCurveExclusion: () => ({ status: 'success' }) };
 
 function createBuffer(samples: Float32Array, sampleRate: number) {
   return { length: samples.length, numberOfChannels: 1, sampleRate, getChannelData: () => samples };
