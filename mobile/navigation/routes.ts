@@ -19,8 +19,7 @@ type CoreRouteParams = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
   CreateRoom: undefined;
-  /** Only a tap inside the app may set `joinsImmediately`, because joining can open the microphone. */
-  JoinRoom: { code: string; joinsImmediately?: boolean } | undefined;
+  JoinRoom: { code: string } | undefined;
   Call: undefined;
   DisplayName: undefined;
   Privacy: undefined;

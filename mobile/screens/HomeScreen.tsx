@@ -4,19 +4,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { DirectResumeCard } from '@/components/direct/DirectResumeCard';
 import { ContourBackground } from '@/components/home/ContourBackground';
+import { RejoinButton } from '@/components/home/RejoinButton';
 import { AllowanceChip } from '@/components/plans/AllowanceChip';
 import { PowderCard } from '@/components/powder/PowderCard';
 import { BroadcastBanner } from '@/components/staff/BroadcastBanner';
 import { Button, Orb, OrbStage, Screen, SpringPressable, Text } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
-import { formatRoomCode } from '@/lib/format';
 import { radii, spacing, touchTargets } from '@/theme';
 
 export function HomeScreen() {
   const { t } = useTranslation('start');
   const navigation = useNavigation();
   const isInCall = useCallState((state) => state.phase === 'active');
-  const lastRoomCode = useCallState((state) => state.lastRoom?.code);
 
   return (
     <Screen background={<ContourBackground />}>
@@ -43,14 +42,7 @@ export function HomeScreen() {
           </SpringPressable>
         )}
       </OrbStage>
-      {lastRoomCode && !isInCall && (
-        <Button
-          variant="tinted"
-          icon="return-up-back"
-          label={t('home.rejoin', { code: formatRoomCode(lastRoomCode) })}
-          onPress={() => navigation.navigate('JoinRoom', { code: lastRoomCode, joinsImmediately: true })}
-        />
-      )}
+      <RejoinButton />
       <DirectResumeCard />
       <Button
         variant="secondary"

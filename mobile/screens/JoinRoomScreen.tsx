@@ -1,5 +1,5 @@
 import { type RouteProp, StackActions, useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -52,11 +52,6 @@ export function JoinRoomScreen() {
     if (code.length < ROOM_CODE_LENGTH) return { message: t('code.incomplete', { length: ROOM_CODE_LENGTH }) };
     return describeCallError({ reason: 'room_not_found' }, t);
   }
-
-  const joinIfRequested = useEffectEvent(() => {
-    if (params?.joinsImmediately) void joinRoom(params.code);
-  });
-  useEffect(() => joinIfRequested(), []);
 
   const failure = getFailure();
   return (

@@ -5,7 +5,7 @@ export const start = {
     message: 'Yamabiko uses the microphone only during a call or a recording. No account needed.',
     allow: 'Allow microphone',
   },
-  home: { openCall: 'Open call', rejoin: 'Rejoin {{code}}' },
+  home: { openCall: 'Open call', roomClosed: 'That room has closed. Create a new one.', rejoin: 'Rejoin {{code}}' },
   name: {
     question: 'What’s your name?',
     label: 'Your name',

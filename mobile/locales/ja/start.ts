@@ -7,7 +7,11 @@ export const start: typeof en = {
     message: 'マイクを使うのは通話中と撮影中だけ。アカウント登録はいりません。',
     allow: 'マイクを許可',
   },
-  home: { openCall: '通話を開く', rejoin: '{{code}} に再参加' },
+  home: {
+    openCall: '通話を開く',
+    roomClosed: 'このルームは終了しました。新しく作ってください。',
+    rejoin: '{{code}} に再参加',
+  },
   name: {
     question: 'お名前は？',
     label: '名前',
