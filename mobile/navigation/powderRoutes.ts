@@ -1,5 +1,7 @@
+import { PowderMapScreen } from '@/screens/PowderMapScreen';
+
 import type { ScreenMap } from './screenMap';
 
-export type PowderRouteParams = Record<never, undefined>;
+export type PowderRouteParams = { PowderMap: undefined };
 
-export const powderScreens: ScreenMap<PowderRouteParams> = {};
+export const powderScreens: ScreenMap<PowderRouteParams> = { PowderMap: PowderMapScreen };

@@ -1,0 +1,48 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SceneMap } from '@/components/map/SceneMap';
+import type { PowderLayer } from '@/lib/powder/layer';
+import type { Coordinate } from '@/lib/geometry';
+import type { MapPin } from '@/lib/map/scene';
+import { getBandColor } from '@/lib/powder/bands';
+import { readSnowCm } from '@/lib/powder/surface';
+import { colors } from '@/theme';
+
+interface PowderOverlayMapProps {
+  layer: PowderLayer;
+  /** Height of the controls drawn over the map. */
+  topInset: number;
+  accessibilityLabel: string;
+}
+
+/** The colour bands under the lifts and runs. One pin reads the deepest spot until the user taps another. */
+export function PowderOverlayMap({ layer, topInset, accessibilityLabel }: PowderOverlayMapProps) {
+  const { t } = useTranslation('powder');
+  const [tappedSpot, setTappedSpot] = useState<Coordinate | null>(null);
+
+  const pins = useMemo((): MapPin[] => {
+    const snowCm = tappedSpot ? readSnowCm(layer.surface, tappedSpot) : layer.deepestSpot.snowCm;
+    const pin = { id: 'spot', coordinate: tappedSpot ?? layer.deepestSpot.coordinate };
+    if (snowCm === null) {
+      return [{ ...pin, color: colors.inactive, title: t('spot.outside'), accessibilityLabel: t('spot.outside') }];
+    }
+    if (snowCm === 0 && !tappedSpot) return [];
+    const title = t(tappedSpot ? 'spot.tapped' : 'spot.deepest');
+    const detail = t('depth', { snowCm });
+    return [{ ...pin, color: getBandColor(snowCm), title, detail, accessibilityLabel: `${title} ${detail}` }];
+  }, [layer, tappedSpot, t]);
+
+  return (
+    <SceneMap
+      overlay={{ areas: layer.areas, pins }}
+      focus={layer.bounds}
+      insets={{ top: topInset }}
+      runStyle="muted"
+      credits={t('credits')}
+      accessibilityLabel={accessibilityLabel}
+      onPress={setTappedSpot}
+      onPinPress={() => setTappedSpot(null)}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PowderAboutSheet } from '@/components/powder/PowderAboutSheet';
+import { PowderNotice } from '@/components/powder/PowderNotice';
+import { PowderOverlayMap } from '@/components/powder/PowderOverlayMap';
+import { PowderPanel } from '@/components/powder/PowderPanel';
+import { PowderPlaceholder } from '@/components/powder/PowderPlaceholder';
+import { PowderResortChips } from '@/components/powder/PowderResortChips';
+import { IconButton, ScreenHeader } from '@/components/ui';
+import { usePowderView } from '@/hooks/usePowderView';
+import { useSelectedResort } from '@/hooks/useSelectedResort';
+import { DEFAULT_POWDER_WINDOW } from '@/lib/powder/estimate';
+import { getPowderResortId } from '@/lib/powder/resorts';
+import { applyOpacity, colors, spacing } from '@/theme';
+
+const HEADER_FADE = [
+  colors.background,
+  applyOpacity(colors.background, 0.8),
+  applyOpacity(colors.background, 0),
+] as const;
+
+export function PowderMapScreen() {
+  const { t } = useTranslation('powder');
+  const { top } = useSafeAreaInsets();
+  const selectedResort = useSelectedResort();
+  const [resortId, setResortId] = useState(getPowderResortId(selectedResort.id));
+  const [window, setWindow] = useState(DEFAULT_POWDER_WINDOW);
+  const [isAboutVisible, setIsAboutVisible] = useState(false);
+  const [controlsHeight, setControlsHeight] = useState(0);
+  const view = usePowderView(resortId, window);
+
+  return (
+    <View style={styles.screen}>
+      <View style={styles.stage}>
+        <View
+          style={[styles.controls, { paddingTop: Math.max(top, spacing.sm) }]}
+          onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
+        >
+          <LinearGradient colors={HEADER_FADE} style={styles.fade} />
+          <ScreenHeader
+            title={t('title')}
+            right={
+              <IconButton
+                icon="information-circle-outline"
+                label={t('about.title')}
+                onPress={() => setIsAboutVisible(true)}
+              />
+            }
+          />
+          <PowderResortChips value={resortId} onChange={setResortId} />
+          <PowderNotice view={view} />
+        </View>
+        {view.layer ? (
+          <View style={StyleSheet.absoluteFill}>
+            <PowderOverlayMap
+              key={resortId}
+              layer={view.layer}
+              topInset={controlsHeight}
+              accessibilityLabel={t('map', { resort: t(`resorts.${resortId}`), hours: window })}
+            />
+          </View>
+        ) : (
+          <PowderPlaceholder view={view} hours={window} />
+        )}
+      </View>
+      <PowderPanel view={view} window={window} onWindowChange={setWindow} />
+      <PowderAboutSheet visible={isAboutVisible} onClose={() => setIsAboutVisible(false)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  stage: { flex: 1 },
+  controls: { zIndex: 1, gap: spacing.sm, paddingBottom: spacing.sm, pointerEvents: 'box-none' },
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});
