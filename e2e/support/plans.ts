@@ -14,3 +14,8 @@ export function createUsage(remainingS: number) {
   const date = new Date().toLocaleDateString('sv', { timeZone: 'Asia/Tokyo' });
   return { usage: { days: [{ date, usedS: 30 * 60 - remainingS, bonusS: 0, adsWatched: 0 }] } };
 }
+
+/** From Home, on the free tier. */
+export async function openPlans(phone: Phone): Promise<void> {
+  await phone.findButton(/^\d+ min left$/).click();
+}

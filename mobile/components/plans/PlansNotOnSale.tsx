@@ -1,10 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, EmptyState, Screen, ScreenHeader, Skeleton, Text } from '@/components/ui';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import type { AdOutcome } from '@/services/plans';
+import { spacing } from '@/theme';
 
 import { CurrentPlan } from './CurrentPlan';
 import { OutcomeBanner } from './OutcomeBanner';
@@ -21,7 +23,9 @@ export function PlansNotOnSale() {
       <CurrentPlan onAdOutcome={setAdOutcome} />
       {adOutcome && <OutcomeBanner outcome={adOutcome} />}
       <EmptyState icon="ticket-outline" title={t('noStore.title')} message={t('noStore.message')}>
-        <Text variant="label">{t('noStore.deviceId')}</Text>
+        <Text variant="label" style={styles.label}>
+          {t('noStore.deviceId')}
+        </Text>
         {deviceId.isPending && <Skeleton width={260} height={18} />}
         {deviceId.isError && (
           <Button variant="secondary" size="small" label={t('common:retry')} onPress={() => void deviceId.refetch()} />
@@ -35,3 +39,5 @@ export function PlansNotOnSale() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ label: { marginTop: spacing.lg } });

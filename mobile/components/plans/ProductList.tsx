@@ -34,7 +34,7 @@ export function ProductList({ products, selectedId, onSelect }: ProductListProps
               selected={id === selectedId}
               divider={false}
               trailing={
-                <Text variant="bodyLarge" weight="bold" maxScale={1.3} numeric>
+                <Text variant="bodyLarge" weight="bold" maxScale={1.3}>
                   {localizedPrice}
                 </Text>
               }

@@ -1,0 +1,54 @@
+import { createRoom } from '../support/call';
+import { expect, test } from '../support/fixtures';
+import { createUsage, openPlans } from '../support/plans';
+import { captureScreen } from '../support/screenshots';
+
+test('Plans: purchase outcomes', async ({ openPhone }) => {
+  const phone = await openPhone('Visitor', { storedValues: createUsage(17 * 60) });
+  await openPlans(phone);
+  await captureScreen(phone, 'plans');
+
+  await phone.findButton('Restore purchases').click();
+  await captureScreen(phone, 'plans-nothing-to-restore');
+
+  for (const purchaseOutcome of ['cancelled', 'failed', 'pending']) {
+    await phone.page.evaluate((change) => void Object.assign(window.yamabiko.plans.billing, change), {
+      purchaseOutcome,
+    });
+    await phone.findButton('Get the 24-hour pass').click();
+    await captureScreen(phone, `plans-${purchaseOutcome}`);
+  }
+
+  await phone.page.evaluate(() => window.yamabiko.plans.billing.approvePendingPurchase());
+  await expect(phone.findButton('Your plan')).toBeVisible();
+  await captureScreen(phone, 'plans-active');
+});
+
+test('Plans: ad outcomes', async ({ openPhone }) => {
+  const phone = await openPhone('Visitor');
+  await openPlans(phone);
+  for (const outcome of ['unavailable', 'closedEarly', 'rewarded']) {
+    await phone.page.evaluate((change) => void Object.assign(window.yamabiko.plans.ads, change), { outcome });
+    await phone.findButton(/^Watch an ad/).click();
+    await captureScreen(phone, `plans-ad-${outcome}`);
+  }
+});
+
+test('Plans: store unreachable', async ({ openPhone }) => {
+  const phone = await openPhone('Visitor');
+  await phone.page.evaluate(() => void (window.yamabiko.plans.billing.isReachable = false));
+  await openPlans(phone);
+  await captureScreen(phone, 'plans-store-unreachable');
+});
+
+test('Plans: no store', async ({ openPhone }) => {
+  const phone = await openPhone('Visitor', { isStoreConnected: false });
+  await openPlans(phone);
+  await captureScreen(phone, 'plans-not-on-sale');
+});
+
+test('Plans: out of minutes', async ({ openPhone }) => {
+  const phone = await openPhone('Host', { storedValues: createUsage(0) });
+  await createRoom(phone);
+  await captureScreen(phone, 'call-out-of-minutes-prompt');
+});
