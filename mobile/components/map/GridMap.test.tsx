@@ -40,6 +40,13 @@ async function performGesture(testId: string, events: object[]): Promise<void> {
   await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
+function performTap(point: { x: number; y: number }): Promise<void> {
+  return performGesture(
+    'mapTap',
+    [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, ...point })),
+  );
+}
+
 test('a pinch zooms around the point between the fingers', async () => {
   const { onCameraChange } = await renderMap();
   const focus = { focalX: 300, focalY: 100 };
@@ -63,7 +70,7 @@ test('a pinch zooms around the point between the fingers', async () => {
 test('a tap on the ground reports its coordinate', async () => {
   const { onPress } = await renderMap();
 
-  await performGesture('mapTap', [{ x: 50, y: 80 }]);
+  await performTap({ x: 50, y: 80 });
 
   expect(onPress.mock.calls).toEqual([[createProjection(VIEWPORT).toCoordinate({ x: 50, y: 80 })]]);
 });
@@ -71,7 +78,7 @@ test('a tap on the ground reports its coordinate', async () => {
 test('a tap on a pin reports the pin', async () => {
   const { onPinPress } = await renderMap();
 
-  await performGesture('mapTap', [{ x: 205, y: 310 }]);
+  await performTap({ x: 205, y: 310 });
 
   expect(onPinPress.mock.calls).toEqual([['guest']]);
 });

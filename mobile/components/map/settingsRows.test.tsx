@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { TestWorld } from '../../../dev/fakes/testCall';
-import { advanceApp, renderRuntime } from '../../../dev/jest/renderApp';
+import { advanceApp, pressButton, renderRuntime } from '../../../dev/jest/renderApp';
 
 async function openSettings() {
   const world = new TestWorld();
@@ -12,7 +12,6 @@ async function openSettings() {
 }
 
 const getAlwaysSwitch = () => screen.getByRole('switch', { name: /Keep sharing with screen off/ });
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('"Always" explains itself before any system prompt, and turns on once allowed', async () => {
   const { locationProvider, clock } = await openSettings();
