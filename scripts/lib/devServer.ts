@@ -38,6 +38,19 @@ export async function waitUntilHealthy(server: ChildProcess, apiUrl: string): Pr
   return false;
 }
 
+/** Names a new database on the PostgreSQL server of `DATABASE_URL`. The dev entry creates it. */
+export function reserveTestDatabase(): { databaseUrl: string; dropDatabase(): void } {
+  const baseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
+  const buildDatabaseUrl = (name: string) => new URL(`/${name}${baseUrl.search}`, baseUrl).href;
+  const databaseName = `yamabiko_test_${randomBytes(6).toString('hex')}`;
+  return {
+    databaseUrl: buildDatabaseUrl(databaseName),
+    dropDatabase() {
+      execFileSync('psql', [buildDatabaseUrl('postgres'), '-qc', `DROP DATABASE ${databaseName} WITH (FORCE)`]);
+    },
+  };
+}
+
 export interface TestServer {
   apiUrl: string;
   databaseUrl: string;
@@ -45,17 +58,21 @@ export interface TestServer {
   stopServer(): Promise<void>;
 }
 
-/** Runs the dev entry on a free port, with a new database on the PostgreSQL server of `DATABASE_URL`. */
+/** Runs the dev entry on a free port, with a new database. */
 export async function startTestServer(settings: Record<string, string> = {}): Promise<TestServer> {
-  const databaseName = `yamabiko_test_${randomBytes(6).toString('hex')}`;
-  const buildDatabaseUrl = (name: string) => new URL(`/${name}${baseUrl.search}`, baseUrl).href;
-  const baseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
-  const databaseUrl = buildDatabaseUrl(databaseName);
+  const { databaseUrl, dropDatabase } = reserveTestDatabase();
   const port = await findFreePort();
   const apiUrl = `http://127.0.0.1:${port}`;
 
   const server = spawn(buildDevServer(), {
-    env: { ...process.env, PORT: String(port), PUBLIC_URL: apiUrl, DATABASE_URL: databaseUrl, ...settings },
+    env: {
+      ...process.env,
+      LISTEN_HOST: '127.0.0.1',
+      PORT: String(port),
+      PUBLIC_URL: apiUrl,
+      DATABASE_URL: databaseUrl,
+      ...settings,
+    },
     stdio: ['ignore', 'ignore', 'pipe'],
   });
   const exit = once(server, 'exit');
@@ -69,7 +86,7 @@ export async function startTestServer(settings: Record<string, string> = {}): Pr
     async stopServer() {
       server.kill();
       await exit;
-      execFileSync('psql', [buildDatabaseUrl('postgres'), '-qc', `DROP DATABASE ${databaseName} WITH (FORCE)`]);
+      dropDatabase();
     },
   };
 }
