@@ -16,10 +16,10 @@ async function runCommand(): Promise<void> {
     return isStoreBuild ? assertTilesExist(INDEX_PATH) : undefined;
   }
 
-  const { MAP_SOURCE_DIRECTORY, OVERPASS_URL } = process.env;
-  const elements = MAP_SOURCE_DIRECTORY
-    ? await readSavedElements(MAP_SOURCE_DIRECTORY)
-    : await downloadJapanElements(OVERPASS_URL || DEFAULT_OVERPASS_URL);
+  const sourceDirectory = process.env.MAP_SOURCE_DIRECTORY;
+  const elements = sourceDirectory
+    ? await readSavedElements(sourceDirectory)
+    : await downloadJapanElements(process.env.OVERPASS_URL || DEFAULT_OVERPASS_URL);
   console.log(JSON.stringify(await buildMap(INDEX_PATH, elements)));
 }
 
