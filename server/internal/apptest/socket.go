@@ -16,7 +16,8 @@ import (
 	"yamabiko/server/internal/api"
 )
 
-var lastJoinSequence atomic.Int64
+// joinCount makes each joinSequence higher than the last. Like the app's, a sequence has the size of a Unix time.
+var joinCount atomic.Int64
 
 // Frame is one frame from the server: a text message with Type and Payload, or Binary data.
 type Frame struct {
@@ -61,7 +62,7 @@ func (s *Server) SendJoin(code string, device api.DeviceRegistration, configure 
 		DeviceID:     device.DeviceID.String(),
 		DeviceToken:  device.DeviceToken,
 		DisplayName:  "Member",
-		JoinSequence: lastJoinSequence.Add(1),
+		JoinSequence: StartTime.UnixMilli() + joinCount.Add(1),
 	}
 	for _, apply := range configure {
 		apply(&join)

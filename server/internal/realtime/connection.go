@@ -48,13 +48,22 @@ type connection struct {
 	outbox    *outbox
 	metrics   *metrics
 	isClosing atomic.Bool
+	// closeSocket closes the TCP connection, which unblocks the reader and the writer.
+	closeSocket func()
 	// writerDone is closed when the writer has returned.
 	writerDone chan struct{}
 }
 
 // startConnection starts the writer. The caller becomes the reader and must call finish.
 func startConnection(socket *websocket.Conn, metrics *metrics, getTime func() time.Time) *connection {
-	c := &connection{socket: socket, outbox: newOutbox(metrics), metrics: metrics, writerDone: make(chan struct{})}
+	c := &connection{
+		socket:  socket,
+		outbox:  newOutbox(metrics),
+		metrics: metrics,
+		// Close fails only for a socket that is already closed or whose peer is gone.
+		closeSocket: func() { _ = socket.Close() },
+		writerDone:  make(chan struct{}),
+	}
 	go c.writeFrames(getTime)
 	return c
 }
@@ -161,9 +170,4 @@ func (c *connection) writeFrames(getTime func() time.Time) {
 			}
 		}
 	}
-}
-
-func (c *connection) closeSocket() {
-	// Close fails only for a socket that is already closed or whose peer is gone.
-	_ = c.socket.Close()
 }

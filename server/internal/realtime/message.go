@@ -1,6 +1,7 @@
 package realtime
 
 import (
+	"bytes"
 	"encoding/json"
 	"errors"
 	"fmt"
@@ -52,7 +53,10 @@ func (r *rejection) Error() string {
 
 func parseMessage(data []byte) (message, error) {
 	var parsed message
-	if err := json.Unmarshal(data, &parsed); err != nil {
+	decoder := json.NewDecoder(bytes.NewReader(data))
+	// A large integer that was decoded as float64 would not bind to an int64 field.
+	decoder.UseNumber()
+	if err := decoder.Decode(&parsed); err != nil {
 		return message{}, newRejection(api.RejectionReasonInvalidMessage, "frame is not a JSON object with a type")
 	}
 	if parsed.Payload == nil {
