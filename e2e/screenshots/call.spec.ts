@@ -82,3 +82,13 @@ test('Call sheets and the return-to-call bar', async ({ openPhone }) => {
   );
   await captureScreen(phone, 'call-ended');
 });
+
+test('Error boundary during a call', async ({ openPhone }) => {
+  const phone = await openPhone('Host');
+  await showCallState(phone, { members: [buildOwnMember(ON_SPEAKER)] });
+
+  // The Call screen throws on an audio route that is missing.
+  await phone.page.evaluate(() => window.yamabiko.runtime.call.store.setState({ audioRoute: undefined }));
+
+  await captureScreen(phone, 'crash');
+});

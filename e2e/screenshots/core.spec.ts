@@ -85,4 +85,6 @@ test('Settings', async ({ openPhone }) => {
 
   await phone.findButton('About').click();
   await captureScreen(phone, 'about');
+  await phone.findText('BSD-2-Clause').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'about-licenses');
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, ListRow, Screen, ScreenHeader, Section, Text } from '@/components/ui';
 import { useSystemActions } from '@/hooks/useSystemActions';
-import { DATA_SOURCES, SOFTWARE_CREDITS } from '@/lib/credits';
+import { buildLicenseUrl, BUNDLED_COMPONENTS, DATA_SOURCES, LIBRARIES_BY_LICENSE } from '@/lib/credits';
 import { spacing } from '@/theme';
 
 function CreditRow({ title, subtitle, url }: { title: string; subtitle: string; url: string }) {
@@ -49,8 +49,11 @@ export function AboutScreen() {
         ))}
       </Section>
       <Section title={t('about.licenses')}>
-        {SOFTWARE_CREDITS.map(({ name, license, url }) => (
-          <CreditRow key={name} title={name} subtitle={license} url={url} />
+        {BUNDLED_COMPONENTS.map(({ id, name, url }) => (
+          <CreditRow key={id} title={name} subtitle={t(`about.components.${id}`)} url={url} />
+        ))}
+        {Object.entries(LIBRARIES_BY_LICENSE).map(([license, names]) => (
+          <CreditRow key={license} title={license} subtitle={names.join(', ')} url={buildLicenseUrl(license)} />
         ))}
       </Section>
     </Screen>

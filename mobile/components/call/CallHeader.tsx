@@ -16,11 +16,13 @@ export function CallHeader({ code, onInvite }: { code: string; onInvite: () => v
       backLabel={t('minimize')}
       center={
         <>
-          <Text role="heading" variant="subheadline" numeric maxScale={1.2} style={styles.code}>
+          <Text role="heading" variant="subheadline" numeric tabular maxScale={1.2} style={styles.code}>
             {formatRoomCode(code)}
           </Text>
-          <Text variant="caption" color="textSecondary" align="center" maxScale={1.2} style={styles.timer}>
-            <CallTimer />
+          <Text variant="caption" color="textSecondary" align="center" maxScale={1.2}>
+            <Text variant="caption" color="textSecondary" maxScale={1.2} numeric tabular>
+              <CallTimer />
+            </Text>
             <CallAllowance />
           </Text>
         </>
@@ -32,5 +34,4 @@ export function CallHeader({ code, onInvite }: { code: string; onInvite: () => v
 
 const styles = StyleSheet.create({
   code: { letterSpacing: 2.5 },
-  timer: { fontVariant: ['tabular-nums'] },
 });

@@ -39,7 +39,7 @@ export function RoomCodeField({ code, isInvalid, autoFocus, onChange, onSubmit }
               key={index}
               style={[styles.cell, isFocused && index === cursorIndex && styles.focused, isInvalid && styles.invalid]}
             >
-              <Text variant="headline" numeric maxScale={1.3}>
+              <Text variant="headline" numeric tabular maxScale={1.3}>
                 {characters[index]}
               </Text>
             </View>

@@ -37,7 +37,7 @@ export function RoomInvite({ code }: { code: string }) {
       <Text variant="label" maxScale={1.5}>
         {t('code.label')}
       </Text>
-      <Text testID="room-code" variant="display" numeric selectable maxScale={1} style={styles.code}>
+      <Text testID="room-code" variant="display" numeric tabular selectable maxScale={1} style={styles.code}>
         {formatRoomCode(code)}
       </Text>
     </View>

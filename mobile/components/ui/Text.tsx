@@ -10,8 +10,10 @@ interface TypographyOptions {
   weight?: FontWeight;
   /** Upper bound of the text size multiplier, for text inside a control of fixed size. */
   maxScale?: number;
-  /** Digits and codes: tabular Mona Sans in every language. */
+  /** Figures and other Latin-only text: Mona Sans in every language. */
   numeric?: boolean;
+  /** Digits of equal width with a slashed zero, for running timers and room codes. */
+  tabular?: boolean;
 }
 
 export interface TextProps extends NativeTextProps, TypographyOptions {
@@ -20,7 +22,7 @@ export interface TextProps extends NativeTextProps, TypographyOptions {
 }
 
 /** Applies the user's text size itself, so the element must set `allowFontScaling={false}`. */
-export function useTypography({ variant = 'body', weight, maxScale, numeric }: TypographyOptions): TextStyle {
+export function useTypography({ variant = 'body', weight, maxScale, numeric, tabular }: TypographyOptions): TextStyle {
   const base = textVariants[variant];
   const scale = Math.min(useFontScale(), base.maxScale, maxScale ?? Infinity);
   const usesSystemFont = use(SystemFontContext) && !numeric;
@@ -29,14 +31,14 @@ export function useTypography({ variant = 'body', weight, maxScale, numeric }: T
   return {
     fontSize: base.size * scale,
     lineHeight: Math.round(base.lineHeight * scale),
-    fontVariant: numeric ? ['tabular-nums'] : undefined,
+    fontVariant: tabular ? ['tabular-nums'] : undefined,
     textTransform: variant === 'label' ? 'uppercase' : undefined,
     ...(usesSystemFont ? { fontWeight: font.systemWeight } : { fontFamily: font.family, letterSpacing: base.tracking }),
   };
 }
 
-export function Text({ variant, weight, maxScale, numeric, color, align, style, ...textProps }: TextProps) {
-  const typography = useTypography({ variant, weight, maxScale, numeric });
+export function Text({ variant, weight, maxScale, numeric, tabular, color, align, style, ...textProps }: TextProps) {
+  const typography = useTypography({ variant, weight, maxScale, numeric, tabular });
   const colorName = color ?? (variant === 'label' ? 'textSecondary' : 'text');
 
   return (

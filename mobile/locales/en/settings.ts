@@ -84,6 +84,12 @@ export const settings = {
       },
       gsi: { name: 'Geospatial Information Authority of Japan (GSI)', use: 'Elevation tiles, processed by Yamabiko' },
     },
+    components: {
+      ffmpeg: 'Adds sound to videos, through FFmpegKit. GNU LGPL 3.0; the source is at ffmpeg.org',
+      libopus: 'Voice codec. © Xiph.Org Foundation and contributors, BSD 3-Clause',
+      monaSans: 'Typeface. SIL Open Font License 1.1',
+      ionicons: 'Icons. MIT',
+    },
     licenses: 'Open-source licences',
   },
 };

@@ -82,6 +82,12 @@ export const settings: typeof en = {
       jma: { name: '気象庁', use: 'アメダスの観測値を加工して作成。気象庁の予報ではありません' },
       gsi: { name: '国土地理院', use: '標高タイルを加工して作成' },
     },
+    components: {
+      ffmpeg: '動画への音声合成（FFmpegKit経由）。GNU LGPL 3.0。ソースは ffmpeg.org',
+      libopus: '音声コーデック。© Xiph.Org Foundation and contributors、BSD 3-Clause',
+      monaSans: '書体。SIL Open Font License 1.1',
+      ionicons: 'アイコン。MIT',
+    },
     licenses: 'オープンソースライセンス',
   },
 };
