@@ -7,6 +7,27 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
+jest.mock('expo-secure-store', () => {
+  const items = new Map<string, string>();
+  return {
+    getItemAsync: async (key: string) => items.get(key) ?? null,
+    setItemAsync: async (key: string, value: string) => void items.set(key, value),
+    deleteItemAsync: async (key: string) => void items.delete(key),
+  };
+});
+jest.mock('expo-camera', () => {
+  const getGrant = async () => ({ status: 'granted', granted: true, canAskAgain: true, expires: 'never' });
+  return {
+    CameraView: () => null,
+    Camera: {
+      getCameraPermissionsAsync: getGrant,
+      requestCameraPermissionsAsync: getGrant,
+      getMicrophonePermissionsAsync: getGrant,
+      requestMicrophonePermissionsAsync: getGrant,
+    },
+  };
+});
+
 AppState.currentState = 'active';
 
 /** Follows the contract of modules/opus-codec, with one byte per sample in place of Opus. */
