@@ -4,11 +4,11 @@ import { nativeNotifee } from '../dev/jest/libraryMocks/pocket';
 import { startProductionEntry } from '../dev/jest/productionEntry';
 
 jest.useFakeTimers();
+const consoleError = jest.spyOn(console, 'error');
 
 test('on Android the production entry runs a call and its foreground service with no screen mounted', async () => {
   androidPermissions.granted.add('android.permission.RECORD_AUDIO');
   const { runtime } = await startProductionEntry();
-  const consoleError = jest.spyOn(console, 'error');
 
   void runtime.call.store.getState().createRoom('Host');
   await jest.advanceTimersByTimeAsync(1000);

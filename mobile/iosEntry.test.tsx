@@ -6,10 +6,10 @@ import { startProductionEntry } from '../dev/jest/productionEntry';
 import { pressButton } from '../dev/jest/renderApp';
 
 jest.useFakeTimers();
+const consoleError = jest.spyOn(console, 'error');
 
 test('on iOS the production entry creates a room, sends voice and leaves from the Live Activity', async () => {
   const { server, runtime, RootComponent } = await startProductionEntry();
-  const consoleError = jest.spyOn(console, 'error');
   runtime.settings.setState({ hasCompletedOnboarding: true, displayName: 'Host' });
   await render(<RootComponent />);
 

@@ -1,4 +1,4 @@
-import { AppState, NativeModules } from 'react-native';
+import { AppState, NativeModules, Share } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -28,17 +28,28 @@ jest.mock('expo-camera', () => {
   };
 });
 
+jest.mock('expo-location', () => {
+  const getRefusal = async () => ({ status: 'denied', granted: false, canAskAgain: false, expires: 'never' });
+  return {
+    ...jest.requireActual('expo-location'),
+    getForegroundPermissionsAsync: getRefusal,
+    getBackgroundPermissionsAsync: getRefusal,
+  };
+});
+jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+
 AppState.currentState = 'active';
 
-/** Follows the contract of modules/opus-codec, with one byte per sample in place of Opus. */
+/** Follows the contract of modules/opus-codec, with a byte for each of the first 64 samples in place of Opus. */
 NativeModules.OpusCodec = {
   createEncoder: jest.fn(() => 1),
   createDecoder: jest.fn(() => 2),
   setBitrate: jest.fn(),
   releaseHandle: jest.fn(),
   encodeFrame(_handle: number, samples: Float32Array, packet: Uint8Array) {
-    packet.set(samples.map((sample) => 128 + 64 * sample));
-    return samples.length;
+    const bytes = samples.slice(0, 64).map((sample) => 128 + 64 * sample);
+    packet.set(bytes);
+    return bytes.length;
   },
   decodePacket(_handle: number, packet: Uint8Array, samples: Float32Array) {
     samples.set(Float32Array.from(packet, (byte) => (byte - 128) / 64));

@@ -83,7 +83,9 @@ class LiveActivityFactory {
 
   start(propsJson: string, _url: string | undefined, staleTimeMs: number) {
     if (!nativeWidgets.areActivitiesEnabled) {
-      throw Object.assign(new Error('Live Activities are not supported'), { code: 'ERR_LIVE_ACTIVITIES_NOT_SUPPORTED' });
+      throw Object.assign(new Error('Live Activities are not supported'), {
+        code: 'ERR_LIVE_ACTIVITIES_NOT_SUPPORTED',
+      });
     }
     const activity = new NativeActivity(propsJson, staleTimeMs);
     nativeWidgets.activities.add(activity);

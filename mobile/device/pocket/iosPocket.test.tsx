@@ -1,6 +1,12 @@
 import { nativeAudio } from '../../../dev/jest/libraryMocks/audio';
 import '../../../dev/jest/libraryMocks/core';
-import { nativeBle, nativeEvents, nativeKeys, nativeNotifee, nativeWidgets } from '../../../dev/jest/libraryMocks/pocket';
+import {
+  nativeBle,
+  nativeEvents,
+  nativeKeys,
+  nativeNotifee,
+  nativeWidgets,
+} from '../../../dev/jest/libraryMocks/pocket';
 
 import * as swiftUi from '@expo/ui/swift-ui';
 import * as modifiers from '@expo/ui/swift-ui/modifiers';
@@ -26,7 +32,9 @@ function createServices() {
 function renderBannerJson(environment: object): string {
   const createNode = (_type: unknown, props: object) => props;
   const scope = { ...swiftUi, ...modifiers, _jsx: createNode, _jsxs: createNode };
-  const renderLayout = new Function(...Object.keys(scope), `return ${nativeWidgets.layoutSource}`)(...Object.values(scope));
+  const renderLayout = new Function(...Object.keys(scope), `return ${nativeWidgets.layoutSource}`)(
+    ...Object.values(scope),
+  );
   const [activity] = nativeWidgets.activities;
   return JSON.stringify(renderLayout(JSON.parse(activity.propsJson), environment).banner);
 }
