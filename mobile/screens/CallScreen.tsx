@@ -1,9 +1,9 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CallBadges } from '@/components/call/CallBadges';
+import { CallDetails } from '@/components/call/CallDetails';
 import { CallHeader } from '@/components/call/CallHeader';
 import { CallNotice } from '@/components/call/CallNotice';
 import { InviteSheet } from '@/components/call/InviteSheet';
@@ -18,9 +18,9 @@ import { InfoCallAction } from '@/components/resorts/InfoCallAction';
 import { GuideCallCard } from '@/components/staff/GuideCallCard';
 import { Screen, useIsCompactHeight, useIsLargeText } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
-import { applyOpacity, colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
-const FADE_COLORS = [applyOpacity(colors.background, 0), colors.background] as const;
+const MAX_MEMBERS_IN_ONE_ROW = 5;
 
 /** Removes this screen, and every screen opened from it, when the call ends. */
 function useCloseWhenCallEnds(): void {
@@ -43,6 +43,7 @@ function useCloseWhenCallEnds(): void {
 export function CallScreen() {
   const code = useCallState((state) => state.room?.code);
   const isOutOfMinutes = useCallState((state) => state.suspensions.includes('outOfMinutes'));
+  const hasSeveralMemberRows = useCallState((state) => state.members.length > MAX_MEMBERS_IN_ONE_ROW);
   const isCompact = useIsCompactHeight();
   const isLargeText = useIsLargeText();
   const [isInviteVisible, setIsInviteVisible] = useState(false);
@@ -51,14 +52,9 @@ export function CallScreen() {
   if (!code) return null;
 
   // The talk button never scrolls, because a scroll view would cancel a hold. Where space is short, the cards do.
-  const areCardsScrolling = isCompact || isLargeText || isOutOfMinutes;
+  const isSpaceShort = isCompact || isLargeText || isOutOfMinutes;
+  const isDirectCardPinned = !isSpaceShort && !hasSeveralMemberRows;
   const showInvite = () => setIsInviteVisible(true);
-  const cards = (
-    <>
-      <GuideCallCard />
-      <DirectModeCard />
-    </>
-  );
 
   return (
     <Screen
@@ -67,7 +63,8 @@ export function CallScreen() {
       header={<CallHeader code={code} onInvite={showInvite} />}
       footer={
         <>
-          {!areCardsScrolling && cards}
+          {!isSpaceShort && <GuideCallCard />}
+          {isDirectCardPinned && <DirectModeCard />}
           <View style={styles.actions}>
             <MapCallAction />
             <CameraCallAction />
@@ -77,19 +74,14 @@ export function CallScreen() {
         </>
       }
     >
-      <ScrollView
-        alwaysBounceVertical={false}
-        indicatorStyle="white"
-        style={!isOutOfMinutes && styles.fitContent}
-        contentContainerStyle={styles.details}
-      >
+      <CallDetails fillsScreen={isOutOfMinutes}>
         <CallBadges />
         <MemberGrid onInvite={showInvite} />
         {isOutOfMinutes && <OutOfMinutesPrompt />}
-        {areCardsScrolling && cards}
-      </ScrollView>
+        {isSpaceShort && <GuideCallCard />}
+        {!isDirectCardPinned && <DirectModeCard />}
+      </CallDetails>
       <View style={styles.notice}>
-        <LinearGradient colors={FADE_COLORS} style={styles.fade} />
         <CallNotice />
       </View>
       {!isOutOfMinutes && <TalkStage />}
@@ -100,16 +92,6 @@ export function CallScreen() {
 
 const styles = StyleSheet.create({
   content: { gap: 0, paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
-  fitContent: { flexGrow: 0 },
-  details: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.screen,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
-  },
-  notice: { paddingHorizontal: spacing.screen },
-  // Softens the edge where the details scroll out of view.
-  fade: { position: 'absolute', left: 0, right: 0, top: -spacing.lg, height: spacing.lg, pointerEvents: 'none' },
+  notice: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
   actions: { flexDirection: 'row', justifyContent: 'space-around' },
 });

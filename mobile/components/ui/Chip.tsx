@@ -26,7 +26,7 @@ export function Chip({ label, tag, selected, onPress }: ChipProps) {
         {label}
       </Text>
       {tag && (
-        <Text variant="label" color="warning" maxScale={1.5}>
+        <Text variant="label" color="warning" maxScale={1.5} style={styles.tag}>
           {tag}
         </Text>
       )}
@@ -39,12 +39,13 @@ const styles = StyleSheet.create({
     minHeight: touchTargets.minimum,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.lg,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
   },
+  tag: { letterSpacing: 0.3 },
   selected: { borderColor: colors.primary },
 });

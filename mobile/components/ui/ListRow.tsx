@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, colors, spacing } from '@/theme';
 
+import { useIsLargeText } from './contexts';
 import { Icon, type IconName } from './Icon';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 import { Text } from './Text';
@@ -32,11 +33,13 @@ export function ListRow({
   style,
   ...pressableProps
 }: ListRowProps) {
+  // Large text needs the icon's width.
+  const isLargeText = useIsLargeText();
   const isPressable = pressableProps.onPress !== undefined;
   const rowStyle = [styles.row, divider && styles.divider, style];
   const content = (
     <>
-      {leading ?? (icon && <Icon name={icon} color={destructive ? 'error' : iconColor} />)}
+      {leading ?? (icon && !isLargeText && <Icon name={icon} color={destructive ? 'error' : iconColor} />)}
       <View style={styles.text}>
         <Text weight="semibold" color={destructive ? 'error' : 'text'}>
           {title}

@@ -73,7 +73,7 @@ export function Orb({ size, icon, label, tone = 'primary', ringCount = 2, level 
           variant={isSmall ? 'body' : 'subheadline'}
           weight="extrabold"
           align="center"
-          maxScale={1.2}
+          maxScale={isSmall ? 1 : 1.2}
           selectable={false}
           style={{ maxWidth: size * 0.84 }}
         >

@@ -36,6 +36,7 @@ export { Skeleton } from './Skeleton';
 export { SlidingIndicator } from './SlidingIndicator';
 export { SpringPressable, type SpringPressableProps } from './SpringPressable';
 export { Stat } from './Stat';
+export { Switch } from './Switch';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextField, type TextFieldProps } from './TextField';

@@ -3,7 +3,7 @@ export const settings = {
   sections: { location: 'Location', calls: 'Calls', more: 'More' },
   profile: {
     addName: 'Add your name',
-    subtitle: 'The name friends see in calls',
+    subtitle: 'Your name in calls',
     appliesToNextCall: 'Friends see the new name from your next call.',
     discardTitle: 'Discard the new name?',
     discardMessage: 'You haven’t saved it yet.',
