@@ -22,7 +22,7 @@ const HEADER_FADE_COLORS = [
   applyOpacity(mapColors.ground, 0.8),
   applyOpacity(mapColors.ground, 0),
 ] as const;
-const HEADER_FADE_HEIGHT = 84;
+const HEADER_FADE_HEIGHT = 68;
 
 export function CallMapScreen() {
   useMeteredActivity();

@@ -2,7 +2,7 @@ import { colors } from '@/theme';
 
 export const mapColors = {
   ground: '#0D131C',
-  grid: '#1B2432',
+  grid: '#C8DAF5',
   skiArea: '#9CC4FF',
   lift: '#DCE4EF',
   mutedRun: colors.text,

@@ -4,12 +4,22 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, Text } from '@/components/ui';
 import { formatDistance } from '@/lib/formatDistance';
 import { getGridCell } from '@/lib/map/grid';
-import { clampZoom, type MapCamera, type Viewport } from '@/lib/map/projection';
-import { colors, radii, spacing } from '@/theme';
+import { clampZoom, type MapCamera, type Size, type Viewport } from '@/lib/map/projection';
+import { colors, radii, spacing, touchTargets } from '@/theme';
 
 /** On a shorter map the zoom buttons would cover too much of it. */
 const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 400;
 const GOOGLE_LOGO_WIDTH = 76;
+const SMALL_TEXT_HEIGHT = 16;
+
+function hasZoomButtons({ height }: Size): boolean {
+  return height >= MIN_HEIGHT_FOR_ZOOM_BUTTONS;
+}
+
+/** The height that the footer covers on a map of `size`. */
+export function getFooterHeight(size: Size): number {
+  return spacing.sm + (hasZoomButtons(size) ? touchTargets.minimum : SMALL_TEXT_HEIGHT);
+}
 
 interface MapFooterProps {
   viewport: Viewport;
@@ -30,7 +40,7 @@ export function MapFooter({ viewport, credits, hasGoogleLogo, onCameraChange }: 
     <View style={styles.footer}>
       <View style={[styles.legal, hasGoogleLogo && { marginLeft: GOOGLE_LOGO_WIDTH }]}>
         <View aria-hidden style={[styles.scale, { width: cell.size }]}>
-          <Text variant="caption" color="textSecondary" numeric style={styles.smallText}>
+          <Text variant="caption" color="textSecondary" style={styles.smallText}>
             {formatDistance(cell.distanceM)}
           </Text>
         </View>
@@ -38,10 +48,10 @@ export function MapFooter({ viewport, credits, hasGoogleLogo, onCameraChange }: 
           {credits ? `${t('map.attribution')} · ${credits}` : t('map.attribution')}
         </Text>
       </View>
-      {viewport.height >= MIN_HEIGHT_FOR_ZOOM_BUTTONS && (
+      {hasZoomButtons(viewport) && (
         <View style={styles.zoomButtons}>
-          <IconButton icon="add" label={t('map.zoomIn')} variant="overlay" onPress={() => changeZoom(1)} />
-          <IconButton icon="remove" label={t('map.zoomOut')} variant="overlay" onPress={() => changeZoom(-1)} />
+          <IconButton icon="add" label={t('map.zoomIn')} onPress={() => changeZoom(1)} />
+          <IconButton icon="remove" label={t('map.zoomOut')} onPress={() => changeZoom(-1)} />
         </View>
       )}
     </View>
@@ -60,7 +70,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   legal: { flex: 1, alignItems: 'flex-start', gap: spacing.xs, pointerEvents: 'none' },
-  smallText: { fontSize: 11, lineHeight: 16 },
+  smallText: { fontSize: 11, lineHeight: SMALL_TEXT_HEIGHT },
   scale: { marginLeft: spacing.xs, borderBottomWidth: 1.5, borderColor: colors.textSecondary },
   attribution: {
     overflow: 'hidden',
@@ -68,5 +78,5 @@ const styles = StyleSheet.create({
     borderRadius: spacing.xs,
     backgroundColor: colors.scrim,
   },
-  zoomButtons: { gap: spacing.sm, marginBottom: spacing.xs, borderRadius: radii.pill },
+  zoomButtons: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.surfaceRaised },
 });

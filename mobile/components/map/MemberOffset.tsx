@@ -32,7 +32,7 @@ export function MemberOffset({ offset }: { offset: NonNullable<MemberLocation['o
       aria-label={`${formatDistance(distanceM)} ${t(`direction.${compassPoint}`)}`}
       style={styles.offset}
     >
-      <Text variant="bodyLarge" weight="bold" numeric maxScale={1.3}>
+      <Text variant="bodyLarge" weight="bold" maxScale={1.3}>
         {formatDistance(distanceM)}
       </Text>
       <View style={styles.direction}>

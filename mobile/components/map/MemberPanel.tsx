@@ -36,7 +36,7 @@ export function MemberPanel({ locations, onMemberPress }: MemberPanelProps) {
       <GestureDetector gesture={swipe}>
         <View collapsable={false}>
           <SpringPressable
-            aria-label={t(isExpanded ? 'map.collapse' : 'map.expand')}
+            aria-label={isExpanded ? t('map.collapse') : undefined}
             aria-expanded={isExpanded}
             hitSlop={(touchTargets.minimum - HANDLE_HEIGHT) / 2}
             style={styles.handleButton}

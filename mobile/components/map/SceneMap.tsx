@@ -10,14 +10,13 @@ import { buildTerrain, type RunStyle } from '@/lib/map/terrain';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import { mapColors } from '@/theme/map';
 
-import { MapFooter } from './MapFooter';
+import { getFooterHeight, MapFooter } from './MapFooter';
 import { MapRenderer } from './MapRenderer';
 
 /** Open sea, where the scene is only the grid. */
 const EMPTY_CAMERA: MapCamera = { center: { lat: 0, lng: 0 }, zoom: 14 };
-const FOOTER_HEIGHT = 28;
 /** Room around the focus for a pin at its edge. */
-const PIN_PADDING = { top: 36, side: 72, bottom: 84 };
+const PIN_PADDING = { top: 32, side: 78, bottom: 58 };
 const AREA_PADDING = { top: 0, side: 8, bottom: 0 };
 
 interface SceneMapProps extends Pick<MapRendererProps, 'onPress' | 'onPinPress'> {
@@ -52,7 +51,8 @@ function SizedSceneMap({
   const [userCamera, setUserCamera] = useState<{ camera: MapCamera; focusKey: string | number } | null>(null);
   if (userCamera && userCamera.focusKey !== focusKey) setUserCamera(null);
 
-  const padding = pins?.some((pin) => pin.avatarName !== undefined) ? PIN_PADDING : AREA_PADDING;
+  const hasAvatars = pins?.some((pin) => pin.avatarName !== undefined);
+  const padding = hasAvatars ? { ...PIN_PADDING, bottom: PIN_PADDING.bottom + getFooterHeight(size) } : AREA_PADDING;
   const fitInsets = {
     top: top + padding.top,
     bottom: bottom + padding.bottom,
@@ -68,7 +68,12 @@ function SizedSceneMap({
     [skiMap, viewport, areas, lines, runStyle],
   );
   const scene = useMemo(() => {
-    const visibleBox = { left: 0, top, right: viewport.width, bottom: viewport.height - bottom - FOOTER_HEIGHT };
+    const visibleBox = {
+      left: 0,
+      top,
+      right: viewport.width,
+      bottom: viewport.height - bottom - getFooterHeight(viewport),
+    };
     return composeScene(terrain, pins ?? [], viewport, visibleBox, language);
   }, [terrain, pins, viewport, top, bottom, language]);
 

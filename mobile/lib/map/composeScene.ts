@@ -1,5 +1,5 @@
-import type { Box } from '@/lib/map/boxes';
-import { layOutLiftLabels } from '@/lib/map/labelLayout';
+import { type Box, doBoxesOverlap } from '@/lib/map/boxes';
+import { layOutLiftLabels, listPathBoxes } from '@/lib/map/labelLayout';
 import { layOutPins } from '@/lib/map/pinLayout';
 import { createProjection, type Viewport } from '@/lib/map/projection';
 import type { MapPin, MapScene } from '@/lib/map/scene';
@@ -15,9 +15,13 @@ export function composeScene(
 ): MapScene {
   const projection = createProjection(viewport);
   const pinLayout = layOutPins(pins, projection, visibleBox);
+  const lineBoxes = terrain.shapes.lines
+    .filter((line) => line.isProminent)
+    .flatMap((line) => listPathBoxes(line.path.map(projection.toPoint)))
+    .filter((box) => doBoxesOverlap(box, visibleBox));
   return {
     terrain: terrain.shapes,
-    labels: layOutLiftLabels(terrain.lifts, language, projection, visibleBox, pinLayout.boxes),
+    labels: layOutLiftLabels(terrain.lifts, language, projection, visibleBox, [...pinLayout.boxes, ...lineBoxes]),
     leaders: pinLayout.leaders,
     pins: pinLayout.pins,
   };

@@ -9,7 +9,7 @@ import {
 import type { MapLine } from '@/lib/map/scene';
 import { mapColors } from '@/theme/map';
 
-const MIN_CELL_SIZE = 44;
+const MIN_CELL_SIZE = 36;
 
 /** The side of a grid cell, a round distance, in metres and in screen points. */
 export function getGridCell({ center, zoom }: MapCamera): { distanceM: number; size: number } {
@@ -40,7 +40,7 @@ export function buildGridLines(viewport: Viewport, margin: number): MapLine[] {
     return vertices;
   }
 
-  const style = { color: mapColors.grid, opacity: 1, width: 1 };
+  const style = { color: mapColors.grid, opacity: 0.075, width: 1 };
   const columns = listVertices(center.x, viewport.width, viewport.height);
   const rows = listVertices(center.y, viewport.height, viewport.width);
   return [

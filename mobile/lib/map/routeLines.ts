@@ -23,6 +23,6 @@ export function buildRouteLines(route: readonly LocationFix[]): MapLine[] {
   return [
     { id: 'earlierRoute', path: route.slice(0, recentIndex + 1), color, opacity: 0.4, width: 2.5 },
     { id: 'recentRouteGlow', path: recentPath, color, opacity: 0.18, width: 12 },
-    { id: 'recentRoute', path: recentPath, color, opacity: 1, width: 4.5 },
+    { id: 'recentRoute', path: recentPath, color, opacity: 1, width: 4.5, isProminent: true },
   ].filter(({ path }) => path.length >= 2);
 }

@@ -88,6 +88,17 @@ describe('terrain', () => {
   });
 });
 
+test('a lift name moves to the other side of its lift when the route runs over it', () => {
+  const path = [offsetCoordinate(HAKUBA, -500, 0), offsetCoordinate(HAKUBA, 500, 0)];
+  const tiles = createTiles([{ id: 'lift', kind: 'lift', path, name: { en: 'Gondola', ja: 'ゴンドラ' } }]);
+  const route = path.map((vertex, index) => ({ ...offsetCoordinate(vertex, 0, 70), accuracyM: 5, atMs: index }));
+
+  expect(buildScene(tiles, HAKUBA).labels[0].coordinate.lat).toBeGreaterThan(HAKUBA.lat);
+  expect(buildScene(tiles, HAKUBA, { lines: buildRouteLines(route) }).labels[0].coordinate.lat).toBeLessThan(
+    HAKUBA.lat,
+  );
+});
+
 describe('nearest lift', () => {
   test('is the one whose line passes closest', () => {
     expect(createSkiMap({}).findNearestLiftName(HIRAFU)?.en).toBe('Ace Gondola');

@@ -16,6 +16,8 @@ export interface MapLine {
   color: string;
   opacity: number;
   width: number;
+  /** Lift names keep clear of the line. */
+  isProminent?: boolean;
 }
 
 export interface MapDot {

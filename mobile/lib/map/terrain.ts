@@ -98,11 +98,11 @@ export function buildTerrain(
       ],
       lines: [
         ...gridLines,
-        ...listFeatures('run').map((run) => toLine(run, getRunColor(run), isMuted ? 0.4 : 0.8, 2.4)),
-        ...lifts.map((lift) => toLine(lift, mapColors.lift, 0.9, 1.6)),
+        ...listFeatures('run').map((run) => toLine(run, getRunColor(run), isMuted ? 0.4 : 0.72, 2.1)),
+        ...lifts.map((lift) => toLine(lift, mapColors.lift, 0.85, 1.4)),
         ...overlayLines.map((line) => ({ ...line, path: simplifyPath(line.path, toleranceM) })),
       ],
-      dots: buildStations(lifts.slice(0, Math.max(0, stationLiftCount)), 3.4 * lineScale),
+      dots: buildStations(lifts.slice(0, Math.max(0, stationLiftCount)), 3 * lineScale),
     },
   };
 }

@@ -8,7 +8,6 @@ export const location = {
     recenter: 'Centre on me',
     fitAll: 'Show everyone',
     collapse: 'Hide the member list',
-    expand: 'Show the member list',
     memberCount_one: '{{count}} other in the call',
     memberCount_other: '{{count}} others in the call',
   },

@@ -10,7 +10,6 @@ export const location: typeof en = {
     recenter: '現在地を表示',
     fitAll: '全員を表示',
     collapse: 'メンバー一覧を閉じる',
-    expand: 'メンバー一覧を開く',
     memberCount_one: 'ほかに{{count}}人が参加中',
     memberCount_other: 'ほかに{{count}}人が参加中',
   },
@@ -30,8 +29,8 @@ export const location: typeof en = {
   alone: { title: 'まだあなただけです', message: '仲間が参加するとここに表示されます。' },
   hint: {
     reconnecting: { title: '再接続中…', message: '最後に届いた位置を表示中' },
-    notShared: { title: 'あなたの位置は非表示です', message: '位置情報が許可されていません。' },
-    switchedOff: { title: 'あなたの位置は非表示です', message: '端末の設定で位置情報をオンにしてください。' },
+    notShared: { title: '位置情報がオフです', message: '仲間に表示されません。' },
+    switchedOff: { title: '位置情報がオフです', message: '端末の設定でオンにしてください。' },
     searching: { title: '現在地を確認中…', message: '屋外だと見つかりやすくなります。' },
     approximate: {
       title: '位置の精度が低い状態です',
