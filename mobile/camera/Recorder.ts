@@ -15,6 +15,7 @@ import { WavFile } from './WavFile';
 export const RESERVED_BYTE_COUNT = 100_000_000;
 const STORAGE_CHECK_INTERVAL_MS = 2000;
 const STOP_RETRY_INTERVAL_MS = 500;
+const MAX_STOP_RETRY_COUNT = 20;
 
 export interface RecorderState {
   /** `stopping` lasts until the camera has closed its file. */
@@ -44,6 +45,8 @@ interface Session {
   camera: VideoCamera;
   mixer: SoundtrackMixer;
   subscriptions: Unsubscribe[];
+  /** Ends the wait for a camera that never reports its file, which would keep the user on the Camera screen. */
+  abandonCamera?(error: Error): void;
 }
 
 /** Runs one recording at a time: the camera's silent video, and the call's audio beside it. */
@@ -87,9 +90,12 @@ export class Recorder {
     this.endSoundtrack(session, stopReason);
     session.camera.stopRecording();
     // The camera ignores a stop that arrives before it has started.
-    session.subscriptions.push(
-      this.options.call.scheduler.setInterval(() => session.camera.stopRecording(), STOP_RETRY_INTERVAL_MS),
-    );
+    let retryCount = 0;
+    const retryStop = () => {
+      if (++retryCount <= MAX_STOP_RETRY_COUNT) session.camera.stopRecording();
+      else session.abandonCamera?.(new Error(`the camera did not stop after ${MAX_STOP_RETRY_COUNT} retries`));
+    };
+    session.subscriptions.push(this.options.call.scheduler.setInterval(retryStop, STOP_RETRY_INTERVAL_MS));
   }
 
   /** Takes effect at once, also during a recording. */
@@ -105,7 +111,8 @@ export class Recorder {
   }
 
   private async runCamera(session: Session): Promise<void> {
-    const videoUri = await session.camera.recordVideo().catch((error: unknown) => {
+    const abandonment = new Promise<never>((_resolve, reject) => (session.abandonCamera = reject));
+    const videoUri = await Promise.race([session.camera.recordVideo(), abandonment]).catch((error: unknown) => {
       this.options.services.logError(`recording video ${session.recordingId}`, error);
       return null;
     });

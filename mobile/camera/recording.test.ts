@@ -256,6 +256,16 @@ describe('finishing a clip', () => {
     expect(recorder.store.getState().phase).toBe('idle');
   });
 
+  test('a camera that never reports its file is given up on, and the file is recovered', async () => {
+    const { clock, host, recorder, startRecording, stopRecording } = await startCall();
+    host.services.videoCamera.stopRecording = () => {};
+    await startRecording();
+    await stopRecording();
+    await clock.advanceTime(11_000);
+    expect(recorder.store.getState().phase).toBe('idle');
+    expect(getNotice(host)?.outcome).toBe('savedToLibrary');
+  });
+
   test('a camera that writes nothing leaves no entry', async () => {
     const { clock, host, recorder } = await startCall();
     recorder.startRecording({ recordVideo: () => Promise.reject(new Error('not ready')), stopRecording: () => {} });

@@ -30,7 +30,7 @@ export function CameraControls({ camera }: { camera: VideoCamera | null }) {
   return (
     <>
       <TalkerPill />
-      {isMuted && (
+      {isMuted && hasCallAudio && (
         <View style={styles.hint}>
           <Text variant="caption" weight="semibold" align="center" maxScale={1.3}>
             {t('ownVoiceRecorded')}

@@ -7,13 +7,16 @@ export const camera = {
   recordingTime: 'Recording, {{time}}',
   talking: '{{name}} is talking',
   talkingWithOthers: '{{name}} +{{otherCount}} are talking',
-  ownVoiceRecorded: 'Muted for friends. The video still records you.',
+  ownVoiceRecorded: 'Muted, but the video still records you',
   outOfMinutes: { title: 'Out of minutes', action: 'See plans' },
   permission: {
     title: 'Allow the camera',
     message: 'Yamabiko needs the camera to film your run. Your call keeps going.',
   },
-  unavailable: { title: 'The camera didn’t start', message: 'Another app may be using it. Your call keeps going.' },
+  unavailable: {
+    title: 'The camera didn’t start',
+    message: 'Another app may be using the camera. Your call keeps going.',
+  },
   settings: { voices: 'Friends’ voices in videos', voicesDetail: 'Your own microphone is always recorded' },
   stopReason: {
     callEnded: 'Recording stopped when the call ended.',
