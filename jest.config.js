@@ -9,6 +9,7 @@ module.exports = {
     {
       displayName: 'logic',
       testEnvironment: 'node',
+      transform: { '\\.(mjs|[jt]sx?)$': 'babel-jest' },
       testMatch: ['**/*.test.ts'],
       roots,
       moduleNameMapper,
@@ -19,6 +20,7 @@ module.exports = {
     {
       displayName: 'screens',
       preset: 'jest-expo',
+      transform: { '\\.mjs$': 'babel-jest' },
       resolver: 'react-native-worklets/jest/resolver',
       testMatch: ['**/*.test.tsx'],
       roots,
