@@ -67,7 +67,7 @@ export function PowderMapScreen() {
           <PowderPlaceholder view={view} hours={window} />
         )}
       </View>
-      <PowderPanel view={view} window={window} onWindowChange={setWindow} />
+      {(view.estimate || !view.failure) && <PowderPanel view={view} window={window} onWindowChange={setWindow} />}
       <PowderAboutSheet visible={isAboutVisible} onClose={() => setIsAboutVisible(false)} />
     </View>
   );

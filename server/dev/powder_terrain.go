@@ -59,7 +59,7 @@ func fitMountain(lifts []resort.CatalogLift) syntheticMountain {
 }
 
 func (mountain syntheticMountain) getElevation(x, y float64, passCount int) float64 {
-	elevationM := 26*math.Sin(x/260+1.4*math.Sin(y/610)) + 18*math.Sin(y/330+1.2*math.Sin(x/470))
+	elevationM := 55*math.Sin(x/210+1.5*math.Sin(y/520)) + 35*math.Sin(y/270+1.3*math.Sin(x/430))
 	for passIndex, radiusM := range correctionRadiiM[:passCount] {
 		var weightedSumM, totalWeight float64
 		for index := range mountain {

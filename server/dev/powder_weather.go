@@ -11,15 +11,15 @@ import (
 
 // stormSnowfallCm is valley snowfall by hours before the server started. It repeats every 48 hours.
 var stormSnowfallCm = [48]float64{
-	0, 0, 1, 0, 0, 1, 0, 1, 0, 1, 0, 1,
-	1, 1, 2, 1, 1, 1, 1, 0, 1, 0, 1, 0,
+	0, 0, 1, 0, 0, 1, 0, 0, 0, 1, 0, 1,
+	1, 1, 2, 1, 1, 1, 1, 0, 1, 0, 0, 0,
 	0, 1, 0, 0, 1, 0, 0, 0, 0, 0, 0, 0,
 	0, 0, 1, 0, 1, 0, 0, 1, 0, 0, 0, 0,
 }
 
 // stormIntensities makes the coast snowier than the inland stations; any other station has 1.
 var stormIntensities = map[amedas.Station]float64{
-	amedas.Otaru: 1.2, amedas.Akaigawa: 1.2, amedas.Kimobetsu: 0.8, amedas.Otaki: 0.6,
+	amedas.Otaru: 1.1, amedas.Akaigawa: 1.1, amedas.Kimobetsu: 0.8, amedas.Otaki: 0.6,
 }
 
 // createStorm returns a north-westerly winter storm that peaked about 14 hours before startedAt.
@@ -56,7 +56,7 @@ func createStormRow(station amedas.Station, ageHours int) powdertest.StationRow 
 	if !slices.Contains([]amedas.Station{amedas.Akaigawa, amedas.Koganeyu}, station) {
 		const westNorthWestCode = 13
 		row["temp"] = [2]any{math.Round(-5 - station.ElevationM/200), 0}
-		row["wind"] = [2]any{3.5 + sumSnowfall(3), 0}
+		row["wind"] = [2]any{5 + sumSnowfall(3), 0}
 		row["windDirection"] = [2]any{westNorthWestCode + (ageHours/6)&1, 0}
 	}
 	return row

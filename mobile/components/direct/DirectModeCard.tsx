@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, ListRow, SwitchRow, useToast } from '@/components/ui';
+import { Card, ListRow, Switch, useToast } from '@/components/ui';
 import { type DirectModeView, useDirectMode } from '@/hooks/useDirectMode';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import { getToneColorName, spacing } from '@/theme';
@@ -54,14 +54,11 @@ export function DirectModeCard() {
             style={styles.row}
           />
         </View>
-        <SwitchRow
-          title=""
+        <Switch
           aria-label={t('switchLabel')}
           value={view.isActive}
           disabled={view.unavailableReason !== null}
           onValueChange={changeSwitch}
-          divider={false}
-          style={styles.row}
         />
       </Card>
       <DirectModeSheet
@@ -75,7 +72,7 @@ export function DirectModeCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 0 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 0 },
   summary: { flex: 1 },
   row: { paddingVertical: spacing.sm },
 });

@@ -9,6 +9,8 @@ import { getBandColor } from '@/lib/powder/bands';
 import { readSnowCm } from '@/lib/powder/surface';
 import { colors } from '@/theme';
 
+const ATTRIBUTION_HEIGHT = 28;
+
 interface PowderOverlayMapProps {
   layer: PowderLayer;
   /** Height of the controls drawn over the map. */
@@ -37,7 +39,7 @@ export function PowderOverlayMap({ layer, topInset, accessibilityLabel }: Powder
     <SceneMap
       overlay={{ areas: layer.areas, pins }}
       focus={layer.bounds}
-      insets={{ top: topInset }}
+      insets={{ top: topInset, bottom: ATTRIBUTION_HEIGHT }}
       runStyle="muted"
       credits={t('credits')}
       accessibilityLabel={accessibilityLabel}

@@ -5,7 +5,8 @@ import { EmptyState, ErrorState, Skeleton } from '@/components/ui';
 import type { PowderView } from '@/hooks/usePowderView';
 import { spacing } from '@/theme';
 
-const SKELETON_SIZE = 200;
+/** Nested like the colour bands. */
+const SKELETON_SIZES = [240, 164, 84];
 
 /** Takes the map's place while there is nothing to draw. */
 export function PowderPlaceholder({ view, hours }: { view: PowderView; hours: number }) {
@@ -25,7 +26,9 @@ export function PowderPlaceholder({ view, hours }: { view: PowderView; hours: nu
     }
     return (
       <View role="progressbar" aria-label={t('common:loading')} style={styles.loading}>
-        <Skeleton width="86%" height={SKELETON_SIZE} radius={SKELETON_SIZE / 2} style={styles.skeleton} />
+        {SKELETON_SIZES.map((size) => (
+          <Skeleton key={size} width={size} height={size} radius={size / 2} style={styles.skeleton} />
+        ))}
       </View>
     );
   }
@@ -35,6 +38,6 @@ export function PowderPlaceholder({ view, hours }: { view: PowderView; hours: nu
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.screen },
-  loading: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.lg },
-  skeleton: { flexGrow: 1, maxHeight: 320 },
+  loading: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  skeleton: { position: 'absolute' },
 });

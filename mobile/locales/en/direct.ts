@@ -4,7 +4,7 @@ export const direct = {
   status: {
     off: 'Talk with no signal, up to 3 people',
     unsupported: 'This phone doesn’t support it',
-    tooManyMembers: 'Off while more than 3 people are here',
+    tooManyMembers: 'Off: works with up to 3 people',
     permission: 'Needs permission to find phones',
     radio: 'Turn on Wi-Fi and Bluetooth',
     alone: 'Starts when a friend joins',

@@ -21,7 +21,7 @@ export const powder: typeof en = {
   stale: { title: '観測が遅れています', message: '{{time}} 以降の雪は含みません' },
   noEstimate: {
     title: '推定できません',
-    message: 'この{{hours}}時間は、近くの積雪計の観測が足りません。冬以外は観測が休止されます。',
+    message: 'この{{hours}}時間は積雪計の観測が足りません。冬以外は休止しています。',
   },
   offlineMessage: '電波のある場所で一度開くと、端末に保存されます。',
   card: {
