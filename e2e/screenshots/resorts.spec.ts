@@ -1,9 +1,10 @@
 import type { ResortStatus } from '@/resorts/resortQuery';
 
+import { HIRAFU_BASE } from '../../dev/fakes/resortServer';
 import { createRoom } from '../support/call';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
-import { findLift, findSwitch, HIRAFU_BASE, openTab, selectResort, setPosition } from '../support/resorts';
+import { findLift, findSwitch, openTab, selectResort, setPosition } from '../support/resorts';
 import { captureScreen } from '../support/screenshots';
 
 const RESORT_URL_PATTERN = /\/resorts\/[a-z-]+$/;

@@ -2,9 +2,6 @@ import type { Locator } from '@playwright/test';
 
 import type { Phone } from './Phone';
 
-/** The bottom station of Ace Gondola, in Niseko United. */
-export const HIRAFU_BASE = { lat: 42.86145, lng: 140.69777 };
-
 export async function openTab(phone: Phone, name: 'Home' | 'Resorts' | 'Settings'): Promise<void> {
   await phone.page.getByRole('tab', { name }).click();
 }
