@@ -71,7 +71,7 @@ it('marks an old cache as out of date and drops its waits while offline', async 
 it('selects the nearest resort once location is allowed in the picker', async () => {
   await openResorts((_server, { locationProvider }) => (locationProvider.position = KIRORO_BASE));
 
-  await pressButton('Niseko United, change resort');
+  await pressButton(/change resort$/);
   await fireEvent.press(await screen.findByRole('radio', { name: /^Nearest to me/ }));
 
   expect(await screen.findByLabelText('Kiroro Gondola, Open')).toBeOnTheScreen();

@@ -12,7 +12,6 @@ import (
 	"yamabiko/server/dev/fakeresorts"
 	"yamabiko/server/internal/api"
 	"yamabiko/server/internal/apierror"
-	"yamabiko/server/internal/resort"
 	"yamabiko/server/internal/upstream"
 	"yamabiko/server/internal/upstream/upstreamtest"
 	"yamabiko/server/internal/waittime"
@@ -99,12 +98,10 @@ func (s *devServer) simulateSkiers(ctx context.Context) error {
 	now := s.app.Clock.Now()
 	random := rand.New(rand.NewPCG(uint64(now.UnixNano()), 0))
 	var pings []waittime.Ping
-	for _, target := range resort.ListResorts() {
-		for _, lift := range target.ListLifts() {
-			if wait, exists := simulatedWaits[lift.ID]; exists {
-				scenario := simulation.Scenario{Lift: lift, Wait: wait, SkierCount: skiersPerLift}
-				pings = append(pings, simulation.GeneratePings(scenario, now, waittime.TrackWindow, random)...)
-			}
+	for _, lift := range simulation.ListMappedLifts() {
+		if wait, exists := simulatedWaits[lift.ID]; exists {
+			scenario := simulation.Scenario{Lift: lift, Wait: wait, SkierCount: skiersPerLift}
+			pings = append(pings, simulation.GeneratePings(scenario, now, waittime.TrackWindow, random)...)
 		}
 	}
 	if err := s.app.Resort.Waits.SavePings(ctx, pings); err != nil {

@@ -21,7 +21,6 @@ function WaitTime({ waitMin }: { waitMin: number }) {
       <Text
         variant="bodyLarge"
         weight="bold"
-        numeric
         maxScale={1.5}
         color={waitMin >= LONG_WAIT_MIN ? 'warning' : 'text'}
       >

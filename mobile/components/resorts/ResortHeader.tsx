@@ -16,21 +16,24 @@ export function ResortHeader({ variant }: { variant: 'title' | 'headline' }) {
   const { t, i18n } = useTranslation('resorts');
   const mode = useStore(useRuntime().resorts.selection, (selection) => selection.mode);
   const name = localizeName(useSelectedResort().name, i18n.language);
+  const label = t(`header.${mode}`);
+  // The Japanese names are too wide for one line at title size.
+  const nameVariant = i18n.language === 'ja' ? 'headline' : variant;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
     <>
       <SpringPressable
-        aria-label={t('header.change', { name })}
+        aria-label={t('header.change', { label, name })}
         pressedScale={0.98}
         onPress={() => setIsPickerOpen(true)}
       >
         <View style={styles.line}>
           {mode === 'nearest' && <Icon name="navigate" size={12} color="textSecondary" />}
-          <Text variant="label">{t(`header.${mode}`)}</Text>
+          <Text variant="label">{label}</Text>
         </View>
         <View style={styles.line}>
-          <Text variant={variant} style={styles.name}>
+          <Text variant={nameVariant} style={styles.name}>
             {name}
           </Text>
           <Icon name="chevron-down" size={20} color="textSecondary" />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Stat, Text } from '@/components/ui';
+import { IconButton, Stat, Text, useIsCompactHeight } from '@/components/ui';
 import { useListen } from '@/hooks/useListen';
 import { useResortTime } from '@/hooks/useResortTime';
 import type { Resort } from '@/lib/resortCatalog';
@@ -15,6 +15,7 @@ export function ResortSummary({ resort, status }: { resort: Resort; status: Reso
   const { t, i18n } = useTranslation('resorts');
   const formatTime = useResortTime();
   const listen = useListen(`summary:${resort.id}`, describeResort(resort, status, i18n));
+  const gapStyle = { columnGap: useIsCompactHeight() ? spacing.md : spacing.xl };
   const { report, lifts } = status;
   const openCount = countOpenLifts(lifts);
   const time = report.updatedAt && formatTime(report.updatedAt);
@@ -27,9 +28,9 @@ export function ResortSummary({ resort, status }: { resort: Resort; status: Reso
   return (
     <View>
       <View style={styles.row}>
-        <View style={styles.figures}>
+        <View style={[styles.figures, gapStyle]}>
           <Stat label={t('summary.newSnow')} value={formatMeasurement(report.snowCm)} unit="cm" color="primary" />
-          <View style={styles.secondaryFigures}>
+          <View style={[styles.secondaryFigures, gapStyle]}>
             <Stat variant="title" label={t('summary.temperature')} value={formatMeasurement(report.tempC, '°')} />
             <Stat
               variant="title"
@@ -58,12 +59,11 @@ export function ResortSummary({ resort, status }: { resort: Resort; status: Reso
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.xl },
+  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
   secondaryFigures: {
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xl,
     paddingBottom: spacing.xxs,
   },
 });

@@ -26,12 +26,12 @@ function Measurement({ label, value, baseValue = null, unit }: MeasurementProps)
       <Text variant="footnote" color="textSecondary">
         {label}
       </Text>
-      <Text variant="bodyLarge" weight="bold" numeric maxScale={1.6}>
+      <Text variant="bodyLarge" weight="bold" maxScale={1.6}>
         {formatMeasurement(value, unit)}
       </Text>
       {baseValue !== null && (
         <Text variant="footnote" color="textSecondary">
-          {t('weather.base', { value: formatMeasurement(baseValue, unit) })}
+          {t('weather.base', { value: formatMeasurement(baseValue, unit === '°' ? unit : '') })}
         </Text>
       )}
     </View>

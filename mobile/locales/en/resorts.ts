@@ -7,7 +7,7 @@ export const resorts = {
     nearest: 'Nearest resort',
     manual: 'Your resort',
     unlocated: 'Resort',
-    change: '{{name}}, change resort',
+    change: '{{label}} {{name}}, change resort',
   },
   picker: {
     title: 'Choose a resort',

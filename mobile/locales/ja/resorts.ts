@@ -9,7 +9,7 @@ export const resorts: typeof en = {
     nearest: '最寄りのスキー場',
     manual: '選択中のスキー場',
     unlocated: 'スキー場',
-    change: '{{name}}、スキー場を変更',
+    change: '{{label}} {{name}}、スキー場を変更',
   },
   picker: {
     title: 'スキー場を選ぶ',

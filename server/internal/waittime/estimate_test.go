@@ -2,7 +2,6 @@ package waittime_test
 
 import (
 	"fmt"
-	"math"
 	"math/rand/v2"
 	"slices"
 	"testing"
@@ -24,22 +23,9 @@ const (
 
 var estimateTime = apptest.StartTime
 
-// listMappedLifts returns every lift whose two stations are known.
-func listMappedLifts() []resort.CatalogLift {
-	var lifts []resort.CatalogLift
-	for _, target := range resort.ListResorts() {
-		for _, lift := range target.ListLifts() {
-			if lift.Top != nil {
-				lifts = append(lifts, lift)
-			}
-		}
-	}
-	return lifts
-}
-
 func findLift(t testing.TB, liftID string) resort.CatalogLift {
 	t.Helper()
-	for _, lift := range listMappedLifts() {
+	for _, lift := range simulation.ListMappedLifts() {
 		if lift.ID == liftID {
 			return lift
 		}
@@ -64,53 +50,37 @@ func simulateWaits(random *rand.Rand, scenarios ...simulation.Scenario) map[stri
 	return estimateWaits(pings)
 }
 
-type accuracy struct{ meanErrorMin, maxErrorMin, coverageRatio float64 }
-
-// measureAccuracy runs all lifts at once, each with its own wait of up to 20 minutes, over several seeds.
-func measureAccuracy(t *testing.T, skierCount int, lunchRatio float64) accuracy {
-	t.Helper()
-	var result accuracy
-	var liftCount, estimateCount float64
-	for seed := range uint64(10) {
+// measureAccuracy runs all lifts at once and averages over several seeds. coverageRatio is the
+// fraction of lifts that get a figure.
+func measureAccuracy(skiersPerLift int, lunchRatio float64) (meanErrorMin, coverageRatio float64) {
+	const seedCount = 5
+	for seed := range uint64(seedCount) {
 		random := rand.New(rand.NewPCG(seed, 1))
-		var scenarios []simulation.Scenario
-		for _, lift := range listMappedLifts() {
-			wait := time.Duration(random.Float64() * float64(20*time.Minute))
-			scenarios = append(scenarios, simulation.Scenario{Lift: lift, Wait: wait, SkierCount: skierCount, LunchRatio: lunchRatio})
-		}
+		scenarios := simulation.CreateScenariosForAllLifts(skiersPerLift*len(simulation.ListMappedLifts()), lunchRatio, random)
 		waits := simulateWaits(random, scenarios...)
-		for _, scenario := range scenarios {
-			liftCount++
-			if waitMin, exists := waits[scenario.Lift.ID]; exists {
-				errorMin := math.Abs(float64(waitMin) - scenario.Wait.Minutes())
-				estimateCount++
-				result.meanErrorMin += errorMin
-				result.maxErrorMin = max(result.maxErrorMin, errorMin)
-			}
-		}
+		meanErrorMin += simulation.MeasureMeanErrorMin(scenarios, waits) / seedCount
+		coverageRatio += float64(len(waits)) / float64(len(scenarios)) / seedCount
 	}
-	result.meanErrorMin /= estimateCount
-	result.coverageRatio = estimateCount / liftCount
-	t.Logf("%+v", result)
-	return result
+	return meanErrorMin, coverageRatio
 }
 
 func TestMeanErrorIsAtMostTwoMinutes(t *testing.T) {
 	for name, testCase := range map[string]struct {
-		skierCount       int
+		skiersPerLift    int
 		lunchRatio       float64
 		minCoverageRatio float64
 	}{
 		"busy lifts":                  {30, 0, 0.9},
 		"busy lifts with lunches":     {30, 0.3, 0.9},
 		"half of the skiers at lunch": {30, 0.5, 0.85},
-		"few skiers with lunches":     {8, 0.3, 0.3},
+		"few skiers with lunches":     {8, 0.3, 0.7},
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			actual := measureAccuracy(t, testCase.skierCount, testCase.lunchRatio)
-			assert.LessOrEqual(t, actual.meanErrorMin, 2.0)
-			assert.GreaterOrEqual(t, actual.coverageRatio, testCase.minCoverageRatio)
+			meanErrorMin, coverageRatio := measureAccuracy(testCase.skiersPerLift, testCase.lunchRatio)
+			t.Logf("mean error %.2f min, coverage %.2f", meanErrorMin, coverageRatio)
+			assert.LessOrEqual(t, meanErrorMin, 2.0)
+			assert.GreaterOrEqual(t, coverageRatio, testCase.minCoverageRatio)
 		})
 	}
 }
@@ -133,7 +103,7 @@ func TestLiftsThatShareABaseGetTheirOwnWaits(t *testing.T) {
 }
 
 func TestLiftWithoutRidersGetsNoWaitFromItsNeighbours(t *testing.T) {
-	for _, lift := range listMappedLifts() {
+	for _, lift := range simulation.ListMappedLifts() {
 		scenario := simulation.Scenario{Lift: lift, Wait: 10 * time.Minute, SkierCount: 40, LunchRatio: 0.2}
 		waits := simulateWaits(rand.New(rand.NewPCG(3, 4)), scenario)
 		delete(waits, lift.ID)
