@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"encoding/json"
 	"fmt"
+	"strconv"
 	"strings"
 
 	"github.com/PuerkitoBio/goquery"
@@ -16,9 +17,8 @@ type scalar string
 
 // UnmarshalJSON implements json.Unmarshaler.
 func (s *scalar) UnmarshalJSON(data []byte) error {
-	var number json.Number
-	if json.Unmarshal(data, &number) == nil {
-		*s = scalar(number)
+	if number, err := strconv.ParseFloat(string(data), 64); err == nil {
+		*s = scalar(strconv.FormatFloat(number, 'f', -1, 64))
 		return nil
 	}
 	return json.Unmarshal(data, (*string)(s))

@@ -125,6 +125,13 @@ func TestYukiyamaWeatherRowsAreMatchedByName(t *testing.T) {
 	assert.Equal(t, []string{"Gates stay closed today."}, reading.Notices)
 }
 
+func TestYukiyamaReadsOtherNotationsOfTheSameValues(t *testing.T) {
+	body := readFixture(t, "village-weather")
+	variant := strings.NewReplacer("-10.5", "-1.05e1", "280", `"280"`, "2027-01-14T22:44:24.000000Z", "2027-01-15 07:44:24+09:00").Replace(body)
+
+	assert.Equal(t, requireReading(t, "village-weather", body), requireReading(t, "village-weather", variant))
+}
+
 func TestKiroroPrefersItsMainPanelAndFallsBackToTheSidebar(t *testing.T) {
 	reading := requireReading(t, "kiroro", readFixture(t, "kiroro"))
 

@@ -85,7 +85,9 @@ func parseYukiyamaWeather(target scope, body []byte, _ time.Time) (resort.Readin
 		}
 	}
 
-	updatedAt, err := time.Parse(time.RFC3339, strings.ToUpper(normalizeText(cmp.Or(summit.UpdateDate, base.UpdateDate))))
+	updateDate := strings.ToUpper(normalizeText(cmp.Or(summit.UpdateDate, base.UpdateDate)))
+	// RFC 3339 also allows a space between the date and the time.
+	updatedAt, err := time.Parse(time.RFC3339, strings.Replace(updateDate, " ", "T", 1))
 	if err != nil {
 		return resort.Reading{}, fmt.Errorf("read updateDate of the summit or base row: %w", err)
 	}
@@ -98,7 +100,7 @@ func parseYukiyamaWeather(target scope, body []byte, _ time.Time) (resort.Readin
 		WindMps:     parseMeasurement(string(summit.WindSpeed), windRangeMps),
 		Conditions:  cmp.Or(parseConditions(summit.Weather), parseConditions(base.Weather)),
 		SnowQuality: cmp.Or(parseSnowQuality(summit.SnowState), parseSnowQuality(base.SnowState)),
-		UpdatedAt:   updatedAt,
+		UpdatedAt:   updatedAt.UTC(),
 	})
 	if err != nil {
 		return resort.Reading{}, err
