@@ -18,7 +18,7 @@ const FULL_ROOM = [
   buildMember('Backcountry', { connection: 'outOfContact' }),
   buildMember('Beginner', { status: { listenOnly: true } }),
   buildMember('Cyclist'),
-  buildMember('⛷️ Racer', ON_SPEAKER),
+  buildMember('Racer', ON_SPEAKER),
 ];
 
 const CALL_STATES: Record<string, Partial<CallData>> = {

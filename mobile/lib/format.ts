@@ -18,6 +18,11 @@ export function formatClockTime(time: Date | number): string {
   return format(time, 'HH:mm');
 }
 
+/** Formats a time in the phone's time zone as `15 Jan 09:30`, or `1月15日 09:30` when `language` is `ja`. */
+export function formatDayAndTime(time: Date | number | string, language: string): string {
+  return format(time, language === 'ja' ? 'M月d日 HH:mm' : 'd MMM HH:mm');
+}
+
 /** Splits a room code into two groups of three, for reading aloud. */
 export function formatRoomCode(code: string): string {
   return `${code.slice(0, 3)} ${code.slice(3)}`;

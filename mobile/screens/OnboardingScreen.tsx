@@ -40,7 +40,7 @@ export function OnboardingScreen() {
   }
 
   return (
-    <Screen background={<ContourBackground />}>
+    <Screen scroll={false} contentStyle={styles.content} background={<ContourBackground />}>
       <StepProgress stepNumber={stepNumber} />
       {stepNumber === 1 ? (
         <OnboardingStep
@@ -58,7 +58,8 @@ export function OnboardingScreen() {
 }
 
 const styles = StyleSheet.create({
-  progress: { flexDirection: 'row', gap: 6, paddingTop: spacing.md },
+  content: { gap: 0, paddingHorizontal: 0 },
+  progress: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
   segment: { flex: 1, height: 4, borderRadius: radii.pill, backgroundColor: colors.track },
   reached: { backgroundColor: colors.primary },
 });

@@ -12,6 +12,7 @@ const DATA_KINDS = [
   { kind: 'route', icon: 'analytics-outline' },
   { kind: 'waitPing', icon: 'time-outline' },
   { kind: 'video', icon: 'videocam-outline' },
+  { kind: 'directKey', icon: 'key-outline' },
   { kind: 'photo', icon: 'happy-outline' },
   { kind: 'purchase', icon: 'card-outline' },
 ] as const satisfies { kind: string; icon: IconName }[];

@@ -38,7 +38,8 @@ export function Button({
   style,
   ...pressableProps
 }: ButtonProps) {
-  const { foreground, surface } = VARIANTS[variant];
+  // Dark text on a dimmed accent would be unreadable.
+  const { foreground, surface } = VARIANTS[disabled && variant === 'primary' ? 'secondary' : variant];
   const isSmall = size === 'small';
 
   return (
@@ -73,12 +74,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.screen,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  small: { minHeight: touchTargets.minimum, paddingHorizontal: spacing.lg },
+  small: { minHeight: touchTargets.minimum },
   label: { flexShrink: 1 },
 });

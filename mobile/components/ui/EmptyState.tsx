@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { applyOpacity, getToneColor, getToneColorName, radii, spacing, type Tone } from '@/theme';
 
 import { Button } from './Button';
+import { useIsCompactHeight } from './contexts';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -23,12 +24,20 @@ export interface EmptyStateProps {
 
 /** Fills the free space with an explanation and the next step. */
 export function EmptyState({ icon, title, message, tone = 'primary', action, children }: EmptyStateProps) {
+  const isCompact = useIsCompactHeight();
+
   return (
     <View style={styles.state}>
-      <View style={[styles.iconCircle, { backgroundColor: applyOpacity(getToneColor(tone), 0.14) }]}>
-        <Icon name={icon} size={34} color={getToneColorName(tone)} />
+      <View
+        style={[
+          styles.iconCircle,
+          isCompact && styles.compactIconCircle,
+          { backgroundColor: applyOpacity(getToneColor(tone), 0.14) },
+        ]}
+      >
+        <Icon name={icon} size={isCompact ? 26 : 34} color={getToneColorName(tone)} />
       </View>
-      <Text role="heading" variant="headline" align="center">
+      <Text role="heading" variant={isCompact ? 'subheadline' : 'headline'} align="center">
         {title}
       </Text>
       {message && (
@@ -52,6 +61,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radii.pill,
   },
+  compactIconCircle: { width: 52, height: 52, marginBottom: 0 },
   message: { maxWidth: 320 },
-  action: { minWidth: 200, marginTop: spacing.lg },
+  action: { minWidth: 200, marginTop: spacing.md },
 });

@@ -19,6 +19,8 @@ export interface ListRowProps extends Omit<SpringPressableProps, 'children'> {
   trailing?: ReactNode;
   destructive?: boolean;
   divider?: boolean;
+  /** Upper bound of the text size multiplier, for a row in a panel of limited height. */
+  maxScale?: number;
 }
 
 export function ListRow({
@@ -30,6 +32,7 @@ export function ListRow({
   trailing,
   destructive = false,
   divider = true,
+  maxScale,
   style,
   ...pressableProps
 }: ListRowProps) {
@@ -41,11 +44,11 @@ export function ListRow({
     <>
       {leading ?? (icon && !isLargeText && <Icon name={icon} color={destructive ? 'error' : iconColor} />)}
       <View style={styles.text}>
-        <Text weight="semibold" color={destructive ? 'error' : 'text'}>
+        <Text maxScale={maxScale} weight="semibold" color={destructive ? 'error' : 'text'}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary">
+          <Text maxScale={maxScale} variant="caption" color="textSecondary">
             {subtitle}
           </Text>
         ) : null}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
@@ -21,31 +21,33 @@ interface OnboardingStepProps {
   children?: ReactNode;
 }
 
-/** The body of one onboarding page: a request that can be accepted or skipped. */
+/** The body of one onboarding page: a request that can be accepted or skipped. Both buttons stay in view. */
 export function OnboardingStep({ icon, title, message, accept, skip, children }: OnboardingStepProps) {
   const isCompact = useIsCompactHeight();
 
   return (
-    <View style={styles.step}>
-      <OrbStage minSize={96} maxSize={190}>
-        {(size) => <Orb size={size} icon={icon} />}
-      </OrbStage>
-      <Text role="heading" variant={isCompact ? 'headline' : 'title'}>
-        {title}
-      </Text>
-      <Text variant={isCompact ? 'body' : 'bodyLarge'} color="textSecondary">
-        {message}
-      </Text>
-      {children}
+    <>
+      <ScrollView alwaysBounceVertical={false} indicatorStyle="white" contentContainerStyle={styles.content}>
+        <OrbStage minSize={96} maxSize={190}>
+          {(size) => <Orb size={size} icon={icon} />}
+        </OrbStage>
+        <Text role="heading" variant={isCompact ? 'headline' : 'title'}>
+          {title}
+        </Text>
+        <Text variant={isCompact ? 'body' : 'bodyLarge'} color="textSecondary">
+          {message}
+        </Text>
+        {children}
+      </ScrollView>
       <View style={styles.actions}>
         <Button {...accept} />
         <Button variant="plain" label={skip.label} onPress={() => skip.onPress()} />
       </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  step: { flexGrow: 1, gap: spacing.md },
-  actions: { gap: spacing.xs, marginTop: spacing.md },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
+  actions: { gap: spacing.xs, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
 });

@@ -12,7 +12,9 @@ import { Text } from './Text';
 const RING_SPACING_RATIO = 0.06;
 const RING_GROWTH_AT_FULL_LEVEL = 0.06;
 const GLOW_SIZE_RATIO = 2.2;
-const SMALL_ORB_MAX_SIZE = 160;
+/** A small orb sits in a tight space, whose edge would cut through a wide glow. */
+const SMALL_GLOW_SIZE_RATIO = 1.6;
+const SMALL_ORB_MAX_SIZE = 176;
 
 interface RingProps {
   /** 1 is the innermost ring. */
@@ -51,7 +53,7 @@ export function Orb({ size, icon, label, tone = 'primary', ringCount = 2, level 
 
   return (
     <View style={[styles.orb, { width: size, height: size }]}>
-      <Glow size={size * GLOW_SIZE_RATIO} color={color} />
+      <Glow size={size * (isSmall ? SMALL_GLOW_SIZE_RATIO : GLOW_SIZE_RATIO)} color={color} />
       {Array.from({ length: ringCount }, (_, index) => (
         <Ring key={index} position={index + 1} orbSize={size} color={color} level={level} />
       ))}

@@ -15,7 +15,7 @@ export const settings = {
     title: 'Privacy and data',
     headline: 'No account, and little to keep',
     introduction:
-      'Our server knows this phone only by a random number. Choosing your nearest resort happens on the phone.',
+      'Our server knows this phone only by a random number. Choosing your nearest resort happens on the phone, and Powder Map needs no location.',
     seenBy: 'Seen by',
     deleted: 'Deleted',
     data: {
@@ -27,15 +27,15 @@ export const settings = {
       },
       name: {
         title: 'Name',
-        note: 'Kept with the rooms you join.',
+        note: 'Sent to each room you join.',
         seenBy: 'People in your room',
-        deleted: 'With the room’s records',
+        deleted: 'When you leave, or 12 hours after the room empties',
       },
       position: {
         title: 'Latest position',
         note: 'Shared during a call, if you allow location.',
         seenBy: 'People in your room',
-        deleted: 'With the room',
+        deleted: 'When you leave, or 12 hours after the room empties',
       },
       route: {
         title: 'Route',
@@ -51,9 +51,15 @@ export const settings = {
       },
       video: {
         title: 'Videos',
-        note: 'Saved on your phone and never uploaded.',
+        note: 'Saved on your phone and never uploaded. A video has your microphone even while you’re muted.',
         seenBy: 'You, and whoever you share them with',
         deleted: 'When you delete them',
+      },
+      directKey: {
+        title: 'Direct Mode key',
+        note: 'A public key, the same in every room, by which paired phones recognise each other. It is sent even while Direct Mode is off.',
+        seenBy: 'The phones of people in your room',
+        deleted: 'With your name; a paired phone keeps it until it forgets you',
       },
       photo: {
         title: 'Face photo',
@@ -65,7 +71,7 @@ export const settings = {
         title: 'Plan',
         note: 'The app store handles payment. We keep the purchase’s number and end date.',
         seenBy: 'People in a room you host see which plan it has',
-        deleted: 'After the plan ends',
+        deleted: '30 days after the plan ends',
       },
     },
   },

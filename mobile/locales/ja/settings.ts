@@ -16,7 +16,8 @@ export const settings: typeof en = {
   privacy: {
     title: 'プライバシー',
     headline: '残すデータは最小限',
-    introduction: 'サーバーはこの端末をランダムな番号でのみ識別します。最寄りのスキー場の判定は端末内で行います。',
+    introduction:
+      'サーバーはこの端末をランダムな番号でのみ識別します。最寄りのスキー場の判定は端末内で行い、パウダーマップに位置情報は使いません。',
     seenBy: '見える人',
     deleted: '削除',
     data: {
@@ -28,15 +29,15 @@ export const settings: typeof en = {
       },
       name: {
         title: '名前',
-        note: '参加したルームの記録と一緒に保存されます。',
+        note: '参加するルームに送信されます。',
         seenBy: '同じルームの人',
-        deleted: 'ルームの記録と一緒に',
+        deleted: '退出時、またはルームが空いて12時間後',
       },
       position: {
         title: '現在地',
         note: '位置情報を許可した場合、通話中に共有されます。',
         seenBy: '同じルームの人',
-        deleted: 'ルームと一緒に',
+        deleted: '退出時、またはルームが空いて12時間後',
       },
       route: {
         title: 'ルート',
@@ -52,9 +53,15 @@ export const settings: typeof en = {
       },
       video: {
         title: '動画',
-        note: '端末に保存され、アップロードされません。',
+        note: '端末に保存され、アップロードされません。ミュート中も自分の声は動画に入ります。',
         seenBy: '自分と、共有した相手',
         deleted: '自分で削除したとき',
+      },
+      directKey: {
+        title: 'ダイレクトモードの鍵',
+        note: 'ペアリング済みの端末を見分けるための公開鍵です。どのルームでも同じで、ダイレクトモードがオフでも送信されます。',
+        seenBy: '同じルームの人の端末',
+        deleted: '名前と同時。ペアリング相手の端末には解除まで残ります',
       },
       photo: {
         title: '顔写真',
@@ -66,7 +73,7 @@ export const settings: typeof en = {
         title: 'プラン',
         note: '支払いはアプリストアが処理します。購入番号と期限を保存します。',
         seenBy: '自分がホストのルームの人（プランの種類のみ）',
-        deleted: 'プランの終了後',
+        deleted: 'プラン終了の30日後',
       },
     },
   },

@@ -10,7 +10,7 @@ export const start: typeof en = {
   home: {
     openCall: '通話を開く',
     roomClosed: 'このルームは終了しました。新しく作ってください。',
-    rejoin: '{{code}} に再参加',
+    rejoin: '{{code}} に戻る',
   },
   name: {
     question: 'お名前は？',
