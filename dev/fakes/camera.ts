@@ -37,7 +37,7 @@ function decodeWav(bytes: Uint8Array<ArrayBuffer>): Float32Array<ArrayBuffer> {
 }
 
 /** Like a phone's camera, it starts late, ignores a stop until then, and writes its file as it goes. */
-export class FakeVideoCamera implements VideoCamera {
+class FakeVideoCamera implements VideoCamera {
   private endRecording: ((error?: Error) => void) | null = null;
 
   constructor(

@@ -26,7 +26,7 @@ export interface RecorderState {
 }
 
 /** The part of a call that a recording uses. */
-export interface RecordedCall {
+interface RecordedCall {
   addMicrophoneTap(listener: SampleListener): Unsubscribe;
   addVoiceTap(listener: SampleListener): Unsubscribe;
   store: { getState(): { setRecording(isRecording: boolean): void } };

@@ -256,7 +256,7 @@ describe('finishing a clip', () => {
     expect(recorder.store.getState().phase).toBe('idle');
   });
 
-  test('a camera that never reports its file is given up on, and the file is recovered', async () => {
+  test('the wait for a camera that never reports its file times out, and the file is recovered', async () => {
     const { clock, host, recorder, startRecording, stopRecording } = await startCall();
     host.services.videoCamera.stopRecording = () => {};
     await startRecording();

@@ -10,7 +10,7 @@ export type StopReason =
   | 'appTerminated';
 
 /** In `mixing` and `mixFailed` the video and its audio are still two files. */
-export type RecordingStatus = 'recording' | 'mixing' | 'mixFailed' | 'ready';
+type RecordingStatus = 'recording' | 'mixing' | 'mixFailed' | 'ready';
 
 export interface Recording {
   id: string;

@@ -25,7 +25,7 @@ export function mixSamples(
 }
 
 /** Length of the ramp that hides a discontinuity: 5 ms. */
-export const FADE_SAMPLE_COUNT = 80;
+const FADE_SAMPLE_COUNT = 80;
 
 export function fadeOut(samples: Float32Array): void {
   const sampleCount = Math.min(FADE_SAMPLE_COUNT, samples.length);

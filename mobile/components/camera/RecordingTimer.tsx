@@ -23,7 +23,7 @@ export function RecordingTimer() {
   return (
     <View accessible role="timer" aria-label={t('recordingTime', { time })} style={styles.pill}>
       <Icon name="ellipse" size={12} />
-      <Text variant="bodyLarge" weight="bold" numeric maxScale={1.3}>
+      <Text variant="bodyLarge" weight="bold" numeric tabular maxScale={1.3}>
         {time}
       </Text>
     </View>
