@@ -20,7 +20,7 @@ test('Plans: purchase outcomes', async ({ openPhone }) => {
   }
 
   await phone.page.evaluate(() => window.yamabiko.plans.billing.approvePendingPurchase());
-  await expect(phone.findButton('Your plan')).toBeVisible();
+  await expect(phone.findText('Your plan')).toBeVisible();
   await captureScreen(phone, 'plans-active');
 });
 

@@ -4,7 +4,9 @@ import type { Api } from '@/lib/api/client';
 import { unwrapResponse } from '@/lib/api/errors';
 import type { components } from '@/lib/api/schema.gen';
 
-export type Entitlement = components['schemas']['Entitlement'];
+type Entitlement = components['schemas']['Entitlement'];
+
+export type PaidPlan = Required<Entitlement>;
 
 export function createEntitlementQuery(api: Api) {
   return queryOptions({
@@ -15,6 +17,7 @@ export function createEntitlementQuery(api: Api) {
 }
 
 /** The cached entitlement can be older than its expiry when the phone is offline. */
-export function isPlanActive(entitlement: Entitlement | undefined, wallTimeMs: number): boolean {
-  return entitlement?.expiresAt !== undefined && Date.parse(entitlement.expiresAt) > wallTimeMs;
+export function findActivePlan(entitlement: Entitlement | undefined, wallTimeMs: number): PaidPlan | null {
+  if (entitlement?.expiresAt === undefined || Date.parse(entitlement.expiresAt) <= wallTimeMs) return null;
+  return { ...entitlement, expiresAt: entitlement.expiresAt };
 }

@@ -1,7 +1,7 @@
 import { QueryObserver } from '@tanstack/react-query';
 
 import { meterCalls } from '@/plans/callMetering';
-import { createEntitlementQuery, isPlanActive } from '@/plans/entitlement';
+import { createEntitlementQuery, findActivePlan } from '@/plans/entitlement';
 import { createMeter, type Meter } from '@/plans/meter';
 import { createPurchases, type Purchases } from '@/plans/purchases';
 import type { AdOutcome } from '@/services/plans';
@@ -30,7 +30,7 @@ export async function createPlansRuntime(runtime: RuntimeWith<'call'>): Promise<
   function isMetered(): boolean {
     const { phase, room } = call.store.getState();
     if (phase === 'active' && room) return room.metered;
-    return !isPlanActive(entitlement.getCurrentResult().data, clock.getWallTimeMs());
+    return !findActivePlan(entitlement.getCurrentResult().data, clock.getWallTimeMs());
   }
 
   const meter = createMeter({
@@ -45,9 +45,7 @@ export async function createPlansRuntime(runtime: RuntimeWith<'call'>): Promise<
   call.scheduler.setInterval(() => void purchases?.resumePurchase(), PURCHASE_RETRY_INTERVAL_MS);
   void purchases?.resumePurchase();
   appState.subscribeToForeground((isForeground) => {
-    if (!isForeground) return;
-    meter.updateAllowance();
-    void entitlement.refetch();
+    if (isForeground) meter.updateAllowance();
   });
 
   async function watchAd(): Promise<AdOutcome> {

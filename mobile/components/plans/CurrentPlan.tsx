@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button, ProgressBar, Stat, Text } from '@/components/ui';
 import { useEntitlement } from '@/hooks/data/useEntitlement';
 import { useAllowance } from '@/hooks/usePlans';
+import { formatDayAndTime } from '@/lib/format';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import type { AdOutcome } from '@/services/plans';
 import { spacing } from '@/theme';
-
-import { formatExpiry } from './formatExpiry';
 
 /** The paid plan with its expiry, or today's free minutes with the watch-ad button. */
 export function CurrentPlan({ onAdOutcome }: { onAdOutcome(outcome: AdOutcome): void }) {
@@ -25,7 +24,10 @@ export function CurrentPlan({ onAdOutcome }: { onAdOutcome(outcome: AdOutcome): 
         <Text variant="label">{t('yourPlan')}</Text>
         <Text variant="title">{t(`tier.${plan.tier}`)}</Text>
         <Text color="textSecondary">
-          {t('planDetail', { count: plan.maxMembers, time: formatExpiry(plan, i18n.language) })}
+          {t('planDetail', {
+            count: plan.maxMembers,
+            time: formatDayAndTime(Date.parse(plan.expiresAt), i18n.language),
+          })}
         </Text>
       </View>
     );

@@ -30,8 +30,8 @@ export function PlanStore({ billing, purchases }: { billing: Billing; purchases:
   const purchase = useMutation({ mutationFn: purchases.purchasePlan, ...outcomeHandlers });
   const restoration = useMutation({ mutationFn: purchases.restorePlans, ...outcomeHandlers });
 
-  const selectedId = chosenId ?? products.data?.[0]?.id;
-  const isOwned = selectedId === activeTier;
+  // With a plan running, nothing is offered until the user picks a product.
+  const selectedId = chosenId ?? (activeTier ? undefined : products.data?.[0]?.id);
   const shownOutcome = lastOutcome ?? openPurchase;
 
   const restoreButton = (
@@ -48,12 +48,12 @@ export function PlanStore({ billing, purchases }: { billing: Billing; purchases:
   const footer = (
     <>
       {shownOutcome && <OutcomeBanner outcome={shownOutcome} />}
-      {selectedId && (
+      {selectedId && selectedId !== activeTier && (
         <>
           <Button
-            label={isOwned ? t('yourPlan') : t(`buy.${selectedId}`)}
+            label={t(`buy.${selectedId}`)}
             loading={purchase.isPending}
-            disabled={isOwned || openPurchase !== null || restoration.isPending}
+            disabled={openPurchase !== null || restoration.isPending}
             onPress={() => purchase.mutate(selectedId)}
           />
           <Text variant="caption" color="textSecondary" align="center" maxScale={1.2}>

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui';
 import { useEntitlement } from '@/hooks/data/useEntitlement';
 import { useAllowance } from '@/hooks/usePlans';
-
-import { formatExpiry } from './formatExpiry';
+import { formatDayAndTime } from '@/lib/format';
 
 export function PlansSettingsRow() {
   const { t, i18n } = useTranslation('plans');
@@ -13,7 +12,10 @@ export function PlansSettingsRow() {
   const plan = useEntitlement();
   const { remainingMin } = useAllowance();
   const subtitle = plan
-    ? t('planSummary', { plan: t(`tier.${plan.tier}`), time: formatExpiry(plan, i18n.language) })
+    ? t('planSummary', {
+        plan: t(`tier.${plan.tier}`),
+        time: formatDayAndTime(Date.parse(plan.expiresAt), i18n.language),
+      })
     : t('freeSummary', { count: remainingMin });
 
   return (

@@ -34,7 +34,7 @@ export const plans = {
   },
   outcome: {
     purchased: { title: 'You’re all set', message: 'Your plan is active.' },
-    pending: { title: 'Payment pending', message: 'Your plan starts as soon as the store confirms it.' },
+    pending: { title: 'Payment pending', message: 'Your plan starts when the store confirms.' },
     unconfirmed: {
       title: 'Paid, waiting for signal',
       message: 'Your plan starts once we reach Yamabiko. Don’t pay again.',
