@@ -20,7 +20,7 @@ export async function setButtonPressed(phone: Phone, isPressed: boolean): Promis
 export async function pairSmartButton(phone: Phone): Promise<void> {
   await phone.findButton(/^Pair a smart button/).click();
   await phone.findButton(/^PTT-Z/).click();
-  await expect(phone.findText('Press the button')).toBeVisible();
+  await expect(phone.findText('Press your button')).toBeVisible();
   await setButtonPressed(phone, true);
   await phone.page.waitForTimeout(100);
   await setButtonPressed(phone, false);

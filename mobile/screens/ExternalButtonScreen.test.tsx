@@ -19,7 +19,7 @@ test('a smart button is paired by its press and counts test presses', async () =
   const { clickButton } = await openScreen();
   await pressButton(/^Pair a smart button/);
   await pressButton(/^PTT-Z/);
-  expect(await screen.findByText('Press the button')).toBeOnTheScreen();
+  expect(await screen.findByText('Press your button')).toBeOnTheScreen();
 
   await act(() => clickButton('pryme'));
   await act(() => clickButton('pryme'));

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, ListRow, Orb, OrbStage, Text, type IconName } from '@/components/ui';
+import { Card, Icon, ListRow, Orb, OrbStage, Text, useIsCompactHeight, useIsLargeText, type IconName } from '@/components/ui';
 import { useExternalButton } from '@/hooks/useExternalButton';
 import { spacing } from '@/theme';
 
@@ -39,12 +39,14 @@ function KindCard({ kind, icon, onPress }: KindCardProps) {
 export function ButtonKindChoice() {
   const { t } = useTranslation('pocket');
   const { startScan, startTeaching } = useExternalButton();
+  const isCompactHeight = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
 
   return (
     <>
-      <OrbStage minSize={96} maxSize={150}>
+{!isCompactHeight && !isLargeText && <OrbStage minSize={96} maxSize={132}>
         {(size) => <Orb size={size} icon="radio-button-on" />}
-      </OrbStage>
+      </OrbStage>}
       <StepHeading title={t('intro.title')} message={t('intro.message')} />
       <KindCard kind="smart" icon="bluetooth" onPress={() => void startScan()} />
       <KindCard kind="remote" icon="play-skip-forward-outline" onPress={startTeaching} />

@@ -12,7 +12,7 @@ import { StepHeading } from './StepHeading';
 function Prompt({ icon, tone, ...heading }: { icon: IconName; tone?: Tone; title: string; message: string }) {
   return (
     <>
-      <OrbStage>{(size) => <Orb size={size} icon={icon} tone={tone} />}</OrbStage>
+      <OrbStage maxSize={150}>{(size) => <Orb size={size} icon={icon} tone={tone} />}</OrbStage>
       <StepHeading {...heading} />
     </>
   );

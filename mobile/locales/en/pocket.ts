@@ -27,7 +27,7 @@ export const pocket = {
   },
   intro: {
     title: 'Talk without taking your gloves off',
-    message: 'A button on your pole or jacket mutes and unmutes you. Without earphones, it is your push-to-talk.',
+    message: 'A button on your pole or jacket mutes you, or lets you talk without earphones.',
     smartTitle: 'Pair a smart button',
     smartMessage: 'Bluetooth buttons from Pryme and AINA, or an iTag.',
     remoteTitle: 'Teach a remote key',
@@ -57,7 +57,7 @@ export const pocket = {
     },
   },
   connecting: { title: 'Connecting…', message: 'Keep {{name}} close to the phone.' },
-  confirming: { title: 'Press the button', message: 'Hold the button on {{name}} for a second, then let go.' },
+  confirming: { title: 'Press your button', message: 'Hold down {{name}} for a second, then let go.' },
   teaching: {
     title: 'Press the key',
     message: 'Connect the remote in your phone’s Bluetooth settings, then hold the key you want for a second.',

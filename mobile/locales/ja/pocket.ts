@@ -51,7 +51,7 @@ export const pocket: typeof en = {
   bluetooth: {
     off: { title: 'Bluetoothがオフです', message: 'Bluetoothをオンにすると、ボタンを探します。' },
     denied: {
-      title: 'Bluetoothが許可されていません',
+      title: '許可が必要です',
       message: 'スマートボタンを使うには、「Bluetooth」または「付近のデバイス」を許可してください。',
     },
     unsupported: {
@@ -69,11 +69,11 @@ export const pocket: typeof en = {
     scanFailed: { title: '検索できませんでした', message: 'Bluetoothを入れ直して、もう一度お試しください。' },
     connectionFailed: { title: '接続できませんでした', message: 'ボタンを近づけて、電池を確認してください。' },
     notAButton: {
-      title: 'トークボタンではありません',
+      title: '対応外の機器です',
       message: '別の機器を選んでください。キーボード型の場合は、戻ってリモコンのキーを登録してください。',
     },
     noPress: {
-      title: 'ボタンの反応がありません',
+      title: '反応がありません',
       message: '別の機器かもしれません。もう一度探して選び直してください。',
     },
     noKey: {
@@ -114,7 +114,7 @@ export const pocket: typeof en = {
     needsScreen: 'ロック中は使えません',
     needsScreenDetail: 'キーボードのキーは、Yamabikoの表示中だけ届きます。',
     forget: 'このボタンの登録を解除',
-    forgetTitle: '{{name}}の登録を解除しますか？',
+    forgetTitle: '{{name}}を解除しますか？',
     forgetMessage: 'このボタンでマイクを操作できなくなります。いつでも登録し直せます。',
     forgetConfirm: '登録を解除',
   },
