@@ -8,6 +8,7 @@ export const WORK_DIRECTORY = path.join(REPOSITORY_ROOT, 'build/check-native');
 export const MOBILE_DIRECTORY = path.join(REPOSITORY_ROOT, 'mobile');
 export const DEV_PHONE_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/phone');
 export const API_HOST = 'calls.example.com';
+export const MAPS_API_KEY = 'check-native-key';
 
 const BUILD_ENVIRONMENT = {
   CI: '1',
@@ -15,7 +16,8 @@ const BUILD_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_GIT_STATUS: '1',
   EXPO_PUBLIC_API_URL: `https://${API_HOST}`,
-  GOOGLE_MAPS_API_KEY: 'check-native-key',
+  GOOGLE_MAPS_IOS_API_KEY: MAPS_API_KEY,
+  GOOGLE_MAPS_ANDROID_API_KEY: MAPS_API_KEY,
 };
 
 /** Returns the standard output. The error of a failed command carries all of its output. */

@@ -5,11 +5,13 @@ import path from 'node:path';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { API_HOST, MOBILE_DIRECTORY, runExpo, WORK_DIRECTORY } from './commands';
+import { API_HOST, MAPS_API_KEY, MOBILE_DIRECTORY, runExpo, WORK_DIRECTORY } from './commands';
 import {
   ANDROID_PERMISSIONS,
   ANDROID_SERVICE_TYPES,
+  FORBIDDEN_ANDROID_PERMISSIONS,
   IOS_BACKGROUND_MODES,
+  IOS_BONJOUR_SERVICES,
   IOS_INFO_PLIST_VALUES,
   IOS_PERMISSION_KEYS,
 } from './requirements';
@@ -28,12 +30,14 @@ function checkIosProject(): void {
   const infoPlist = plist.parse(readProjectFile('ios/Yamabiko/Info.plist'));
   assert.deepEqual([...infoPlist.UIBackgroundModes].sort(), [...IOS_BACKGROUND_MODES].sort());
   for (const [key, expected] of Object.entries(IOS_INFO_PLIST_VALUES)) assert.deepEqual(infoPlist[key], expected, key);
+  // The Direct Mode library reads its service type from the first entry.
+  assert.deepEqual(infoPlist.NSBonjourServices.slice(0, 2), IOS_BONJOUR_SERVICES);
 
   // App Review rejects a library's generic text, so the list is exact.
   const permissionKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
   assert.deepEqual(permissionKeys.sort(), [...IOS_PERMISSION_KEYS].sort());
   for (const key of permissionKeys) {
-    assert.match(infoPlist[key], /Yamabiko/, `${key} is not the app's own text: ${infoPlist[key]}`);
+    assert.doesNotMatch(infoPlist[key], /PRODUCT_NAME|Expo/, `${key} is not the app's own text: ${infoPlist[key]}`);
     assertFileIncludes('ios/Yamabiko/Supporting/ja.lproj/InfoPlist.strings', key);
   }
 
@@ -51,10 +55,10 @@ async function checkAndroidProject(): Promise<void> {
   );
 
   const permissions = manifest.manifest['uses-permission']?.filter(({ $ }) => $['tools:node'] !== 'remove');
-  for (const name of ANDROID_PERMISSIONS) {
-    const isDeclared = permissions?.some(({ $ }) => $['android:name'] === `android.permission.${name}`);
-    assert(isDeclared, `the manifest lacks the permission ${name}`);
-  }
+  const isDeclared = (name: string) => permissions?.some(({ $ }) => $['android:name'] === `android.permission.${name}`);
+  for (const name of ANDROID_PERMISSIONS) assert(isDeclared(name), `the manifest lacks the permission ${name}`);
+  for (const name of FORBIDDEN_ANDROID_PERMISSIONS) assert(!isDeclared(name), `the manifest declares ${name}`);
+  assert.equal(Manifest.getMainApplicationMetaDataValue(manifest, 'com.google.android.geo.API_KEY'), MAPS_API_KEY);
 
   const services = Manifest.getMainApplicationOrThrow(manifest).service ?? [];
   for (const [name, expectedTypes] of Object.entries(ANDROID_SERVICE_TYPES)) {

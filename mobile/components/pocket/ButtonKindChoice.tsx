@@ -1,7 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, ListRow, Orb, OrbStage, Text, useIsCompactHeight, useIsLargeText, type IconName } from '@/components/ui';
+import {
+  Card,
+  Icon,
+  ListRow,
+  Orb,
+  OrbStage,
+  Text,
+  useIsCompactHeight,
+  useIsLargeText,
+  type IconName,
+} from '@/components/ui';
 import { useExternalButton } from '@/hooks/useExternalButton';
 import { spacing } from '@/theme';
 
@@ -44,9 +54,11 @@ export function ButtonKindChoice() {
 
   return (
     <>
-{!isCompactHeight && !isLargeText && <OrbStage minSize={96} maxSize={132}>
-        {(size) => <Orb size={size} icon="radio-button-on" />}
-      </OrbStage>}
+      {!isCompactHeight && !isLargeText && (
+        <OrbStage minSize={96} maxSize={132}>
+          {(size) => <Orb size={size} icon="radio-button-on" />}
+        </OrbStage>
+      )}
       <StepHeading title={t('intro.title')} message={t('intro.message')} />
       <KindCard kind="smart" icon="bluetooth" onPress={() => void startScan()} />
       <KindCard kind="remote" icon="play-skip-forward-outline" onPress={startTeaching} />
