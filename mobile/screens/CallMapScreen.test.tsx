@@ -106,6 +106,16 @@ describe('members', () => {
     expect(screen.queryByLabelText('You, Just now')).toBeNull();
     expect(host.services.permissions.settingsOpenCount).toBe(1);
   });
+
+  test('with location switched off, the hint retries and goes away once it is on', async () => {
+    const { clock, host } = await openMap(({ locationProvider }) => (locationProvider.isSwitchedOn = false));
+    host.services.locationProvider.isSwitchedOn = true;
+
+    await fireEvent.press(screen.getByRole('button', { name: /Turn on location/ }));
+    await advanceApp(clock);
+
+    expect(screen.queryByText(/Turn on location/)).toBeNull();
+  });
 });
 
 describe('camera', () => {

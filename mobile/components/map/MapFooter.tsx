@@ -40,11 +40,11 @@ export function MapFooter({ viewport, credits, hasGoogleLogo, onCameraChange }: 
     <View style={styles.footer}>
       <View style={[styles.legal, hasGoogleLogo && { marginLeft: GOOGLE_LOGO_WIDTH }]}>
         <View aria-hidden style={[styles.scale, { width: cell.size }]}>
-          <Text variant="caption" color="textSecondary" style={styles.smallText}>
+          <Text variant="caption" color="textSecondary" numberOfLines={1} style={[styles.smallText, styles.scaleText]}>
             {formatDistance(cell.distanceM)}
           </Text>
         </View>
-        <Text variant="caption" color="textSecondary" style={[styles.smallText, styles.attribution]}>
+        <Text variant="caption" color="textSecondary" style={styles.smallText}>
           {credits ? `${t('map.attribution')} · ${credits}` : t('map.attribution')}
         </Text>
       </View>
@@ -70,13 +70,16 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   legal: { flex: 1, alignItems: 'flex-start', gap: spacing.xs, pointerEvents: 'none' },
-  smallText: { fontSize: 11, lineHeight: SMALL_TEXT_HEIGHT },
-  scale: { marginLeft: spacing.xs, borderBottomWidth: 1.5, borderColor: colors.textSecondary },
-  attribution: {
+  smallText: {
     overflow: 'hidden',
     paddingHorizontal: spacing.xs,
     borderRadius: spacing.xs,
     backgroundColor: colors.scrim,
+    fontSize: 11,
+    lineHeight: SMALL_TEXT_HEIGHT,
   },
+  scale: { marginLeft: spacing.xs, borderBottomWidth: 1.5, borderColor: colors.textSecondary },
+  // A grid cell can be narrower than its text.
+  scaleText: { position: 'absolute', bottom: spacing.xxs, maxWidth: 80 },
   zoomButtons: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.surfaceRaised },
 });

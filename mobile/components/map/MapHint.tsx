@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -18,6 +19,9 @@ const HINT_STYLES = {
   approximate: { icon: 'locate', tone: 'neutral' },
 } as const;
 
+type HintName = keyof typeof HINT_STYLES;
+type BannerAction = ComponentProps<typeof Banner>['action'];
+
 /** The most important reason why the map is incomplete, if there is one. */
 export function MapHint({ ownFix }: { ownFix: LocationFix | undefined }) {
   const { t } = useTranslation(['location', 'common']);
@@ -26,7 +30,7 @@ export function MapHint({ ownFix }: { ownFix: LocationFix | undefined }) {
   const isReconnecting = useCallState((state) => state.connection === 'reconnecting');
   const { openSystemSettings } = useSystemActions();
 
-  function getHintName(): keyof typeof HINT_STYLES | null {
+  function getHintName(): HintName | null {
     if (isReconnecting) return 'reconnecting';
     if (!isEnabled) return 'switchedOff';
     if (permissions.foreground !== 'granted') return 'notShared';
@@ -36,10 +40,15 @@ export function MapHint({ ownFix }: { ownFix: LocationFix | undefined }) {
 
   const hintName = getHintName();
   if (!hintName) return null;
-  const permissionAction =
-    permissions.foreground === 'blocked'
-      ? { label: t('common:openSettings'), onPress: openSystemSettings }
-      : { label: t('hint.allow'), onPress: () => void hub.requestPermission('foreground') };
+  const requestPermission = () => void hub.requestPermission('foreground');
+  const actions: Partial<Record<HintName, BannerAction>> = {
+    notShared:
+      permissions.foreground === 'blocked'
+        ? { label: t('common:openSettings'), onPress: openSystemSettings }
+        : { label: t('hint.allow'), onPress: requestPermission },
+    // Android's quick settings switch location on without an app event; a request reads the status again.
+    switchedOff: { label: t('common:retry'), onPress: requestPermission },
+  };
 
   return (
     <View style={styles.backing}>
@@ -47,7 +56,7 @@ export function MapHint({ ownFix }: { ownFix: LocationFix | undefined }) {
         {...HINT_STYLES[hintName]}
         title={t(`hint.${hintName}.title`)}
         message={t(`hint.${hintName}.message`)}
-        action={hintName === 'notShared' ? permissionAction : undefined}
+        action={actions[hintName]}
       />
     </View>
   );

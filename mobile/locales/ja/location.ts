@@ -19,7 +19,7 @@ export const location: typeof en = {
     talking: '話し中',
     noLocation: '位置情報なし',
     reconnecting: '再接続中',
-    outOfContact: '圏外',
+    outOfContact: '通信なし',
     nearLift: '{{name}}付近',
     approximate: '誤差 約{{distance}}',
     nearby: 'すぐ近く',
