@@ -74,6 +74,19 @@ test('a finger that slides off the talk button keeps holding it', async ({ openP
   await guest.expectToHear(host);
 });
 
+test('earphones connected during a hold leave the microphone muted after the release', async ({ openPhone }) => {
+  const host = await openPhone('Host');
+  await startCall(host);
+  await holdTalk(host);
+  await expect(findMember(host, 'You', 'Talking')).toBeVisible();
+
+  await host.setRoute(EARPHONES);
+  await expect(host.findButton('Unmute')).toBeVisible();
+  await releaseTalk(host);
+
+  await expect(findMember(host, 'You', 'Muted')).toBeVisible();
+});
+
 test('Acceptance 6: a third phone sees "Room full" in a free room', async ({ openPhone }) => {
   const host = await openPhone('Host');
   const code = await startCall(host, await openPhone('Guest'));

@@ -43,11 +43,12 @@ export function useTalkControl() {
   const isHoldingRef = useRef(false);
 
   function setHolding(isHolding: boolean) {
-    if (isHolding === isHoldingRef.current) return;
     isHoldingRef.current = isHolding;
     if (isHolding) call.pressTalk();
     else call.releaseTalk();
   }
+
+  const toggleHolding = () => setHolding(mode === 'ready');
 
   // A control that unmounts or changes mode under the finger gets no press-out event.
   useEffect(
@@ -70,7 +71,9 @@ export function useTalkControl() {
         'aria-label': t('talk.ready'),
         accessibilityHint: t('talk.screenReaderHint'),
         accessibilityActions: [{ name: 'activate' }],
-        onAccessibilityAction: () => setHolding(!isHoldingRef.current),
+        onAccessibilityAction: toggleHolding,
+        // iOS reports a screen reader's double-tap only here.
+        onAccessibilityTap: toggleHolding,
         cancelable: false,
         pressRetentionOffset: PRESS_RETENTION_OFFSET,
         onPressIn: () => setHolding(true),

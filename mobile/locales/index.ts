@@ -33,8 +33,15 @@ export async function createI18n(settings: SettingsStore, services: SystemServic
     // React Native renders strings as text, so HTML escaping would show up on screen.
     interpolation: { escapeValue: false },
   });
-  settings.subscribe((state, previousState) => {
-    if (state.language !== previousState.language) void i18n.changeLanguage(resolveLanguage());
-  });
+
+  let appliedLanguage = resolveLanguage();
+  function applyLanguage(): void {
+    if (resolveLanguage() === appliedLanguage) return;
+    appliedLanguage = resolveLanguage();
+    void i18n.changeLanguage(appliedLanguage);
+  }
+  settings.subscribe(applyLanguage);
+  // Android keeps the process running when the system language changes.
+  services.appState.subscribeToForeground(applyLanguage);
   return i18n;
 }

@@ -70,7 +70,14 @@ export function RootNavigator() {
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme} onReady={() => setIsReady(true)}>
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={({ route }) => ({ headerShown: false, animation: getAnimation(route.name) })}>
+        <Stack.Navigator
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            // On by default from iOS 26, where it would take over a finger that slides off the talk button.
+            fullScreenGestureEnabled: false,
+            animation: getAnimation(route.name),
+          })}
+        >
           {hasCompletedOnboarding ? (
             screenNames.map((name) => <Stack.Screen key={name} name={name} component={screens[name]} />)
           ) : (

@@ -59,6 +59,27 @@ describe('talk control', () => {
     expect(host.call.pttHeld).toBe(false);
   });
 
+  it('talks on the next press after a hold was cut short by locking the phone', async () => {
+    const { host, runAndWait } = await showCall('Host');
+    await fireEvent(screen.getByRole('button', { name: 'Hold to talk' }), 'pressIn');
+    await runAndWait(() => host.services.appState.setForeground(false));
+    await runAndWait(() => host.services.appState.setForeground(true));
+
+    await fireEvent(screen.getByRole('button', { name: 'Hold to talk' }), 'pressIn');
+
+    expect(host.call.pttHeld).toBe(true);
+  });
+
+  it('starts and stops talking with a screen reader’s double-tap', async () => {
+    const { host } = await showCall('Host');
+
+    await fireEvent(screen.getByRole('button', { name: 'Hold to talk' }), 'accessibilityTap');
+    expect(host.call.pttHeld).toBe(true);
+
+    await fireEvent(screen.getByRole('button', { name: 'Hold to talk' }), 'accessibilityTap');
+    expect(host.call.pttHeld).toBe(false);
+  });
+
   it('leads to the system settings when the microphone is refused', async () => {
     const { host } = await showCall('Host', {
       prepareServices: (services) => (services.permissions.promptAnswer = 'blocked'),

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
@@ -12,8 +13,12 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message, hint }: FieldErrorProps) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
-    <View role="alert" aria-live="assertive" style={styles.error}>
+    <View role="alert" style={styles.error}>
       <Icon name="alert-circle" size={20} color="error" />
       <View style={styles.text}>
         <Text weight="semibold" color="error">

@@ -16,13 +16,15 @@ import { useIsCompactHeight } from './contexts';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+const TALL_SNAP_POINTS = ['90%'];
+
 interface SheetProps {
   visible: boolean;
   /** Called when the user dismisses the sheet; the parent then sets `visible` to false. */
   onClose: () => void;
   title: string;
   children: ReactNode;
-  /** Stays under the title while the content scrolls. */
+  /** Stays at the bottom, clear of the scroll and drag gestures that would cancel a hold. Makes the sheet tall. */
   pinned?: ReactNode;
 }
 
@@ -46,6 +48,7 @@ export function Sheet({ visible, onClose, title, children, pinned }: SheetProps)
   const isPresentedRef = useRef(false);
   const isCompact = useIsCompactHeight();
   const insets = useSafeAreaInsets();
+  const bottomInset = Math.max(insets.bottom, spacing.lg);
   const { height } = useWindowDimensions();
 
   useEffect(() => {
@@ -77,6 +80,9 @@ export function Sheet({ visible, onClose, title, children, pinned }: SheetProps)
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
+      enableDynamicSizing={!pinned}
+      enableContentPanningGesture={!pinned}
+      snapPoints={pinned ? TALL_SNAP_POINTS : undefined}
       maxDynamicContentSize={height - insets.top - spacing.xl}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
@@ -86,22 +92,15 @@ export function Sheet({ visible, onClose, title, children, pinned }: SheetProps)
       <BottomSheetScrollView role="dialog" aria-modal aria-label={title} stickyHeaderIndices={[0]}>
         <View>
           <View style={styles.header}>
-            <View style={styles.titleRow}>
-              <Text
-                role="heading"
-                variant={isCompact ? 'subheadline' : 'headline'}
-                maxScale={1.25}
-                style={styles.title}
-              >
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('close')} onPress={onClose} />
-            </View>
-            {pinned}
+            <Text role="heading" variant={isCompact ? 'subheadline' : 'headline'} maxScale={1.25} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('close')} onPress={onClose} />
           </View>
         </View>
-        <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>{children}</View>
+        <View style={[styles.content, { paddingBottom: pinned ? spacing.lg : bottomInset }]}>{children}</View>
       </BottomSheetScrollView>
+      {pinned && <View style={[styles.pinned, { paddingBottom: bottomInset }]}>{pinned}</View>}
     </BottomSheetModal>
   );
 }
@@ -123,12 +122,15 @@ const styles = StyleSheet.create({
     backgroundColor: colors.track,
   },
   header: {
-    gap: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.sm,
     backgroundColor: colors.surface,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+
   title: { flex: 1 },
+  pinned: { paddingHorizontal: spacing.screen, paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.divider },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen },
 });
