@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import type { CallMember } from '@/call/types';
@@ -22,7 +23,8 @@ export function useDirectMode() {
   const isServerConnected = useCallState((state) => state.isServerConnected);
   const isEnabled = useStore(direct.settings, (state) => state.isEnabled);
   const pairings = useStore(direct.pairings);
-  const { peers, problem } = useStore(direct.live);
+  const { peers, problem, isSheetVisible } = useStore(direct.live);
+  const setSheetVisible = useCallback((value: boolean) => direct.live.setState({ isSheetVisible: value }), [direct]);
 
   const unavailableReason = getUnavailableReason(pairings, members.length);
   const isActive = isEnabled && unavailableReason === null;
@@ -35,6 +37,23 @@ export function useDirectMode() {
       isPaired: pairings.pairedPublicKeys.some((publicKey) => publicKey === member.status.directIdentity?.publicKey),
       pairingCode: peers[member.participantId]?.pairingCode,
     }));
+  const hasPairings = pairings.pairedPublicKeys.length > 0;
 
-  return { isActive, unavailableReason, problem, otherMembers, hasPairings: pairings.pairedPublicKeys.length > 0 };
+  function changeSwitch(isOn: boolean): void {
+    if (!isOn) return direct.controller.disableDirectMode();
+    // A member who is not paired yet needs a tap in the sheet.
+    if (!hasPairings || otherMembers.some(({ isPaired }) => !isPaired)) setSheetVisible(true);
+    void direct.controller.enableDirectMode();
+  }
+
+  return {
+    isActive,
+    unavailableReason,
+    problem,
+    otherMembers,
+    hasPairings,
+    isSheetVisible,
+    setSheetVisible,
+    changeSwitch,
+  };
 }

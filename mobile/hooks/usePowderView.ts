@@ -14,6 +14,8 @@ export interface PowderView {
   layer: PowderLayer | null;
   /** Why the latest request failed. A cached estimate stays. */
   failure: 'offline' | 'failed' | null;
+  /** There is neither an estimate nor a failure yet. */
+  isLoading: boolean;
   isStale: boolean;
   /** The time of the data, formatted. */
   observedTime?: string;
@@ -30,6 +32,7 @@ export function usePowderView(resortId: PowderResortId, window: PowderWindow): P
     estimate,
     layer: estimate?.grid ? getPowderLayer(estimate.grid) : null,
     failure: error && (hasErrorCode(error, UNREACHABLE_CODE) ? 'offline' : 'failed'),
+    isLoading: !estimate && !error,
     isStale: estimate !== undefined && isEstimateStale(estimate, clock.getWallTimeMs()),
     observedTime: estimate?.observedAtMs ? formatTime(estimate.observedAtMs) : undefined,
     retry: () => void refetch(),

@@ -8,7 +8,7 @@ import { PowderAboutSheet } from '@/components/powder/PowderAboutSheet';
 import { PowderNotice } from '@/components/powder/PowderNotice';
 import { PowderOverlayMap } from '@/components/powder/PowderOverlayMap';
 import { PowderPanel } from '@/components/powder/PowderPanel';
-import { PowderPlaceholder } from '@/components/powder/PowderPlaceholder';
+import { PowderEmptyState } from '@/components/powder/PowderEmptyState';
 import { PowderResortChips } from '@/components/powder/PowderResortChips';
 import { IconButton, ScreenHeader } from '@/components/ui';
 import { usePowderView } from '@/hooks/usePowderView';
@@ -54,20 +54,23 @@ export function PowderMapScreen() {
           <PowderResortChips value={resortId} onChange={setResortId} />
           <PowderNotice view={view} />
         </View>
-        {view.layer ? (
+        {view.layer || view.isLoading ? (
           <View style={StyleSheet.absoluteFill}>
             <PowderOverlayMap
               key={resortId}
+              resortId={resortId}
               layer={view.layer}
               topInset={controlsHeight}
               accessibilityLabel={t('map', { resort: t(`resorts.${resortId}`), hours: window })}
             />
           </View>
         ) : (
-          <PowderPlaceholder view={view} hours={window} />
+          <PowderEmptyState view={view} hours={window} />
         )}
       </View>
-      {(view.estimate || !view.failure) && <PowderPanel view={view} window={window} onWindowChange={setWindow} />}
+      {(view.estimate || view.isLoading) && (
+        <PowderPanel observedTime={view.observedTime} window={window} onWindowChange={setWindow} />
+      )}
       <PowderAboutSheet visible={isAboutVisible} onClose={() => setIsAboutVisible(false)} />
     </View>
   );

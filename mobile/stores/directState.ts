@@ -26,6 +26,8 @@ export interface DirectLiveState {
   problem: 'permission' | 'radio' | null;
   /** A hint from the platform, or from a failed join. */
   isOffline: boolean;
+  /** Kept here because the Call screen remounts the card when its layout changes. */
+  isSheetVisible: boolean;
 }
 
 export interface DirectStores {
@@ -38,7 +40,12 @@ export interface DirectStores {
 /** A phone whose radio or secure storage cannot be used counts as unsupported; calls do not need either store. */
 export async function createDirectStores(services: Services): Promise<DirectStores> {
   const settings = await createPersistedStore<DirectSettings>(services, 'direct', { isEnabled: false });
-  const live = createStore<DirectLiveState>(() => ({ peers: {}, problem: null, isOffline: false }));
+  const live = createStore<DirectLiveState>(() => ({
+    peers: {},
+    problem: null,
+    isOffline: false,
+    isSheetVisible: false,
+  }));
   const noPairings: Pairings = { identity: null, pairedPublicKeys: [] };
   const noRoom: { saved: SavedRoom | null } = { saved: null };
   try {

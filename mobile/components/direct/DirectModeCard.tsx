@@ -1,13 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, ListRow, Switch, useToast } from '@/components/ui';
 import { type DirectModeView, useDirectMode } from '@/hooks/useDirectMode';
-import { useRuntime } from '@/runtime/RuntimeContext';
 import { getToneColorName, spacing } from '@/theme';
 
-import { DirectModeSheet } from './DirectModeSheet';
 import { summarizeDirectMode } from './summarizeDirectMode';
 
 /** On a small phone the card can be scrolled out of view when a fourth member joins. */
@@ -26,48 +24,31 @@ function useTurnedOffToast({ isActive, unavailableReason }: DirectModeView): voi
 
 export function DirectModeCard() {
   const { t } = useTranslation('direct');
-  const { controller } = useRuntime().direct;
   const view = useDirectMode();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { status, tone, name } = summarizeDirectMode(view);
   useTurnedOffToast(view);
 
-  function changeSwitch(isOn: boolean): void {
-    if (!isOn) return controller.disableDirectMode();
-    // A member who is not paired yet needs a tap in the sheet.
-    if (!view.hasPairings || view.otherMembers.some(({ isPaired }) => !isPaired)) setIsSheetVisible(true);
-    void controller.enableDirectMode();
-  }
-
   return (
-    <>
-      <Card tone={tone === 'warning' ? tone : 'neutral'} style={styles.card}>
-        <View style={styles.summary}>
-          <ListRow
-            icon="wifi"
-            iconColor={getToneColorName(tone)}
-            title={t('title')}
-            subtitle={t(`status.${status}`, { name })}
-            trailing={false}
-            divider={false}
-            onPress={() => setIsSheetVisible(true)}
-            style={styles.row}
-          />
-        </View>
-        <Switch
-          aria-label={t('switchLabel')}
-          value={view.isActive}
-          disabled={view.unavailableReason !== null}
-          onValueChange={changeSwitch}
+    <Card tone={tone === 'warning' ? tone : 'neutral'} style={styles.card}>
+      <View style={styles.summary}>
+        <ListRow
+          icon="wifi"
+          iconColor={getToneColorName(tone)}
+          title={t('title')}
+          subtitle={t(`status.${status}`, { name })}
+          trailing={false}
+          divider={false}
+          onPress={() => view.setSheetVisible(true)}
+          style={styles.row}
         />
-      </Card>
-      <DirectModeSheet
-        view={view}
-        visible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-        onSwitch={changeSwitch}
+      </View>
+      <Switch
+        aria-label={t('switchLabel')}
+        value={view.isActive}
+        disabled={view.unavailableReason !== null}
+        onValueChange={view.changeSwitch}
       />
-    </>
+    </Card>
   );
 }
 

@@ -1,26 +1,31 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner, Button, Card, Section, Sheet, SwitchRow, Text, useToast } from '@/components/ui';
-import type { DirectModeView } from '@/hooks/useDirectMode';
+import { useDirectMode } from '@/hooks/useDirectMode';
 import { useSystemActions } from '@/hooks/useSystemActions';
 import { useRuntime } from '@/runtime/RuntimeContext';
 
 import { DirectMemberRow } from './DirectMemberRow';
 
-interface DirectModeSheetProps {
-  view: DirectModeView;
-  visible: boolean;
-  onClose(): void;
-  onSwitch(isOn: boolean): void;
-}
-
-export function DirectModeSheet({ view, visible, onClose, onSwitch }: DirectModeSheetProps) {
+export function DirectModeSheet() {
   const { t } = useTranslation(['direct', 'common']);
   const { direct, services } = useRuntime();
   const { openSystemSettings } = useSystemActions();
   const showToast = useToast();
-  const { isActive, unavailableReason, problem, otherMembers, hasPairings } = view;
+  const {
+    isActive,
+    unavailableReason,
+    problem,
+    otherMembers,
+    hasPairings,
+    isSheetVisible,
+    setSheetVisible,
+    changeSwitch,
+  } = useDirectMode();
+  useEffect(() => () => setSheetVisible(false), [setSheetVisible]);
+
   // iOS does not report a refused Local Network permission; the search just finds nobody.
   const hasLocalNetworkHint =
     services.platform === 'ios' &&
@@ -34,7 +39,7 @@ export function DirectModeSheet({ view, visible, onClose, onSwitch }: DirectMode
   }
 
   return (
-    <Sheet visible={visible} onClose={onClose} title={t('title')}>
+    <Sheet visible={isSheetVisible} onClose={() => setSheetVisible(false)} title={t('title')}>
       <Text color="textSecondary">{t('sheet.introduction')}</Text>
       <Card style={styles.switchCard}>
         <SwitchRow
@@ -42,7 +47,7 @@ export function DirectModeSheet({ view, visible, onClose, onSwitch }: DirectMode
           subtitle={t(unavailableReason ? `status.${unavailableReason}` : 'sheet.requirement')}
           value={isActive}
           disabled={unavailableReason !== null}
-          onValueChange={onSwitch}
+          onValueChange={changeSwitch}
           divider={false}
         />
       </Card>

@@ -18,7 +18,7 @@ export function PowderCard() {
   const { t } = useTranslation('powder');
   const navigation = useNavigation();
   const resortId = getPowderResortId(useSelectedResort().id);
-  const { estimate, layer, failure, isStale, observedTime } = usePowderView(resortId, DEFAULT_POWDER_WINDOW);
+  const { estimate, layer, failure, isLoading, isStale, observedTime } = usePowderView(resortId, DEFAULT_POWDER_WINDOW);
   const [previewSize, setPreviewSize] = useState<Size | null>(null);
   const resort = t(`resorts.${resortId}`);
 
@@ -30,7 +30,7 @@ export function PowderCard() {
 
   function renderHeadline() {
     if (layer) return <Stat value={String(layer.deepestSpot.snowCm)} unit={t('unit')} />;
-    if (!estimate && !failure) return <Skeleton width={96} height={40} style={styles.skeleton} />;
+    if (isLoading) return <Skeleton width={96} height={40} style={styles.skeleton} />;
     return <Text variant="subheadline">{t(estimate ? 'noEstimate.title' : 'card.tagline')}</Text>;
   }
 

@@ -3,27 +3,35 @@ import { useTranslation } from 'react-i18next';
 
 import { SceneMap } from '@/components/map/SceneMap';
 import type { PowderLayer } from '@/lib/powder/layer';
-import type { Coordinate } from '@/lib/geometry';
+import { type Bounds, type Coordinate, getBounds } from '@/lib/geometry';
 import type { MapPin } from '@/lib/map/scene';
 import { getBandColor } from '@/lib/powder/bands';
 import { readSnowCm } from '@/lib/powder/surface';
+import { getResort, listResortLifts, type ResortId } from '@/lib/resortCatalog';
 import { colors } from '@/theme';
 
 const ATTRIBUTION_HEIGHT = 28;
 
 interface PowderOverlayMapProps {
-  layer: PowderLayer;
+  resortId: ResortId;
+  /** Null while loading, when the map shows only the lifts and runs. */
+  layer: PowderLayer | null;
   /** Height of the controls drawn over the map. */
   topInset: number;
   accessibilityLabel: string;
 }
 
+function getLiftBounds(resortId: ResortId): Bounds {
+  return getBounds(listResortLifts(getResort(resortId)).flatMap(({ bottom, top }) => [bottom, top ?? bottom]));
+}
+
 /** The colour bands under the lifts and runs. One pin reads the deepest spot until the user taps another. */
-export function PowderOverlayMap({ layer, topInset, accessibilityLabel }: PowderOverlayMapProps) {
+export function PowderOverlayMap({ resortId, layer, topInset, accessibilityLabel }: PowderOverlayMapProps) {
   const { t } = useTranslation('powder');
   const [tappedSpot, setTappedSpot] = useState<Coordinate | null>(null);
 
   const pins = useMemo((): MapPin[] => {
+    if (!layer) return [];
     const snowCm = tappedSpot ? readSnowCm(layer.surface, tappedSpot) : layer.deepestSpot.snowCm;
     const pin = { id: 'spot', coordinate: tappedSpot ?? layer.deepestSpot.coordinate };
     if (snowCm === null) {
@@ -37,8 +45,8 @@ export function PowderOverlayMap({ layer, topInset, accessibilityLabel }: Powder
 
   return (
     <SceneMap
-      overlay={{ areas: layer.areas, pins }}
-      focus={layer.bounds}
+      overlay={{ areas: layer?.areas, pins }}
+      focus={layer?.bounds ?? getLiftBounds(resortId)}
       insets={{ top: topInset, bottom: ATTRIBUTION_HEIGHT }}
       runStyle="muted"
       credits={t('credits')}

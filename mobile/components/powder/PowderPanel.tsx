@@ -2,26 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { BottomPanel, SegmentedControl, Text } from '@/components/ui';
-import type { PowderView } from '@/hooks/usePowderView';
 import { POWDER_WINDOWS, type PowderWindow } from '@/lib/powder/estimate';
 import { spacing } from '@/theme';
 
 import { PowderLegend } from './PowderLegend';
 
 interface PowderPanelProps {
-  view: PowderView;
+  observedTime?: string;
   window: PowderWindow;
   onWindowChange(window: PowderWindow): void;
 }
 
-export function PowderPanel({ view: { estimate, layer, observedTime }, window, onWindowChange }: PowderPanelProps) {
+export function PowderPanel({ observedTime, window, onWindowChange }: PowderPanelProps) {
   const { t } = useTranslation('powder');
-  const missingHourCount = layer ? (estimate?.missingHourCount ?? 0) : 0;
-  const sentences = [
-    t('disclaimer'),
-    observedTime && t('updated', { time: observedTime }),
-    missingHourCount > 0 && t('missingHours', { count: missingHourCount }),
-  ];
 
   return (
     <BottomPanel style={styles.panel}>
@@ -33,8 +26,8 @@ export function PowderPanel({ view: { estimate, layer, observedTime }, window, o
       />
       <ScrollView tabIndex={0} alwaysBounceVertical={false} indicatorStyle="white" contentContainerStyle={styles.notes}>
         <PowderLegend />
-        <Text variant="caption" color="textSecondary">
-          {sentences.filter(Boolean).join(' ')}
+        <Text variant="caption" color="textSecondary" maxScale={1.5}>
+          {observedTime ? `${t('disclaimer')} ${t('updated', { time: observedTime })}` : t('disclaimer')}
         </Text>
       </ScrollView>
     </BottomPanel>
@@ -42,6 +35,6 @@ export function PowderPanel({ view: { estimate, layer, observedTime }, window, o
 }
 
 const styles = StyleSheet.create({
-  panel: { maxHeight: '42%' },
+  panel: { maxHeight: '46%' },
   notes: { gap: spacing.md },
 });

@@ -6,7 +6,7 @@ import type { PowderLayer } from '@/lib/powder/layer';
 import { fitCamera, type Size } from '@/lib/map/projection';
 
 /** Negative insets let the bands run off three edges of the card. */
-const BLEED = { top: -56, bottom: -40, left: 0, right: -32 };
+const BLEED = { top: -48, bottom: -14, left: 0, right: -24 };
 
 export function PowderPreview({ layer, width, height }: { layer: PowderLayer } & Size) {
   const shapes = useMemo(() => ({ areas: layer.areas, lines: [], dots: [] }), [layer]);

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -13,9 +14,15 @@ interface PowderResortChipsProps {
 
 export function PowderResortChips({ value, onChange }: PowderResortChipsProps) {
   const { t } = useTranslation('powder');
+  const scrollRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (value === POWDER_RESORT_IDS.at(-1)) scrollRef.current?.scrollToEnd();
+    if (value === POWDER_RESORT_IDS[0]) scrollRef.current?.scrollTo({ x: 0 });
+  }, [value]);
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+    <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
       <View role="radiogroup" aria-label={t('resortPicker')} style={styles.chips}>
         {POWDER_RESORT_IDS.map((resortId) => (
           <Chip

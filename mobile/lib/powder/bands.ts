@@ -18,9 +18,12 @@ export const POWDER_BANDS = [
 const BAND_OPACITY = 0.8;
 /** Converts coverage to the scale of centimetres, so that one contour follows both the snow and the area's outline. */
 const COVERAGE_SCALE_CM = 20;
-/** Each contour stops this much further inside the outline than the one below, so that no two touch. */
-const COVERAGE_INSET = 0.04;
-const SIMPLIFY_TOLERANCE_SAMPLES = 0.04;
+/**
+ * The coverage at which each band's contour ends. The first lies outside the area and draws a rim. The
+ * others differ by a hair, because a native polygon's hole must not touch its outline.
+ */
+const OUTLINE_COVERAGES = [-0.1, 0, 0.01, 0.02];
+const SIMPLIFY_TOLERANCE_SAMPLES = 0.03;
 
 type Ring = [number, number][];
 
@@ -50,7 +53,7 @@ export function traceBands(surface: PowderSurface): MapArea[] {
 /** Returns the rings around everything at least as deep as the band's lower bound. */
 function traceContour({ width, height, snowCm, coverage }: PowderSurface, bandIndex: number): Ring[] {
   const marginsCm = Array.from(coverage, (sampleCoverage, index) => {
-    const outlineMarginCm = (sampleCoverage - bandIndex * COVERAGE_INSET) * COVERAGE_SCALE_CM;
+    const outlineMarginCm = (sampleCoverage - OUTLINE_COVERAGES[bandIndex]) * COVERAGE_SCALE_CM;
     return bandIndex === 0 ? outlineMarginCm : Math.min(outlineMarginCm, snowCm[index] - POWDER_BANDS[bandIndex].minCm);
   });
   return contours().size([width, height]).contour(marginsCm, 0).coordinates.flat() as Ring[];

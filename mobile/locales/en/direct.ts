@@ -18,8 +18,8 @@ export const direct = {
   turnedOff: 'Direct Mode is off. It works with up to 3 people.',
   sheet: {
     introduction:
-      'Nearby phones talk straight to each other, so the call goes on with no signal. Out of range, it goes back to the network by itself.',
-    requirement: 'Everyone turns it on, with Wi-Fi and Bluetooth on.',
+      'Nearby phones talk straight to each other, so the call goes on with no signal. Each friend turns it on. Out of range, the call uses the network again.',
+    requirement: 'Keep Wi-Fi and Bluetooth on',
     members: 'In this room',
     forget: 'Forget paired phones',
     forgotten: 'Paired phones forgotten',

@@ -20,8 +20,8 @@ export const direct: typeof en = {
   turnedOff: 'ダイレクトモードは3人までのため、オフになりました。',
   sheet: {
     introduction:
-      '近くのスマートフォン同士が直接つながり、圏外でも通話を続けられます。離れると自動でネットワークに戻ります。',
-    requirement: '全員がオンにし、Wi-FiとBluetoothもオンにします。',
+      '近くのスマートフォン同士が直接つながり、圏外でも通話を続けられます。全員がオンにしてください。離れると自動でネットワークに戻ります。',
+    requirement: 'Wi-FiとBluetoothはオンのままに',
     members: 'このルームのメンバー',
     forget: 'ペアリングをすべて解除',
     forgotten: 'ペアリングを解除しました',
