@@ -1,4 +1,4 @@
-import { PermissionsAndroid, Platform, type Permission } from 'react-native';
+import { PermissionsAndroid, Platform, type Permission, type PermissionStatus } from 'react-native';
 
 // Import this first in a test file: some libraries read the platform when they load.
 Object.defineProperties(Platform, { OS: { value: 'android' }, Version: { value: 34 } });
@@ -12,5 +12,6 @@ export const androidPermissions = {
 PermissionsAndroid.check = async (name) => androidPermissions.granted.has(name);
 PermissionsAndroid.requestMultiple = jest.fn(async (names: Permission[]) => {
   if (androidPermissions.isPromptAccepted) names.forEach((name) => androidPermissions.granted.add(name));
-  return Object.fromEntries(names.map((name) => [name, androidPermissions.granted.has(name) ? 'granted' : 'denied']));
-}) as typeof PermissionsAndroid.requestMultiple;
+  const results = names.map((name) => [name, androidPermissions.granted.has(name) ? 'granted' : 'denied']);
+  return Object.fromEntries(results) as Record<Permission, PermissionStatus>;
+});

@@ -34,6 +34,7 @@ export function PairedButton({ button }: { button: ExternalButton }) {
   const connection = useExternalButtonState((state) => state.connection ?? 'ready');
   const [isConfirmingForget, setIsConfirmingForget] = useState(false);
   const isUsable = connection === 'connected' || connection === 'ready';
+  const hasBluetoothProblem = !isUsable && connection !== 'connecting';
   const settingsAction = { label: t('common:openSettings'), onPress: () => void permissions.openSystemSettings() };
 
   return (
@@ -42,14 +43,16 @@ export function PairedButton({ button }: { button: ExternalButton }) {
         <Text role="heading" variant="headline" align="center" numberOfLines={2}>
           {name}
         </Text>
-        <Badge
-          label={t(`connection.${connection}`)}
-          icon={isUsable ? 'checkmark' : 'bluetooth'}
-          tone={isUsable ? 'success' : 'warning'}
-        />
+        {!hasBluetoothProblem && (
+          <Badge
+            label={t(`connection.${connection}`)}
+            icon={isUsable ? 'checkmark' : 'bluetooth'}
+            tone={isUsable ? 'success' : 'warning'}
+          />
+        )}
       </View>
       <ButtonTest isUsable={isUsable} hint={connection === 'connecting' ? t('paired.outOfRange') : undefined} />
-      {!isUsable && connection !== 'connecting' && (
+      {hasBluetoothProblem && (
         <Banner
           icon="bluetooth"
           title={t(`bluetooth.${connection}.title`)}
@@ -66,7 +69,7 @@ export function PairedButton({ button }: { button: ExternalButton }) {
         />
         <LockScreenRow button={button} />
       </View>
-      <Button label={t('paired.forget')} variant="destructive" onPress={() => setIsConfirmingForget(true)} />
+      <Button label={t('paired.forget')} variant="secondary" onPress={() => setIsConfirmingForget(true)} />
       <ConfirmSheet
         destructive
         visible={isConfirmingForget}

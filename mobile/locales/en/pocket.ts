@@ -27,7 +27,7 @@ export const pocket = {
   },
   intro: {
     title: 'Talk without taking your gloves off',
-    message: 'A button on your pole or jacket mutes you, or lets you talk without earphones.',
+    message: 'A button on your pole or jacket works as your talk and mute button.',
     smartTitle: 'Pair a smart button',
     smartMessage: 'Bluetooth buttons from Pryme and AINA, or an iTag.',
     remoteTitle: 'Teach a remote key',

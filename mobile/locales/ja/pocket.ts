@@ -29,8 +29,7 @@ export const pocket: typeof en = {
   },
   intro: {
     title: 'グローブのまま話せます',
-    message:
-      'ストックやウェアに付けたボタンでミュートを切り替えます。イヤホンがないときは、押して話すボタンになります。',
+    message: 'ストックやウェアに付けたボタンで、話したりミュートしたりできます。',
     smartTitle: 'スマートボタンを登録',
     smartMessage: 'Pryme、AINAのBluetoothボタンやiTagに対応。',
     remoteTitle: 'リモコンのキーを登録',
