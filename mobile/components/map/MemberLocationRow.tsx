@@ -26,6 +26,7 @@ export function MemberLocationRow({ location, divider, onPress }: MemberLocation
       leading={<MemberAvatar member={member} size={38} isInactive={position?.isStale ?? false} />}
       trailing={offset ? <MemberOffset offset={offset} /> : <View />}
       divider={divider}
+      maxScale={1.3}
       style={styles.row}
       onPress={position ? onPress : undefined}
     />

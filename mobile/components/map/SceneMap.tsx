@@ -16,7 +16,7 @@ import { MapRenderer } from './MapRenderer';
 /** Open sea, where the scene is only the grid. */
 const EMPTY_CAMERA: MapCamera = { center: { lat: 0, lng: 0 }, zoom: 14 };
 /** Room around the focus for a pin at its edge. */
-const PIN_PADDING = { top: 32, side: 78, bottom: 58 };
+const PIN_PADDING = { top: 32, side: 88, bottom: 58 };
 const AREA_PADDING = { top: 0, side: 8, bottom: 0 };
 
 interface SceneMapProps extends Pick<MapRendererProps, 'onPress' | 'onPinPress'> {
