@@ -6,9 +6,11 @@ import { FakeClock } from './FakeClock';
 import type { ServerEndpoint } from './FakeNetwork';
 import { FakeRealtimeServer } from './FakeRealtimeServer';
 import { createNodeEndpoint } from './nodeEndpoint';
-import { ContractClient, createVoiceBody } from './realtime/ContractClient';
+import { ContractClient, createVoiceBody, FIRST_JOIN_SEQUENCE } from './realtime/ContractClient';
 
 const SERVER_START_TIMEOUT_MS = 600_000;
+/** Of a device's second join. */
+const joinSequence = FIRST_JOIN_SEQUENCE + 1;
 const STATUS: MemberStatus = {
   onHold: false,
   outOfMinutes: false,
@@ -127,16 +129,16 @@ describe.each([
   test('a newer join of a device replaces its socket and keeps its id', async () => {
     const { code, guest } = await startPair();
 
-    const rejoined = await joinRoom(code, { joinSequence: 2 }, guest.credentials);
+    const rejoined = await joinRoom(code, { joinSequence }, guest.credentials);
 
     expect(rejoined.member.id).toBe(guest.member.id);
     expect((await guest.takeEvent('close')).code).toBe(4001);
   });
 
   test('an older join of a device is rejected', async () => {
-    const { code, guest } = await startPair({ joinSequence: 5 });
+    const { code, guest } = await startPair({ joinSequence });
 
-    const delayed = await requestJoin(code, { joinSequence: 4 }, guest.credentials);
+    const delayed = await requestJoin(code, { joinSequence: joinSequence - 1 }, guest.credentials);
 
     expect(await delayed.takeFinalRejection()).toEqual(['stale_join', 4000]);
   });
@@ -160,7 +162,7 @@ describe.each([
 
     expect((await host.takeEvent('memberRemoved')).payload).toEqual({ memberId, participantId, reason: 'left' });
     expect((await guest.takeEvent('close')).code).toBe(1000);
-    expect((await joinRoom(code, { joinSequence: 2 }, guest.credentials)).member.participantId).toBe(participantId);
+    expect((await joinRoom(code, { joinSequence }, guest.credentials)).member.participantId).toBe(participantId);
   });
 
   test('only voice sent while push-to-talk is held is relayed, unchanged', async () => {
@@ -220,7 +222,7 @@ describe.each([
     host.sendMessage({ type: 'muteAll', payload: { id: 'all-1' } });
     await host.takeEvent('muteAll');
 
-    const rejoined = await joinRoom(code, { joinSequence: 2, muteState: 'open', lastMuteAllId }, guest.credentials);
+    const rejoined = await joinRoom(code, { joinSequence, muteState: 'open', lastMuteAllId }, guest.credentials);
 
     expect([rejoined.member.muteState, rejoined.accepted.lastMuteAll?.id]).toEqual([expected, 'all-1']);
   });
@@ -234,7 +236,7 @@ describe.each([
     const { payload: relayed } = await host.takeEvent('loc');
     expect({ ...relayed, at: new Date(relayed.at).toISOString() }).toEqual({ memberId: guest.member.id, ...position });
     expect((await guest.takeEvent('locAck')).payload).toEqual({ atMs: [Date.parse(position.at)] });
-    expect((await joinRoom(code, { joinSequence: 2 }, host.credentials)).accepted.positions).toEqual([relayed]);
+    expect((await joinRoom(code, { joinSequence }, host.credentials)).accepted.positions).toEqual([relayed]);
   });
 
   test('of a backlog every point is acknowledged, and each accurate, possible one is stored once', async () => {
@@ -276,7 +278,7 @@ describe.each([
 
     expect((await guest.takeEvent('close')).code).toBe(4002);
     expect((await host.takeEvent('roomUpdated')).payload.directKey.version).toBe(2);
-    const barred = await requestJoin(code, { joinSequence: 2 }, guest.credentials);
+    const barred = await requestJoin(code, { joinSequence }, guest.credentials);
     expect(await barred.takeFinalRejection()).toEqual(['removed_from_room', 4000]);
   });
 

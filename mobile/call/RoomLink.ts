@@ -124,7 +124,7 @@ export class RoomLink {
     this.listener.onJoined(accepted);
   }
 
-  private handleRejection({ reason, maxMembers }: Rejection): void {
+  private handleRejection({ reason, message, maxMembers }: Rejection): void {
     switch (reason) {
       case 'room_full':
         return this.failLink({ reason, maxMembers });
@@ -136,6 +136,10 @@ export class RoomLink {
         return void this.renewCredentials();
       case 'rate_limited':
         return this.phase === 'firstJoin' ? this.failLink({ reason }) : undefined;
+      case 'invalid_message':
+        // Another attempt would send the same join.
+        this.dependencies.services.logError('joining the room', new Error(message));
+        return this.failLink({ reason: 'unreachable' });
       default:
         return this.countFailure();
     }

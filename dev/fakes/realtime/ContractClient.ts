@@ -10,6 +10,9 @@ import type { ServerEndpoint } from '../FakeNetwork';
 type SocketEvent = ServerMessage | Frame | { type: 'open' } | { type: 'close'; code: number };
 type EventOf<Type> = Extract<SocketEvent, { type: Type }>;
 
+/** The app derives its sequence from the wall time, so the value is beyond 32 bits. */
+export const FIRST_JOIN_SEQUENCE = 1_800_000_000_000;
+
 export function createVoiceBody(sequence: number, endsTalkSpurt = false): Uint8Array {
   return encodeVoiceBody({ sequence, captureTimeMs: 1000, endsTalkSpurt, packets: [Uint8Array.of(1, 2, 3)] });
 }
@@ -56,7 +59,13 @@ export class ContractClient {
 
   async sendJoin(fields: Partial<JoinPayload> = {}): Promise<void> {
     await this.takeEvent('open');
-    const payload = { code: this.code, ...this.credentials, displayName: 'Member', joinSequence: 1, ...fields };
+    const payload = {
+      code: this.code,
+      ...this.credentials,
+      displayName: 'Member',
+      joinSequence: FIRST_JOIN_SEQUENCE,
+      ...fields,
+    };
     this.sendMessage({ type: 'join', payload });
   }
 
