@@ -29,8 +29,8 @@ export const location: typeof en = {
   alone: { title: 'まだあなただけです', message: '仲間が参加するとここに表示されます。' },
   hint: {
     reconnecting: { title: '再接続中…', message: '最後に届いた位置を表示中' },
-    notShared: { title: '位置情報がオフです', message: '仲間に表示されません。' },
-    switchedOff: { title: '位置情報がオフです', message: '端末の設定でオンにしてください。' },
+    notShared: { title: '位置情報がオフ', message: '仲間には非表示です' },
+    switchedOff: { title: '位置情報がオフ', message: '端末の設定でオンにしてください。' },
     searching: { title: '現在地を確認中…', message: '屋外だと見つかりやすくなります。' },
     approximate: {
       title: '位置の精度が低い状態です',
