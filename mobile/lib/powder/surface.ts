@@ -4,11 +4,11 @@ import type { Bounds, Coordinate } from '@/lib/geometry';
 
 import type { PowderGrid } from './estimate';
 
-const SAMPLES_PER_CELL = 3;
-const SNOW_BLUR_RADIUS = 1.5;
-const EDGE_BLUR_RADIUS = 4;
-/** Wider than the edge blur reaches, so that every outline closes inside the raster. */
-const MARGIN_SAMPLES = 6;
+const SAMPLES_PER_CELL = 2;
+const SNOW_BLUR_RADIUS = 1;
+const EDGE_BLUR_RADIUS = 3;
+/** Room for the blurred outline to close inside the raster. */
+const MARGIN_SAMPLES = 4;
 
 /** A smoothed grid. The colour bands and every figure shown are read from it, so they agree. */
 export interface PowderSurface {

@@ -176,17 +176,17 @@ func TestResortReportScalesTheEstimateWithinBounds(t *testing.T) {
 	uncalibratedCm := computeMean(estimateDay(createSteadyInput(0, westDeg)))
 	for name, testCase := range map[string]struct {
 		reportedCm     float64
-		ageHours       time.Duration
+		age            time.Duration
 		expectedFactor float64
 	}{
 		"higher":      {reportedCm: 1.4 * uncalibratedCm, expectedFactor: 1.2},
 		"implausible": {reportedCm: 500, expectedFactor: maxCalibrationFactor},
 		"zero":        {reportedCm: 0, expectedFactor: minCalibrationFactor},
-		"too old":     {reportedCm: 500, ageHours: 25, expectedFactor: 1},
+		"too old":     {reportedCm: 500, age: 25 * time.Hour, expectedFactor: 1},
 	} {
 		t.Run(name, func(t *testing.T) {
 			input := createSteadyInput(0, westDeg)
-			input.report = &SnowReport{SnowCm: testCase.reportedCm, ReportedAt: testEndHour.Add(-testCase.ageHours * time.Hour)}
+			input.report = &SnowReport{SnowCm: testCase.reportedCm, ReportedAt: testEndHour.Add(-testCase.age)}
 			assert.InEpsilon(t, testCase.expectedFactor*uncalibratedCm, computeMean(estimateDay(input)), 1e-9)
 		})
 	}
