@@ -49,6 +49,8 @@ test('Resorts tab while loading and offline', async ({ openPhone }) => {
   await openTab(phone, 'Resorts');
   await expect(findLift(phone, 'Ace Gondola')).toBeVisible();
   await phone.setSignal(false);
+  await openTab(phone, 'Home');
+  await openTab(phone, 'Resorts');
   await expect(phone.findText('No connection')).toBeVisible();
   await captureScreen(phone, 'resorts-cached');
   await selectResort(phone, 'Rusutsu Resort');

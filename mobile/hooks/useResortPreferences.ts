@@ -9,5 +9,5 @@ export function useResortPreferences() {
     location.hub.status,
     ({ permissions, isEnabled }) => permissions.foreground === 'granted' && isEnabled,
   );
-  return { ...preferences, isLocationBlocked: preferences.isLocationSendingOn && !canLocate };
+  return { ...preferences, canLocate };
 }

@@ -19,10 +19,8 @@ export interface ChangeWatcher {
   stopWatching(): void;
 }
 
-export async function createChangeWatcher(
-  { services, api, queryClient, i18n }: CoreRuntime,
-  announceText: AnnounceText,
-): Promise<ChangeWatcher> {
+export async function createChangeWatcher(runtime: CoreRuntime, announceText: AnnounceText): Promise<ChangeWatcher> {
+  const { services, queryClient, i18n } = runtime;
   // Persisted, because the system can relaunch the app for each position while the screen is off.
   const baselines = await createPersistedStore<Partial<Record<ResortId, ResortBaseline & { savedAtMs: number }>>>(
     services,
@@ -49,9 +47,10 @@ export async function createChangeWatcher(
     stopWatching,
     async watchResort(resort) {
       stopWatching();
-      const query = createResortQuery(api, resort.id);
+      const query = createResortQuery(runtime, resort.id);
       unsubscribe = new QueryObserver(queryClient, { ...query, enabled: false }).subscribe((result) => {
-        if (result.isSuccess && !result.isFetching && result.isFetchedAfterMount) announceChanges(resort, result.data);
+        if (result.isSuccess && !result.isFetching && result.isFetchedAfterMount)
+          announceChanges(resort, result.data.status);
       });
       await queryClient.fetchQuery(query);
     },

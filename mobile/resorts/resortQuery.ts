@@ -1,9 +1,9 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import type { Api } from '@/lib/api/client';
 import { unwrapResponse } from '@/lib/api/errors';
 import type { components } from '@/lib/api/schema.gen';
 import type { ResortId } from '@/lib/resortCatalog';
+import type { CoreRuntime } from '@/runtime/core';
 
 export type ResortStatus = components['schemas']['ResortStatus'];
 export type Lift = components['schemas']['Lift'];
@@ -11,10 +11,13 @@ export type LiftStatus = components['schemas']['LiftStatus'];
 export type ResortReport = components['schemas']['ResortReport'];
 export type ResortNotice = components['schemas']['ResortNotice'];
 
-export function createResortQuery(api: Api, resortId: ResortId) {
+export function createResortQuery({ api, services }: CoreRuntime, resortId: ResortId) {
   return queryOptions({
     queryKey: ['resort', resortId],
-    queryFn: () => unwrapResponse(api.anonymousClient.GET('/resorts/{id}', { params: { path: { id: resortId } } })),
+    queryFn: async () => ({
+      status: await unwrapResponse(api.anonymousClient.GET('/resorts/{id}', { params: { path: { id: resortId } } })),
+      fetchedAtMs: services.clock.getWallTimeMs(),
+    }),
     meta: { isPersisted: true },
   });
 }

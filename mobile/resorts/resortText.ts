@@ -22,6 +22,10 @@ export function countOpenLifts(lifts: Lift[]): number | null {
   return lifts.filter(({ status }) => status === 'open').length;
 }
 
+export function areAllLiftsStale(lifts: Lift[]): boolean {
+  return lifts.every(({ stale }) => stale);
+}
+
 export function describeSource({ source }: ResortReport, i18n: I18n): string {
   if (!source) return '';
   const name = localizeName({ en: source.name, ja: source.nameJa }, i18n.language);

@@ -12,7 +12,7 @@ import { LocationSendingSheet } from './LocationSendingSheet';
 export function AnnouncementsRow() {
   const { t } = useTranslation('resorts');
   const { resorts } = useRuntime();
-  const { isLocationSendingOn, areAnnouncementsOn, isLocationBlocked } = useResortPreferences();
+  const { isLocationSendingOn, areAnnouncementsOn, canLocate } = useResortPreferences();
   const { isExhausted } = useAllowance();
   const [isAsking, setIsAsking] = useState(false);
 
@@ -25,7 +25,7 @@ export function AnnouncementsRow() {
         value={areAnnouncementsOn}
         onValueChange={(isOn) => (isLocationSendingOn ? resorts.setAnnouncements(isOn) : setIsAsking(true))}
       />
-      {isLocationBlocked && <LocationOffBanner purpose="sending" />}
+      {isLocationSendingOn && !canLocate && <LocationOffBanner purpose="sending" />}
       <LocationSendingSheet withAnnouncements visible={isAsking} onClose={() => setIsAsking(false)} />
     </>
   );

@@ -5,7 +5,7 @@ import { Section, Text } from '@/components/ui';
 import { useResortTime } from '@/hooks/useResortTime';
 import { localizeName, type ResortArea } from '@/lib/resortCatalog';
 import type { Lift } from '@/resorts/resortQuery';
-import { countOpenLifts } from '@/resorts/resortText';
+import { areAllLiftsStale, countOpenLifts } from '@/resorts/resortText';
 
 import { LiftRow } from './LiftRow';
 
@@ -18,7 +18,8 @@ export function AreaLifts({ area, resortLifts }: { area: ResortArea; resortLifts
   );
   const lifts = rows.map(({ lift }) => lift);
   const openCount = countOpenLifts(lifts);
-  const staleTime = lifts.find(({ stale }) => stale)?.updatedAt;
+  // When the whole resort is stale, its "Updated" line says so once.
+  const staleTime = !areAllLiftsStale(resortLifts) && lifts.find(({ stale }) => stale)?.updatedAt;
 
   return (
     <Section

@@ -18,12 +18,7 @@ function WaitTime({ waitMin }: { waitMin: number }) {
 
   return (
     <Text variant="caption" color="textSecondary" maxScale={1.5}>
-      <Text
-        variant="bodyLarge"
-        weight="bold"
-        maxScale={1.5}
-        color={waitMin >= LONG_WAIT_MIN ? 'warning' : 'text'}
-      >
+      <Text variant="bodyLarge" weight="bold" maxScale={1.5} color={waitMin >= LONG_WAIT_MIN ? 'warning' : 'text'}>
         {waitMin}
       </Text>{' '}
       {t('lift.minutes')}

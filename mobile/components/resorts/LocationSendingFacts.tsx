@@ -6,8 +6,7 @@ import { spacing } from '@/theme';
 
 const FACTS = [
   { key: 'what', icon: 'shield-checkmark-outline' },
-  { key: 'where', icon: 'map-outline' },
-  { key: 'when', icon: 'moon-outline' },
+  { key: 'when', icon: 'map-outline' },
   { key: 'optional', icon: 'toggle-outline' },
 ] as const;
 

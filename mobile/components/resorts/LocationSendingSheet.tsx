@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Sheet, Text } from '@/components/ui';
+import { Banner, Button, Sheet, Text } from '@/components/ui';
+import { useResortPreferences } from '@/hooks/useResortPreferences';
+import { useSystemActions } from '@/hooks/useSystemActions';
 import { useRuntime } from '@/runtime/RuntimeContext';
 
-import { LocationOffBanner } from './LocationOffBanner';
 import { LocationSendingFacts } from './LocationSendingFacts';
 
 interface LocationSendingSheetProps {
@@ -17,6 +18,8 @@ interface LocationSendingSheetProps {
 export function LocationSendingSheet({ visible, withAnnouncements, onClose }: LocationSendingSheetProps) {
   const { t } = useTranslation(['resorts', 'common']);
   const { resorts } = useRuntime();
+  const { canLocate } = useResortPreferences();
+  const { openSystemSettings } = useSystemActions();
   const optIn = useMutation({
     mutationFn: () => resorts.enableLocationSending({ withAnnouncements }),
     onSuccess: (isEnabled) => isEnabled && onClose(),
@@ -31,8 +34,14 @@ export function LocationSendingSheet({ visible, withAnnouncements, onClose }: Lo
     <Sheet visible={visible} title={t('sending.title')} onClose={closeSheet}>
       <Text color="textSecondary">{t(withAnnouncements ? 'sending.announcementsMessage' : 'sending.message')}</Text>
       <LocationSendingFacts />
-      {optIn.data === false && <LocationOffBanner purpose="sending" />}
-      <Button label={t('sending.accept')} loading={optIn.isPending} onPress={() => optIn.mutate()} />
+      {optIn.data === false && !canLocate ? (
+        <>
+          <Banner icon="location-outline" title={t('permission.title')} message={t('permission.sending')} />
+          <Button label={t('common:openSettings')} onPress={openSystemSettings} />
+        </>
+      ) : (
+        <Button label={t('sending.accept')} loading={optIn.isPending} onPress={() => optIn.mutate()} />
+      )}
       <Button label={t('common:notNow')} variant="secondary" onPress={closeSheet} />
     </Sheet>
   );

@@ -6,7 +6,7 @@ import type { ResortStatusResult } from '@/hooks/data/useResortStatus';
 import { useResortTime } from '@/hooks/useResortTime';
 import { useSystemActions } from '@/hooks/useSystemActions';
 import type { Resort } from '@/lib/resortCatalog';
-import { countOpenLifts } from '@/resorts/resortText';
+import { areAllLiftsStale, countOpenLifts } from '@/resorts/resortText';
 import { spacing } from '@/theme';
 
 import { AnnouncementsRow } from './AnnouncementsRow';
@@ -27,10 +27,13 @@ export function ResortDetails({ resort, result }: { resort: Resort; result: Reso
   if (!status) {
     return failure ? <ErrorState offline={failure === 'offline'} onRetry={refreshStatus} /> : <ResortSkeleton />;
   }
+  const isStale = areAllLiftsStale(status.lifts);
+  const time = status.updatedAt && formatTime(status.updatedAt);
+
   return (
     <>
-      <Text variant="caption" color={failure ? 'warning' : 'textSecondary'} style={styles.updated}>
-        {status.updatedAt ? t('updated', { time: formatTime(status.updatedAt) }) : t('notUpdated')}
+      <Text variant="caption" color={failure || isStale ? 'warning' : 'textSecondary'} style={styles.updated}>
+        {time ? t(isStale ? 'updatedStale' : 'updated', { time }) : t('notUpdated')}
       </Text>
       {failure && (
         <Banner

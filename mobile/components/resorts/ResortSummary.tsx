@@ -6,7 +6,7 @@ import { useListen } from '@/hooks/useListen';
 import { useResortTime } from '@/hooks/useResortTime';
 import type { Resort } from '@/lib/resortCatalog';
 import type { ResortStatus } from '@/resorts/resortQuery';
-import { countOpenLifts, describeResort, describeSource, translateTerm } from '@/resorts/resortText';
+import { areAllLiftsStale, countOpenLifts, describeResort, describeSource, translateTerm } from '@/resorts/resortText';
 import { spacing, touchTargets } from '@/theme';
 
 import { formatMeasurement } from './formatMeasurement';
@@ -22,14 +22,18 @@ export function ResortSummary({ resort, status }: { resort: Resort; status: Reso
   const attribution = [
     translateTerm(report.conditions, i18n),
     describeSource(report, i18n),
-    report.stale ? t('stale', { time }) : time,
+    report.stale && !areAllLiftsStale(lifts) ? t('stale', { time }) : time,
   ].filter(Boolean);
 
   return (
     <View>
       <View style={styles.row}>
         <View style={[styles.figures, gapStyle]}>
-          <Stat label={t('summary.newSnow')} value={formatMeasurement(report.snowCm)} unit="cm" color="primary" />
+          <Stat
+            label={t('summary.newSnow')}
+            value={formatMeasurement(report.snowCm)}
+            {...(report.snowCm === null ? { color: 'textSecondary' } : { color: 'primary', unit: 'cm' })}
+          />
           <View style={[styles.secondaryFigures, gapStyle]}>
             <Stat variant="title" label={t('summary.temperature')} value={formatMeasurement(report.tempC, '°')} />
             <Stat
@@ -49,7 +53,7 @@ export function ResortSummary({ resort, status }: { resort: Resort; status: Reso
         />
       </View>
       {attribution.length > 0 && (
-        <Text variant="caption" color={report.stale ? 'warning' : 'textSecondary'}>
+        <Text variant="caption" color="textSecondary">
           {attribution.join(' · ')}
         </Text>
       )}

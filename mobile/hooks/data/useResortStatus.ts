@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 
 import { hasErrorCode, UNREACHABLE_CODE } from '@/lib/api/errors';
 import type { ResortId } from '@/lib/resortCatalog';
@@ -17,32 +17,24 @@ export interface ResortStatusResult {
   refreshStatus(): Promise<unknown>;
 }
 
-/** Refreshes when it becomes visible, when the signal returns, and every minute in between. */
+/** Refreshes when it becomes visible, and every minute while it is on screen. */
 export function useResortStatus(resortId: ResortId, isVisible: boolean): ResortStatusResult {
-  const { api, services } = useRuntime();
-  const { appState, network } = services;
+  const runtime = useRuntime();
+  const { appState, clock } = runtime.services;
   const isForeground = useSyncExternalStore(
     (listener) => appState.subscribeToForeground(listener),
     () => appState.isForeground(),
   );
-  const isActive = isVisible && isForeground;
-  const { data, dataUpdatedAt, errorUpdatedAt, error, refetch } = useQuery({
-    ...createResortQuery(api, resortId),
-    enabled: isActive,
+  const { data, error, isFetchedAfterMount, refetch } = useQuery({
+    ...createResortQuery(runtime, resortId),
+    enabled: isVisible && isForeground,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
 
-  useEffect(() => {
-    if (!isActive) return;
-    return network.subscribeToConnectivity(() => void refetch());
-  }, [isActive, network, refetch]);
-
-  // Reading errorUpdatedAt renders again after each failed request, so the cache keeps ageing while offline.
-  const ageMs = Math.max(services.clock.getWallTimeMs(), errorUpdatedAt) - dataUpdatedAt;
+  // Each failed request has a new error object, so the cache's age is recomputed every minute while offline too.
+  const status = data && expireCachedStatus(data.status, clock.getWallTimeMs() - data.fetchedAtMs);
   const failureKind = hasErrorCode(error, UNREACHABLE_CODE) ? 'offline' : 'error';
-  return {
-    status: data && expireCachedStatus(data, ageMs),
-    failure: error && failureKind,
-    refreshStatus: () => refetch(),
-  };
+  // An error restored from an earlier launch says nothing about the connection now.
+  const failure = error && isFetchedAfterMount ? failureKind : null;
+  return { status, failure, refreshStatus: () => refetch() };
 }

@@ -1,6 +1,7 @@
 export const resorts = {
   info: 'Info',
   updated: 'Updated {{time}}',
+  updatedStale: 'Updated {{time}} · may be out of date',
   notUpdated: 'No data from the resort yet',
   stale: 'As of {{time}}, may be out of date',
   header: {
@@ -84,9 +85,8 @@ export const resorts = {
     message: 'Skiers who send their location give everyone lift wait times, and can hear lift changes read out.',
     announcementsMessage: 'Announcements need location sending, which also gives everyone lift wait times.',
     what: 'Sends your position, the time and a number that changes daily. It isn’t linked to you, but one day’s points share it.',
-    where: 'Only inside a resort area, a few km wide.',
-    when: 'Every 2 minutes, also without a call and with the screen off.',
-    optional: 'Everything else works without it. Turn it off any time in Settings.',
+    when: 'Every 2 minutes, only inside a resort area a few km wide, also without a call and with the screen off.',
+    optional: 'Optional. Turn it off any time in Settings.',
     accept: 'Send my location',
   },
   permission: {

@@ -3,6 +3,7 @@ import type { resorts as en } from '../en/resorts';
 export const resorts: typeof en = {
   info: '情報',
   updated: '{{time}} 更新',
+  updatedStale: '{{time}} 更新 · 古い情報の可能性があります',
   notUpdated: 'スキー場の情報はまだありません',
   stale: '{{time}} 時点の古い情報です',
   header: {
@@ -86,9 +87,8 @@ export const resorts: typeof en = {
     message: '位置情報を送ると、リフトの待ち時間がみんなに届き、運行の変化を音声で聞けるようになります。',
     announcementsMessage: 'アナウンスには位置情報の送信が必要です。リフトの待ち時間の推定にも使われます。',
     what: '位置、時刻、毎日変わる番号を送ります。個人とは結びつきませんが、同じ日の位置は同じ番号になります。',
-    where: '幅数kmのスキー場エリア内でのみ送ります。',
-    when: '通話していないときや画面オフの間も、2分ごとに送ります。',
-    optional: 'オフでもほかの機能は使えます。設定でいつでも止められます。',
+    when: '幅数kmのスキー場内でのみ、通話していないときや画面オフの間も2分ごとに送ります。',
+    optional: '任意です。設定でいつでも止められます。',
     accept: '位置情報を送信する',
   },
   permission: {
