@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CallBadges } from '@/components/call/CallBadges';
-import { CallDetails } from '@/components/call/CallDetails';
 import { CallHeader } from '@/components/call/CallHeader';
 import { CallNotice } from '@/components/call/CallNotice';
 import { InviteSheet } from '@/components/call/InviteSheet';
@@ -16,7 +15,7 @@ import { MapCallAction } from '@/components/map/MapCallAction';
 import { OutOfMinutesPrompt } from '@/components/plans/OutOfMinutesPrompt';
 import { InfoCallAction } from '@/components/resorts/InfoCallAction';
 import { GuideCallCard } from '@/components/staff/GuideCallCard';
-import { Screen, useIsCompactHeight, useIsLargeText } from '@/components/ui';
+import { Screen, ScrollRegion, useIsCompactHeight, useIsLargeText } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
 import { spacing } from '@/theme';
 
@@ -74,13 +73,13 @@ export function CallScreen() {
         </>
       }
     >
-      <CallDetails fillsScreen={isOutOfMinutes}>
+      <ScrollRegion fill={isOutOfMinutes}>
         <CallBadges />
         <MemberGrid onInvite={showInvite} />
         {isOutOfMinutes && <OutOfMinutesPrompt />}
         {isSpaceShort && <GuideCallCard />}
         {!isDirectCardPinned && <DirectModeCard />}
-      </CallDetails>
+      </ScrollRegion>
       <View style={styles.notice}>
         <CallNotice />
       </View>

@@ -58,7 +58,7 @@ export function OnboardingScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 0, paddingHorizontal: 0 },
+  content: { gap: spacing.sm, paddingHorizontal: 0 },
   progress: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
   segment: { flex: 1, height: 4, borderRadius: radii.pill, backgroundColor: colors.track },
   reached: { backgroundColor: colors.primary },

@@ -87,10 +87,10 @@ describe('Create room', () => {
 
   it('succeeds on a retry once there is signal', async () => {
     await launchApp();
-    phone.services.network.setSignal(false);
+    await act(() => phone.services.network.setSignal(false));
     await pressAndWait('Create room');
 
-    phone.services.network.setSignal(true);
+    await act(() => phone.services.network.setSignal(true));
     await pressAndWait('Try again');
 
     expect(screen.getByText('Your room')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
@@ -9,6 +9,7 @@ import type { Action } from './EmptyState';
 import type { IconName } from './Icon';
 import { Orb } from './Orb';
 import { OrbStage } from './OrbStage';
+import { ScrollRegion } from './ScrollRegion';
 import { Text } from './Text';
 
 interface OnboardingStepProps {
@@ -27,7 +28,7 @@ export function OnboardingStep({ icon, title, message, accept, skip, children }:
 
   return (
     <>
-      <ScrollView alwaysBounceVertical={false} indicatorStyle="white" contentContainerStyle={styles.content}>
+      <ScrollRegion fill>
         <OrbStage minSize={96} maxSize={190}>
           {(size) => <Orb size={size} icon={icon} />}
         </OrbStage>
@@ -38,7 +39,7 @@ export function OnboardingStep({ icon, title, message, accept, skip, children }:
           {message}
         </Text>
         {children}
-      </ScrollView>
+      </ScrollRegion>
       <View style={styles.actions}>
         <Button {...accept} />
         <Button variant="plain" label={skip.label} onPress={() => skip.onPress()} />
@@ -48,6 +49,5 @@ export function OnboardingStep({ icon, title, message, accept, skip, children }:
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
   actions: { gap: spacing.xs, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
 });

@@ -29,6 +29,7 @@ export { ProgressBar } from './ProgressBar';
 export { RadioRow } from './RadioRow';
 export { Screen, useBottomInset } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
+export { ScrollRegion } from './ScrollRegion';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';

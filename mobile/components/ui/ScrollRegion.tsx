@@ -2,27 +2,28 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui';
 import { applyOpacity, colors, spacing } from '@/theme';
+
+import { Icon } from './Icon';
 
 const FADE_COLORS = [applyOpacity(colors.background, 0), colors.background] as const;
 const BOTTOM_PADDING = spacing.md;
 
-interface CallDetailsProps {
+interface ScrollRegionProps {
   /** Takes all the free height. Otherwise it is as tall as its content, and shrinks first when space is short. */
-  fillsScreen: boolean;
+  fill: boolean;
   children: ReactNode;
 }
 
-/** The scrolling upper part of the Call screen. A chevron shows that more is below. */
-export function CallDetails({ fillsScreen, children }: CallDetailsProps) {
+/** Scrolls above controls that stay in place. A chevron shows that more is below. */
+export function ScrollRegion({ fill, children }: ScrollRegionProps) {
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
   const hasHiddenContent = contentHeight - viewportHeight > BOTTOM_PADDING;
 
   return (
-    <View style={[styles.region, fillsScreen && styles.filled]}>
+    <View style={[styles.region, fill && styles.filled]}>
       <ScrollView
         alwaysBounceVertical={false}
         indicatorStyle="white"
