@@ -45,8 +45,13 @@ type Server struct {
 func CreateEnvironment(t testing.TB) map[string]string {
 	t.Helper()
 	_, namespace := databasetest.OpenRedis(t)
+	return BuildEnvironment(databasetest.CreateDatabase(t), namespace)
+}
+
+// BuildEnvironment returns the settings of a test deployment. Its schedules are off, so it calls no upstream.
+func BuildEnvironment(databaseURL, namespace string) map[string]string {
 	return map[string]string{
-		"DATABASE_URL":             databasetest.CreateDatabase(t),
+		"DATABASE_URL":             databaseURL,
 		"DATABASE_MAX_CONNECTIONS": strconv.Itoa(databasetest.MaxConnections),
 		"REDIS_URL":                databasetest.GetRedisURL(),
 		"REDIS_NAMESPACE":          namespace,

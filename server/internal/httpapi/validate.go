@@ -137,6 +137,8 @@ func validateRequest(c *gin.Context, route *routers.Route) error {
 	body := route.Operation.RequestBody
 	options := &openapi3filter.Options{
 		AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
+		// The handler then binds the validated value, and not a second, case-insensitive decoding of the body.
+		KeepValidatedValue: true,
 		// A binary body has no schema to check; its handler validates the content.
 		ExcludeRequestBody: body == nil || body.Value.Content.Get(gin.MIMEJSON) == nil,
 	}

@@ -19,8 +19,12 @@ func (r *liveRoom) handleMute(sender *liveMember, payload api.MutePayload) error
 	return nil
 }
 
+// handlePtt sends the sender no echo and saves nothing: presses are frequent, and a hold does not outlive its socket.
 func (r *liveRoom) handlePtt(sender *liveMember, payload api.PttPayload) error {
-	r.updateMember(sender, func() { sender.PttHeld = payload.Held && sender.MuteState == api.MuteStatePtt })
+	if sender.MuteState == api.MuteStatePtt && sender.PttHeld != payload.Held {
+		sender.PttHeld = payload.Held
+		r.broadcastMember(sender, sender)
+	}
 	return nil
 }
 

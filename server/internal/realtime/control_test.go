@@ -32,6 +32,17 @@ func TestStateChangeReachesEveryMemberOnce(t *testing.T) {
 	assert.Empty(t, c.host.ReadPendingMessages())
 }
 
+func TestPushToTalkChangeIsNotEchoedToItsSender(t *testing.T) {
+	c := startCall(t, api.PlanTierFree)
+	guest := c.joinGuest()
+	c.host.ReadPendingMessages()
+
+	guest.SendMessage("ptt", api.PttPayload{Held: true})
+
+	assert.Empty(t, guest.ReadPendingMessages())
+	assert.True(t, apptest.WaitForMessage[api.Member](c.host, "memberUpdated").PttHeld)
+}
+
 func TestRequestedProfileReachesTheTalker(t *testing.T) {
 	c := startCall(t, api.PlanTierFree)
 	guest := c.joinGuest()

@@ -5,6 +5,8 @@ import (
 	"cmp"
 	"context"
 	"crypto/rand"
+	"errors"
+	"fmt"
 	"net/url"
 	"os"
 	"strings"
@@ -25,18 +27,26 @@ const MaxConnections = 4
 // The database is dropped when the test ends.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
-	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://127.0.0.1:5432/postgres"))
+	databaseURL, err := BuildDatabaseURL(GenerateName())
 	require.NoError(t, err)
-	databaseURL.Path = "/" + generateName()
+	require.NoError(t, database.CreateIfMissing(t.Context(), databaseURL),
+		"PostgreSQL is not reachable: start it or set DATABASE_URL")
+	t.Cleanup(func() { require.NoError(t, database.Drop(context.Background(), databaseURL)) })
+	require.NoError(t, database.Migrate(t.Context(), databaseURL))
+	return databaseURL
+}
+
+// BuildDatabaseURL returns the URL of the named database on the server that DATABASE_URL names.
+func BuildDatabaseURL(name string) (string, error) {
+	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://127.0.0.1:5432/postgres"))
+	if err != nil {
+		return "", fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	databaseURL.Path = "/" + name
 	query := databaseURL.Query()
 	query.Set("synchronous_commit", "off")
 	databaseURL.RawQuery = query.Encode()
-
-	require.NoError(t, database.CreateIfMissing(t.Context(), databaseURL.String()),
-		"PostgreSQL is not reachable: start it or set DATABASE_URL")
-	t.Cleanup(func() { require.NoError(t, database.Drop(context.Background(), databaseURL.String())) })
-	require.NoError(t, database.Migrate(t.Context(), databaseURL.String()))
-	return databaseURL.String()
+	return databaseURL.String(), nil
 }
 
 // Open returns a pool on a new, migrated database.
@@ -59,20 +69,26 @@ func OpenRedis(t testing.TB) (client *redis.Client, namespace string) {
 	client, err := database.OpenRedis(GetRedisURL())
 	require.NoError(t, err)
 	require.NoError(t, client.Ping(t.Context()).Err(), "Redis is not reachable: start it or set REDIS_URL")
-	namespace = generateName()
+	namespace = GenerateName()
 	t.Cleanup(func() {
-		ctx := context.Background()
-		keys := client.Scan(ctx, 0, "*"+namespace+"*", 1000).Iterator()
-		for keys.Next(ctx) {
-			require.NoError(t, client.Del(ctx, keys.Val()).Err())
-		}
-		require.NoError(t, keys.Err())
-		require.NoError(t, client.SRem(ctx, "asynq:queues", namespace).Err())
+		require.NoError(t, DeleteNamespace(context.Background(), client, namespace))
 		require.NoError(t, client.Close())
 	})
 	return client, namespace
 }
 
-func generateName() string {
+// DeleteNamespace deletes the keys and the job queue of a Redis namespace.
+func DeleteNamespace(ctx context.Context, client *redis.Client, namespace string) error {
+	keys := client.Scan(ctx, 0, "*"+namespace+"*", 1000).Iterator()
+	for keys.Next(ctx) {
+		if err := client.Del(ctx, keys.Val()).Err(); err != nil {
+			return err
+		}
+	}
+	return errors.Join(keys.Err(), client.SRem(ctx, "asynq:queues", namespace).Err())
+}
+
+// GenerateName returns a unique name for a database or a Redis namespace.
+func GenerateName() string {
 	return "yamabiko_test_" + strings.ToLower(rand.Text())
 }

@@ -1,0 +1,10 @@
+//go:build fault
+
+package faulttest
+
+import "time"
+
+const (
+	callCount       = 20
+	maxRecoveryTime = 5 * time.Second
+)
