@@ -217,12 +217,263 @@ paths:
         '202':
           description: Accepted.
         default: { $ref: '#/components/responses/Error' }
+  /sign-in-lockout:
+    get:
+      tags: [ broadcast ]
+      operationId: getSignInLockout
+      summary: Returns the state of the device's lockout, which guide and MC sign-in share.
+      security: [ { deviceToken: [] } ]
+      responses:
+        '200':
+          description: The lockout state.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SignInLockout' }
+        default: { $ref: '#/components/responses/Error' }
+  /guide/session:
+    post:
+      tags: [ guide ]
+      operationId: createGuideSession
+      summary: Exchanges a mailed sign-in token for a session bound to the device.
+      description: Fails with invalid_sign_in_token, sign_in_locked or rate_limited.
+      security: [ { deviceToken: [] } ]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/GuideSignIn' }
+      responses:
+        '201':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuideSession' }
+        default: { $ref: '#/components/responses/Error' }
+    get:
+      tags: [ guide ]
+      operationId: getGuideAccount
+      summary: Returns the signed-in guide.
+      security: [ { guideToken: [] } ]
+      responses:
+        '200':
+          description: The guide's account.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuideAccount' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [ guide ]
+      operationId: deleteGuideSession
+      summary: Signs the guide out on this device.
+      security: [ { guideToken: [] } ]
+      responses:
+        '204':
+          description: The session token is no longer valid.
+        default: { $ref: '#/components/responses/Error' }
+  /guide/rooms:
+    post:
+      tags: [ guide ]
+      operationId: createGuideRoom
+      summary: Creates an unmetered room with the company's limit, hosted by the session's device.
+      security: [ { guideToken: [] } ]
+      responses:
+        '201':
+          description: The new room.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CreatedRoom' }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{code}/photo:
+    put:
+      tags: [ guide ]
+      operationId: uploadFacePhoto
+      summary: Sets or replaces the face photo of a customer in a guide's room.
+      description: >-
+        The body is a JPEG or PNG of at most 5 MiB and 25 megapixels. Fails with invalid_photo,
+        photo_too_large, member_not_found, company_mismatch or photo_storage_unavailable.
+      security: [ { deviceToken: [] } ]
+      x-max-body-bytes: 5242880
+      parameters:
+        - { name: code, in: path, required: true, schema: { type: string, pattern: '^[0-9A-Z]{6}$' } }
+        - name: companyId
+          in: query
+          required: true
+          description: The company for which the customer agreed. It must be the room's guideCompany.
+          schema: { type: string, maxLength: 64 }
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema: { type: string, format: binary }
+      responses:
+        '204':
+          description: The photo is stored. The guide and the customer receive it as Member.photoUrl.
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [ guide ]
+      operationId: deleteFacePhoto
+      summary: Withdraws the device's face photo in a room.
+      security: [ { deviceToken: [] } ]
+      parameters:
+        - { name: code, in: path, required: true, schema: { type: string, pattern: '^[0-9A-Z]{6}$' } }
+      responses:
+        '204':
+          description: The device has no photo in the room.
+        default: { $ref: '#/components/responses/Error' }
+  /photos/{id}:
+    get:
+      tags: [ guide ]
+      operationId: getFacePhoto
+      summary: Returns a customer's face photo to the guide of that customer's room.
+      description: Member.photoUrl is this path. Any other guide gets photo_not_found.
+      security: [ { guideToken: [] } ]
+      parameters:
+        - { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: A JPEG without metadata, at most 512 pixels on its longer side.
+          headers:
+            Cache-Control: { required: true, schema: { type: string } }
+          content:
+            image/jpeg:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+  /venues:
+    get:
+      tags: [ broadcast ]
+      operationId: listVenues
+      summary: Lists the venues at which an MC can sign in.
+      security: [ { deviceToken: [] } ]
+      responses:
+        '200':
+          description: Every venue, by name.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VenueList' }
+        default: { $ref: '#/components/responses/Error' }
+  /venues/{id}/session:
+    parameters:
+      - { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    post:
+      tags: [ broadcast ]
+      operationId: createMcSession
+      summary: Exchanges the venue's passcode for a session.
+      description: Fails with venue_not_found, invalid_passcode, sign_in_locked or rate_limited.
+      security: [ { deviceToken: [] } ]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/McSignIn' }
+      responses:
+        '201':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/McSession' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [ broadcast ]
+      operationId: deleteMcSession
+      summary: Signs the MC out. A live broadcast continues.
+      security: [ { mcToken: [] } ]
+      responses:
+        '204':
+          description: The session token is no longer valid.
+        default: { $ref: '#/components/responses/Error' }
+  /venues/{id}/broadcast:
+    parameters:
+      - { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    post:
+      tags: [ broadcast ]
+      operationId: startBroadcast
+      summary: Starts the venue's broadcast, which ends after 30 minutes.
+      description: Fails with invalid_broadcast_text, broadcast_already_live or venue_mismatch.
+      security: [ { mcToken: [] } ]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BroadcastText' }
+      responses:
+        '201':
+          description: The resort's live broadcasts after the change.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LiveBroadcasts' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      tags: [ broadcast ]
+      operationId: editBroadcast
+      summary: Replaces the text of the venue's live broadcast. Its id and end time stay the same.
+      description: Fails with invalid_broadcast_text, broadcast_not_live or venue_mismatch.
+      security: [ { mcToken: [] } ]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BroadcastText' }
+      responses:
+        '200':
+          description: The resort's live broadcasts after the change.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LiveBroadcasts' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      tags: [ broadcast ]
+      operationId: stopBroadcast
+      summary: Stops the venue's broadcast, if one is live.
+      security: [ { mcToken: [] } ]
+      responses:
+        '200':
+          description: The resort's live broadcasts after the change.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LiveBroadcasts' }
+        default: { $ref: '#/components/responses/Error' }
+  /resorts/{id}/broadcasts:
+    get:
+      tags: [ broadcast ]
+      operationId: listLiveBroadcasts
+      summary: Lists the live broadcasts of a resort's venues. Needs no credential.
+      security: []
+      parameters:
+        - { name: id, in: path, required: true, schema: { type: string } }
+      responses:
+        '200':
+          description: The live broadcasts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LiveBroadcasts' }
+        default: { $ref: '#/components/responses/Error' }
+  /resorts/{id}/events:
+    get:
+      operationId: openResortEvents
+      summary: Opens a WebSocket of the resort's broadcast alerts. Needs no credential.
+      description: >-
+        The server sends a ResortEvent on connection, after each change and every 25 seconds. The client sends
+        nothing.
+      parameters:
+        - { name: id, in: path, required: true, schema: { type: string } }
+      responses:
+        '101':
+          description: The socket is open.
+        default: { $ref: '#/components/responses/Error' }
 components:
   securitySchemes:
     deviceToken:
       type: http
       scheme: bearer
       description: The deviceToken from registerDevice. A missing or invalid one gets 401 with code invalid_device_token.
+    guideToken:
+      type: http
+      scheme: bearer
+      description: The sessionToken from createGuideSession. An invalid, expired or revoked one gets 401 invalid_session.
+    mcToken:
+      type: http
+      scheme: bearer
+      description: The sessionToken from createMcSession. An invalid or expired one gets 401 invalid_session.
   responses:
     Error:
       description: The request failed.
@@ -798,3 +1049,92 @@ components:
       properties:
         memberId: { type: string }
         type: { $ref: '#/components/schemas/RecordingEventType' }
+    SignInLockout:
+      type: object
+      required: [ remainingAttempts, retryAfterS ]
+      properties:
+        remainingAttempts: { type: integer, description: Failures left until the lockout; 0 during it. }
+        retryAfterS: { type: integer, description: Seconds until the lockout ends; 0 outside it. }
+    GuideSignIn:
+      type: object
+      required: [ signInToken ]
+      properties:
+        signInToken:
+          type: string
+          minLength: 1
+          maxLength: 256
+          description: As typed. Case, width, spaces and hyphens are ignored.
+    GuideAccount:
+      type: object
+      required: [ id, email, companyId, companyName, maxMembers ]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        companyId: { type: string, format: uuid }
+        companyName: { type: string }
+        maxMembers: { type: integer, description: "Size of the guide's rooms, the guide included." }
+    GuideSession:
+      type: object
+      required: [ sessionToken, account ]
+      properties:
+        sessionToken: { type: string, description: A JWT that is valid for 30 days. }
+        account: { $ref: '#/components/schemas/GuideAccount' }
+    Venue:
+      type: object
+      required: [ id, resortId, name ]
+      properties:
+        id: { type: string, format: uuid }
+        resortId: { type: string }
+        name: { type: string }
+    VenueList:
+      type: object
+      required: [ venues ]
+      properties:
+        venues:
+          type: array
+          items: { $ref: '#/components/schemas/Venue' }
+    McSignIn:
+      type: object
+      required: [ passcode ]
+      properties:
+        passcode: { type: string, minLength: 1, maxLength: 256 }
+    McSession:
+      type: object
+      required: [ sessionToken, venue ]
+      properties:
+        sessionToken: { type: string, description: A JWT that is valid for 12 hours. }
+        venue: { $ref: '#/components/schemas/Venue' }
+    BroadcastText:
+      type: object
+      required: [ text ]
+      properties:
+        text: { type: string, description: 1 to 500 grapheme clusters on one line. }
+    Broadcast:
+      type: object
+      required: [ id, venueId, venueName, text, live, startedAt, endsAt ]
+      properties:
+        id: { type: string, format: uuid }
+        venueId: { type: string, format: uuid }
+        venueName: { type: string }
+        text: { type: string }
+        live: { type: boolean }
+        startedAt: { type: string, format: date-time }
+        endsAt: { type: string, format: date-time }
+    LiveBroadcasts:
+      type: object
+      required: [ broadcasts, serverTime ]
+      properties:
+        broadcasts:
+          type: array
+          description: Newest first.
+          items: { $ref: '#/components/schemas/Broadcast' }
+        serverTime:
+          type: string
+          format: date-time
+          description: Orders two lists, and lets a client with a wrong clock expire a broadcast on time.
+    ResortEvent:
+      type: object
+      required: [ type, payload ]
+      properties:
+        type: { type: string, enum: [ broadcasts ] }
+        payload: { $ref: '#/components/schemas/LiveBroadcasts' }
