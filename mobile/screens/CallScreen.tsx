@@ -11,6 +11,7 @@ import { MemberGrid } from '@/components/call/MemberGrid';
 import { TalkStage } from '@/components/call/TalkStage';
 import { CameraCallAction } from '@/components/camera/CameraCallAction';
 import { DirectModeCard } from '@/components/direct/DirectModeCard';
+import { DirectModeSheet } from '@/components/direct/DirectModeSheet';
 import { MapCallAction } from '@/components/map/MapCallAction';
 import { OutOfMinutesPrompt } from '@/components/plans/OutOfMinutesPrompt';
 import { InfoCallAction } from '@/components/resorts/InfoCallAction';
@@ -85,6 +86,7 @@ export function CallScreen() {
       </View>
       {!isOutOfMinutes && <TalkStage />}
       <InviteSheet code={code} visible={isInviteVisible} onClose={() => setIsInviteVisible(false)} />
+      <DirectModeSheet />
     </Screen>
   );
 }
