@@ -11,7 +11,6 @@ import {
   type ServerMessage,
 } from './protocol/messages';
 import type { Scheduler } from './Scheduler';
-import type { ServerClock } from './ServerClock';
 
 const POLL_INTERVAL_MS = 100;
 const RACE_AFTER_SILENCE_MS = 3000;
@@ -39,13 +38,13 @@ export interface ConnectionListener {
   onVoice(voiceId: number, body: Uint8Array): void;
   /** Only for exchanges that were not held up by an outage. */
   onRoundTrip(roundTrip: RoundTrip): void;
+  onServerTime(requestSentAtMs: number, serverTimeMs: number): void;
 }
 
 export interface ConnectionOptions {
   url: string;
   network: Network;
   scheduler: Scheduler;
-  serverClock: ServerClock;
   listener: ConnectionListener;
 }
 
@@ -141,7 +140,9 @@ export class Connection {
     this.joinedChannel?.runHeartbeat();
     const silenceMs = this.joinedChannel?.getSilenceMs() ?? Infinity;
     if (silenceMs >= RACE_AFTER_SILENCE_MS && !this.race) this.startRace();
-    if (silenceMs >= STALL_AFTER_SILENCE_MS) this.setConnected(false);
+    // The old socket's close can arrive just before the answer to the join that replaced it.
+    const isHandingOver = !this.joinedChannel && this.hasPriorityJoin();
+    if (silenceMs >= STALL_AFTER_SILENCE_MS && !isHandingOver) this.setConnected(false);
 
     const expiredAtMs = this.getTimeMs() - ATTEMPT_TIMEOUT_MS;
     for (const channel of this.openingChannels) {
@@ -223,7 +224,7 @@ export class Connection {
     if (channel === this.joinedChannel) return this.options.listener.onMessage(message);
     if (channel !== this.candidate?.channel) return;
     if (message.type === 'joinAccepted') {
-      this.options.serverClock.recordExchange(this.candidate.joinSentAtMs, message.payload.serverTimeMs);
+      this.options.listener.onServerTime(this.candidate.joinSentAtMs, message.payload.serverTimeMs);
       this.adoptChannel(channel);
       this.options.listener.onJoined(message.payload);
     } else if (message.type === 'requestRejected') {
@@ -243,7 +244,7 @@ export class Connection {
   }
 
   private handlePong(roundTrip: RoundTrip, serverTimeMs: number): void {
-    this.options.serverClock.recordExchange(roundTrip.sentAtMs, serverTimeMs);
+    this.options.listener.onServerTime(roundTrip.sentAtMs, serverTimeMs);
     if (!this.race) return this.options.listener.onRoundTrip(roundTrip);
 
     // Old data arriving in a burst does not show that the socket works now, in both directions.

@@ -53,7 +53,6 @@ export class RoomLink {
       url: buildSocketUrl(services.network.apiUrl, `/rooms/${encodeURIComponent(code)}/socket`),
       network: services.network,
       scheduler,
-      serverClock,
       listener: {
         createJoin: () => this.createJoin(),
         onJoined: (accepted) => this.handleJoined(accepted),
@@ -64,6 +63,9 @@ export class RoomLink {
         onMessage: (message) => this.getMemberListener()?.onMessage(message),
         onVoice: (voiceId, body) => this.getMemberListener()?.onVoice(voiceId, body),
         onRoundTrip: (roundTrip) => this.getMemberListener()?.onRoundTrip(roundTrip),
+        onServerTime: (requestSentAtMs, serverTimeMs) => {
+          if (this.phase !== 'leaving') serverClock.recordExchange(requestSentAtMs, serverTimeMs);
+        },
       },
     });
   }

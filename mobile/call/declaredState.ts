@@ -20,7 +20,3 @@ export function createStateMessages(previous: DeclaredState | null, next: Declar
   }
   return messages;
 }
-
-export function isSameDeclaredState(first: DeclaredState, second: DeclaredState): boolean {
-  return createStateMessages(first, second).length === 0;
-}

@@ -94,10 +94,11 @@ export class CallController {
     this.session?.publishState(getDeclaredState(this.getState()));
 
     const next = this.getState();
+    // While another app has the audio nothing can play, so the net change is announced afterwards.
+    if (next.suspensions.includes('interruption')) return;
     const previous = this.announcedState ?? next;
     this.announcedState = next;
-    // Cues queued while another app has the audio would play long after their cause.
-    if (!next.suspensions.includes('interruption')) findCues(previous, next).forEach((cue) => this.playCue(cue));
+    findCues(previous, next).forEach((cue) => this.playCue(cue));
     for (const { participantId } of findDepartedMembers(previous.members, next.members)) {
       this.audio?.removeMember(participantId);
     }
@@ -128,10 +129,10 @@ export class CallController {
     const { call } = this;
     if (!call) return;
     const { history, serverClock } = this.dependencies;
+    this.call = null;
     call.audio?.close();
     if (error === null) call.session?.leaveRoom();
     this.previousSession = call.session ?? this.previousSession;
-    this.call = null;
     serverClock.stopTracking();
 
     const isRoomGone = error?.reason === 'room_not_found' || error?.reason === 'removed_from_room';

@@ -50,7 +50,10 @@ function createCallActions(controller: CallController, dependencies: CallDepende
         displayName,
         getRoomCode: async () => (await unwrapResponse(api.deviceClient.POST('/rooms'))).code,
       }),
-    joinRoom: (code, displayName) => controller.startCall({ displayName, getRoomCode: async () => code }),
+    async joinRoom(code, displayName) {
+      if (controller.getState().room?.code === code) return true;
+      return controller.startCall({ displayName, getRoomCode: async () => code });
+    },
     leaveCall: () => controller.endCall(null),
     clearError: () => controller.updateState({ error: null }),
     muteAll() {

@@ -73,6 +73,20 @@ test('someone who joins during a recording hears its cue', async () => {
   expect(cues).toEqual(['memberJoined', 'recordingStart']);
 });
 
+test('a recording that starts during an interruption is announced after it', async () => {
+  const { clock, host, guest } = await startPair();
+  await clock.advanceTime(2000);
+  host.call.suspend('interruption');
+  guest.call.setRecording(true);
+  await clock.advanceTime(2000);
+  host.services.audio.clearPlayback();
+
+  await host.call.resume('interruption');
+  await clock.advanceTime(300);
+
+  expect(Math.max(...host.services.audio.getPlayback())).toBeGreaterThan(0.05);
+});
+
 test('a recorder who leaves ends the recording', async () => {
   const { clock, host, guest } = await startPair();
   guest.call.setRecording(true);

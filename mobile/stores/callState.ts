@@ -60,7 +60,7 @@ export interface MicrophoneActions {
 export interface CallActions extends MicrophoneActions {
   /** Creates a room and joins it. Resolves to false when cancelled, or when it fails with `error`. */
   createRoom(displayName: string): Promise<boolean>;
-  /** Leaves any current call first. `code` is normalised. Resolves as `createRoom` does. */
+  /** Leaves a call in another room first. `code` is normalised. Resolves as `createRoom` does. */
   joinRoom(code: string, displayName: string): Promise<boolean>;
   /** Also cancels a create or a join. */
   leaveCall(): void;
@@ -97,6 +97,11 @@ export const IDLE_CALL_STATE: PerCallState = {
   muteAllNotice: null,
 };
 
+/** The last rating of the server link says nothing about a call that runs on direct links alone. */
+function getRequestedProfile({ connection, isServerConnected, quality }: CallData): VoiceProfile {
+  return connection === 'direct' && !isServerConnected ? 'good' : quality;
+}
+
 export function getDeclaredState(state: CallData): DeclaredState {
   return {
     muteState: state.muteState,
@@ -107,14 +112,14 @@ export function getDeclaredState(state: CallData): DeclaredState {
       onHold: state.suspensions.includes('interruption'),
       outOfMinutes: state.suspensions.includes('outOfMinutes'),
       listenOnly: state.isListenOnly,
-      requestedProfile: state.quality,
+      requestedProfile: getRequestedProfile(state),
       ...state.directStatus,
     },
   };
 }
 
 /** Voice is encoded once for everyone, so the weakest link in the room sets the profile. */
-export function getVoiceProfile({ quality, members }: CallData): VoiceProfile {
-  const connectedMembers = members.filter(({ connection }) => connection === 'connected');
-  return findLowestProfile([quality, ...connectedMembers.map(({ status }) => status.requestedProfile)]);
+export function getVoiceProfile({ members }: CallData): VoiceProfile {
+  const presentMembers = members.filter(({ isSelf, connection }) => isSelf || connection === 'connected');
+  return findLowestProfile(presentMembers.map(({ status }) => status.requestedProfile));
 }
