@@ -2,7 +2,9 @@ import { FRAME_DURATION_MS, PRE_ROLL_FRAME_COUNT } from './format';
 
 /** Two batched frames on a fast network. */
 const INITIAL_PEAK_TRANSIT_MS = 2 * FRAME_DURATION_MS + 20;
-const PEAK_HALF_LIFE_MS = 6000;
+const MIN_PEAK_HALF_LIFE_MS = 6000;
+/** On a slow path the peaks recur, and delay that is shed between them comes back as a gap in the speech. */
+const PEAK_HALF_LIFE_PER_TRANSIT = 30;
 /** Covers the scheduling jitter of the audio callbacks on both phones. */
 const SAFETY_MARGIN_MS = 30;
 
@@ -21,7 +23,8 @@ export class PlayoutDelayEstimator {
     this.lastArrivalTimeMs = arrivalTimeMs;
 
     if (transitMs < this.peakTransitMs) {
-      const retainedShare = 2 ** (-elapsedMs / PEAK_HALF_LIFE_MS);
+      const halfLifeMs = Math.max(MIN_PEAK_HALF_LIFE_MS, PEAK_HALF_LIFE_PER_TRANSIT * transitMs);
+      const retainedShare = 2 ** (-elapsedMs / halfLifeMs);
       this.peakTransitMs = transitMs + (this.peakTransitMs - transitMs) * retainedShare;
     } else if (talkspurtIndex >= PRE_ROLL_FRAME_COUNT - 1) {
       // The oldest pre-roll frames waited at the sender, so their transit time says nothing about the network.
