@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Recording } from '@/camera/types';
 import type { IconName } from '@/components/ui';
-import { formatClockTime } from '@/lib/format';
+import { formatDayAndTime } from '@/lib/format';
 import type { Tone } from '@/theme';
 
 const APPEARANCES = {
@@ -21,10 +21,9 @@ function getDisplayStatus({ status, savedToLibrary }: Recording): keyof typeof A
 export function useRecordingSummary(recording: Recording) {
   const { t, i18n } = useTranslation('camera');
   const status = getDisplayStatus(recording);
-  const date = new Date(recording.startedAtMs).toLocaleDateString(i18n.language, { month: 'short', day: 'numeric' });
 
   return {
-    title: `${date} · ${formatClockTime(recording.startedAtMs)}`,
+    title: formatDayAndTime(recording.startedAtMs, i18n.language),
     voices: t(recording.includeVoices ? 'recordings.withVoices' : 'recordings.withoutVoices'),
     status: { ...APPEARANCES[status], label: t(`recordings.status.${status}`) },
   };

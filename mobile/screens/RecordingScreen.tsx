@@ -31,6 +31,7 @@ function RecordingDetails({ recording }: { recording: Recording }) {
   const { t } = useTranslation('camera');
   const { title, voices, status } = useRecordingSummary(recording);
   const isLibraryRefused = useIsPhotoLibraryRefused();
+  const showsLibraryBanner = isLibraryRefused && recording.status === 'ready' && !recording.savedToLibrary;
 
   return (
     <Screen
@@ -39,12 +40,12 @@ function RecordingDetails({ recording }: { recording: Recording }) {
     >
       <RecordingStage recording={recording} />
       <View style={styles.badges}>
-        <Badge {...status} />
+        {!showsLibraryBanner && <Badge {...status} />}
         <Badge icon={recording.includeVoices ? 'people' : 'person-outline'} label={voices} />
       </View>
       {recording.stopReason !== 'user' && <Text color="textSecondary">{t(`stopReason.${recording.stopReason}`)}</Text>}
       {recording.status === 'mixFailed' && <Text color="textSecondary">{t('clip.mixFailedDetail')}</Text>}
-      {isLibraryRefused && recording.status === 'ready' && !recording.savedToLibrary && <PhotoLibraryBanner />}
+      {showsLibraryBanner && <PhotoLibraryBanner />}
     </Screen>
   );
 }

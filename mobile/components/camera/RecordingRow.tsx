@@ -17,15 +17,15 @@ export function RecordingRow({ recording }: { recording: Recording }) {
     <Card style={styles.row} onPress={() => navigation.navigate('Recording', { recordingId: recording.id })}>
       <RecordingThumbnail recording={recording} style={styles.thumbnail} />
       <View style={styles.text}>
-        <Text variant="bodyLarge" weight="bold" maxScale={1.5}>
+        <Text variant="bodyLarge" weight="bold" maxScale={1.3}>
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary" maxScale={1.5}>
+        <Text variant="caption" color="textSecondary" maxScale={1.3}>
           {voices}
         </Text>
         <View style={styles.status}>
           <Icon name={status.icon} size={15} color={statusColor} />
-          <Text variant="caption" weight="semibold" color={statusColor} maxScale={1.5} style={styles.statusLabel}>
+          <Text variant="caption" weight="semibold" color={statusColor} maxScale={1.3} style={styles.statusLabel}>
             {status.label}
           </Text>
         </View>
