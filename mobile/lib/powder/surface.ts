@@ -70,11 +70,18 @@ export function getSurfaceCoordinate({ bounds, width, height }: PowderSurface, x
 /** Rounds down, so that the figure lies in the band drawn there. Null outside the covered area. */
 export function readSnowCm(surface: PowderSurface, { lat, lng }: Coordinate): number | null {
   const { bounds, width, height } = surface;
-  const column = Math.floor(((lng - bounds.west) / (bounds.east - bounds.west)) * width);
-  const row = Math.floor(((bounds.north - lat) / (bounds.north - bounds.south)) * height);
-  const index = row * width + column;
-  const isCovered = column >= 0 && column < width && row >= 0 && row < height && surface.coverage[index] >= 0;
-  return isCovered ? Math.floor(surface.snowCm[index]) : null;
+  const x = ((lng - bounds.west) / (bounds.east - bounds.west)) * width - 0.5;
+  const y = ((bounds.north - lat) / (bounds.north - bounds.south)) * height - 0.5;
+  if (x < 0 || x >= width - 1 || y < 0 || y >= height - 1) return null;
+  const isCovered = interpolateSamples(surface.coverage, width, x, y) >= 0;
+  return isCovered ? Math.floor(interpolateSamples(surface.snowCm, width, x, y)) : null;
+}
+
+/** Bilinear, as the contours are. Whole `x` and `y` are the centres of samples. */
+function interpolateSamples(samples: Float64Array, width: number, x: number, y: number): number {
+  const index = Math.floor(y) * width + Math.floor(x);
+  const interpolateRow = (start: number) => samples[start] + (samples[start + 1] - samples[start]) * (x % 1);
+  return interpolateRow(index) + (interpolateRow(index + width) - interpolateRow(index)) * (y % 1);
 }
 
 export function findDeepestSpot(surface: PowderSurface): { coordinate: Coordinate; snowCm: number } {
