@@ -52,7 +52,7 @@ export function CallScreen() {
   if (!code) return null;
 
   // The talk button never scrolls, because a scroll view would cancel a hold. Where space is short, the cards do.
-  const isSpaceShort = isCompact || isLargeText || isOutOfMinutes;
+  const isSpaceShort = isCompact || isLargeText;
   const isDirectCardPinned = !isSpaceShort && !hasSeveralMemberRows;
   const showInvite = () => setIsInviteVisible(true);
 
@@ -75,9 +75,10 @@ export function CallScreen() {
       }
     >
       <ScrollRegion fill={isOutOfMinutes}>
+        {isOutOfMinutes && isSpaceShort && <OutOfMinutesPrompt />}
         <CallBadges />
         <MemberGrid onInvite={showInvite} />
-        {isOutOfMinutes && <OutOfMinutesPrompt />}
+        {isOutOfMinutes && !isSpaceShort && <OutOfMinutesPrompt />}
         {isSpaceShort && <GuideCallCard />}
         {!isDirectCardPinned && <DirectModeCard />}
       </ScrollRegion>

@@ -26,7 +26,7 @@ export function HomeScreen() {
         <AllowanceChip />
       </View>
       <BroadcastBanner />
-      <OrbStage minSize={136}>
+      <OrbStage minSize={124}>
         {(size) => (
           <SpringPressable
             onPress={() => navigation.navigate(isInCall ? 'Call' : 'CreateRoom')}

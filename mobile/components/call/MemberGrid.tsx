@@ -10,7 +10,7 @@ import { MemberSheet } from './MemberSheet';
 import { MemberTile, TILE_MAX_TEXT_SCALE, type TileSize } from './MemberTile';
 
 const MIN_TILE_WIDTH = 70;
-const MAX_TILE_WIDTH = 88;
+const MAX_TILE_WIDTH = 100;
 
 /** Spreads the tiles evenly over the fewest rows, so that 5 on a narrow phone are 3 and 2, not 4 and 1. */
 function useTileSize(tileCount: number): TileSize {

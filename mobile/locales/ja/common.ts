@@ -17,7 +17,7 @@ export const common: typeof en = {
   crash: {
     title: '画面を表示できません',
     message: '設定や動画はそのまま残っています。',
-    messageInCall: '通話は続いています。そのまま話せます。',
+    messageInCall: '通話は続いています。',
     action: 'ホームに戻る',
   },
   startupError: '起動できませんでした。アプリを終了して、もう一度開いてください。',
