@@ -1,14 +1,8 @@
 import type { JoinPayload, MemberStatus, Position } from '@/call/protocol/messages';
-import type { DeviceCredentials } from '@/lib/api/client';
 
-import { startTestServer } from '../../scripts/lib/devServer';
-import { FakeClock } from './FakeClock';
-import type { ServerEndpoint } from './FakeNetwork';
-import { FakeRealtimeServer } from './FakeRealtimeServer';
-import { createNodeEndpoint } from './nodeEndpoint';
-import { ContractClient, createVoiceBody, FIRST_JOIN_SEQUENCE } from './realtime/ContractClient';
+import { createVoiceBody, FIRST_JOIN_SEQUENCE } from './realtime/ContractClient';
+import { setUpContractServer, startFakeServer, startGoServer } from './realtime/contractServers';
 
-const SERVER_START_TIMEOUT_MS = 600_000;
 /** Of a device's second join. */
 const joinSequence = FIRST_JOIN_SEQUENCE + 1;
 const STATUS: MemberStatus = {
@@ -19,76 +13,11 @@ const STATUS: MemberStatus = {
   requestedProfile: 'good',
 };
 
-interface ServerUnderTest {
-  endpoint: ServerEndpoint;
-  grantPlan(deviceId: string): Promise<unknown>;
-  stopServer(): Promise<void>;
-}
-
-async function startFakeServer(): Promise<ServerUnderTest> {
-  const endpoint = new FakeRealtimeServer(new FakeClock(Date.now()));
-  return { endpoint, grantPlan: async (id) => endpoint.setPlanTier(id, 'month5'), stopServer: async () => {} };
-}
-
-async function startGoServer(): Promise<ServerUnderTest> {
-  const { apiUrl, stopServer } = await startTestServer();
-  const grantPlan = (deviceId: string) =>
-    fetch(`${apiUrl}/dev/entitlements`, { method: 'POST', body: JSON.stringify({ deviceId, tier: 'month5' }) });
-  return { endpoint: createNodeEndpoint(apiUrl), grantPlan, stopServer };
-}
-
 describe.each([
   ['FakeRealtimeServer', startFakeServer],
   ['the Go server', startGoServer],
 ])('%s', (_name, startServer) => {
-  let server: ServerUnderTest;
-  let clients: ContractClient[] = [];
-
-  beforeAll(async () => void (server = await startServer()), SERVER_START_TIMEOUT_MS);
-  afterAll(() => server.stopServer());
-  afterEach(() => {
-    clients.forEach(({ socket }) => socket.close());
-    clients = [];
-  });
-
-  async function sendRequest<Body>(method: string, path: string, deviceToken = ''): Promise<Body> {
-    const { endpoint } = server;
-    const headers = { Authorization: `Bearer ${deviceToken}` };
-    return (await endpoint.fetch(new Request(endpoint.apiUrl + path, { method, headers }))).json();
-  }
-
-  const registerDevice = () => sendRequest<DeviceCredentials>('POST', '/devices');
-
-  async function openClient(code: string, credentials?: DeviceCredentials) {
-    const client = new ContractClient(server.endpoint, code, credentials ?? (await registerDevice()));
-    clients.push(client);
-    return client;
-  }
-
-  async function requestJoin(code: string, fields: Partial<JoinPayload> = {}, credentials?: DeviceCredentials) {
-    const client = await openClient(code, credentials);
-    await client.sendJoin(fields);
-    return client;
-  }
-
-  async function joinRoom(code: string, fields: Partial<JoinPayload> = {}, credentials?: DeviceCredentials) {
-    const client = await requestJoin(code, fields, credentials);
-    const { payload: accepted } = await client.takeEvent('joinAccepted');
-    return Object.assign(client, { accepted, member: accepted.members.find(({ id }) => id === accepted.memberId)! });
-  }
-
-  async function startPair(guestFields: Partial<JoinPayload> = {}) {
-    const credentials = await registerDevice();
-    const { code } = await sendRequest<{ code: string }>('POST', '/rooms', credentials.deviceToken);
-    const host = await joinRoom(code, { displayName: 'Host' }, credentials);
-    const guest = await joinRoom(code, { displayName: 'Guest', ...guestFields });
-    await host.takeEvent('memberUpdated', ({ payload }) => payload.id === guest.member.id);
-    const createPosition = (ageMs: number, fields: Partial<Position> = {}): Position => {
-      const at = new Date(host.accepted.serverTimeMs - ageMs).toISOString();
-      return { lat: 42.86, lng: 140.7, accuracyM: 5, at, ...fields };
-    };
-    return { code, host, guest, createPosition };
-  }
+  const { grantPlan, sendRequest, openClient, requestJoin, joinRoom, startPair } = setUpContractServer(startServer);
 
   test('a join lists the members in order, with defaults, and describes the room', async () => {
     const { code, guest } = await startPair();
@@ -174,6 +103,16 @@ describe.each([
 
     const relayed = await host.takeEvent('relayedVoice');
     expect([relayed.voiceId, ...relayed.body]).toEqual([guest.member.voiceId, ...createVoiceBody(2)]);
+  });
+
+  test('push-to-talk is reported to the others but not echoed', async () => {
+    const { host, guest } = await startPair();
+
+    guest.sendMessage({ type: 'ptt', payload: { held: true } });
+    expect((await host.takeEvent('memberUpdated')).payload.pttHeld).toBe(true);
+
+    await guest.waitUntilHandled();
+    expect(guest.events).toEqual([]);
   });
 
   test('a member on hold receives no voice', async () => {
@@ -293,7 +232,7 @@ describe.each([
   test("the host's new plan raises the cap and stops the metering", async () => {
     const { host, guest } = await startPair();
 
-    await server.grantPlan(host.credentials.deviceId);
+    await grantPlan(host.credentials.deviceId);
 
     expect((await guest.takeEvent('roomUpdated')).payload).toMatchObject({
       planTier: 'month5',

@@ -125,7 +125,7 @@ export class FakeRoom {
           pttHeld: member.pttHeld && payload.state === 'ptt',
         });
       case 'ptt':
-        return this.updateMember(sender, { pttHeld: payload.held && member.muteState === 'ptt' });
+        return this.updateMember(sender, { pttHeld: payload.held && member.muteState === 'ptt' }, sender);
       case 'status':
         return this.updateMember(sender, { status: payload });
       case 'muteAll':
@@ -183,11 +183,11 @@ export class FakeRoom {
     }
   }
 
-  updateMember(participant: Participant, change: Partial<Member>): void {
+  updateMember(participant: Participant, change: Partial<Member>, excluded?: Participant): void {
     const member = { ...participant.member, ...change };
     if (JSON.stringify(member) === JSON.stringify(participant.member)) return;
     participant.member = member;
-    this.broadcastMessage({ type: 'memberUpdated', payload: member });
+    this.broadcastMessage({ type: 'memberUpdated', payload: member }, excluded);
     this.publishRoomInfo();
   }
 
