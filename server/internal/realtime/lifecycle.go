@@ -13,6 +13,8 @@ import (
 
 const (
 	loadTimeout = 5 * time.Second
+	// minLoadedTime keeps an empty room loaded while the join that loaded it is still in progress.
+	minLoadedTime = 10 * time.Second
 	// checkpointInterval bounds how far the stored LastSeen and LastOccupiedAt lag behind an occupied room.
 	checkpointInterval = 30 * time.Second
 )
@@ -43,7 +45,7 @@ func (h *Hub) loadRoom(ctx context.Context, code string) (*liveRoom, error) {
 	if err != nil {
 		return nil, err
 	}
-	live := &liveRoom{hub: h, Room: stored, members: map[uuid.UUID]*liveMember{}}
+	live := &liveRoom{hub: h, Room: stored, loadedAt: h.Clock.Now(), members: map[uuid.UUID]*liveMember{}}
 	for _, member := range members {
 		live.restoreMember(member)
 	}
@@ -115,7 +117,7 @@ func (r *liveRoom) sweep(now time.Time) (isClosed bool) {
 	if now.Sub(r.LastOccupiedAt) >= checkpointInterval {
 		r.markCheckpoint(now)
 	}
-	r.isClosed = r.countSlots() == 0 && r.unsaved.isEmpty() && !r.isSaving
+	r.isClosed = r.countSlots() == 0 && r.unsaved.isEmpty() && !r.isSaving && now.Sub(r.loadedAt) >= minLoadedTime
 	return r.isClosed
 }
 

@@ -5,6 +5,7 @@ import (
 	"reflect"
 	"slices"
 	"sync"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
@@ -16,10 +17,11 @@ import (
 const maxDirectModeMembers = 3
 
 // liveRoom is a loaded room and the authority on its state; PostgreSQL follows it through the saver.
-// mu guards every other field and the members. Methods that do not lock mu expect it to be held.
+// mu guards the fields below it and the members. Methods that do not lock mu expect it to be held.
 // Nothing blocks while mu is held.
 type liveRoom struct {
-	hub *Hub
+	hub      *Hub
+	loadedAt time.Time
 
 	mu sync.Mutex
 	// Room.ID, Room.Code and Room.Epoch do not change, and may be read without mu.

@@ -72,6 +72,7 @@ func TestSuspendedMemberNeitherSendsNorReceivesVoice(t *testing.T) {
 
 			assert.EqualValues(t, 2, waitForVoice(guest))
 			assert.EqualValues(t, 2, waitForVoice(c.host))
+			assert.Equal(t, 1, c.countDroppedVoice("sender_muted"))
 		})
 	}
 }
