@@ -59,6 +59,7 @@ export class CallSession {
         this.joinState = this.state;
         return { ...this.state, displayName: options.displayName, lastMuteAllId: this.muteAllTracker.lastServerId };
       },
+      isLinkFast: () => this.qualityEstimator.quality === 'good',
       onJoined: (accepted) => this.handleJoined(accepted),
       onConnectedChange: () => this.publishView(),
       onMessage: (message) => this.handleMessage(message),

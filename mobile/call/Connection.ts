@@ -10,22 +10,18 @@ import {
   type Rejection,
   type ServerMessage,
 } from './protocol/messages';
+import { BACKOFF_AFTER_MS, FAST_PACE, SLOW_PACE, type RacePace } from './racePace';
 import type { Scheduler } from './Scheduler';
 
 const POLL_INTERVAL_MS = 100;
 const RACE_AFTER_SILENCE_MS = 3000;
 const STALL_AFTER_SILENCE_MS = 3500;
-/** A handshake every second would fill a weak link. */
-const ATTEMPT_INTERVAL_MS = 2000;
-const BACKOFF_AFTER_MS = 60_000;
-const BACKOFF_ATTEMPT_INTERVAL_MS = 6000;
-const ATTEMPT_TIMEOUT_MS = 10_000;
-/** How long a join waits for its answer before another socket may overtake it. */
-const JOIN_PRIORITY_MS = 3000;
 const MAX_FRESH_ROUND_TRIP_MS = 2000;
 
 export interface ConnectionListener {
   createJoin(): JoinPayload;
+  /** Whether the link was last known to be fast. */
+  isLinkFast(): boolean;
   onJoined(accepted: JoinAccepted): void;
   /** Attempts continue unless the listener calls `close`. */
   onJoinRejected(rejection: Rejection): void;
@@ -61,7 +57,7 @@ export class Connection {
   private readonly openingChannels = new Set<Channel>();
   /** The server may close the joined socket because of a join from this connection. */
   private hasSentNewerJoin = false;
-  private race: { startedAtMs: number; nextAttemptAtMs: number } | null = null;
+  private race: { startedAtMs: number; isAttemptUrgent: boolean } | null = null;
   private lastAttemptAtMs = -Infinity;
   private subscriptions: Unsubscribe[] = [];
 
@@ -136,6 +132,14 @@ export class Connection {
     return this.options.scheduler.getTimeMs();
   }
 
+  private isBackingOff(): boolean {
+    return this.race !== null && this.getTimeMs() - this.race.startedAtMs >= BACKOFF_AFTER_MS;
+  }
+
+  private getPace(): RacePace {
+    return this.options.listener.isLinkFast() && !this.isBackingOff() ? FAST_PACE : SLOW_PACE;
+  }
+
   private poll(): void {
     this.joinedChannel?.runHeartbeat();
     const silenceMs = this.joinedChannel?.getSilenceMs() ?? Infinity;
@@ -144,42 +148,45 @@ export class Connection {
     const isHandingOver = !this.joinedChannel && this.hasPriorityJoin();
     if (silenceMs >= STALL_AFTER_SILENCE_MS && !isHandingOver) this.setConnected(false);
 
-    const expiredAtMs = this.getTimeMs() - ATTEMPT_TIMEOUT_MS;
-    for (const channel of this.openingChannels) {
-      if (channel.createdAtMs <= expiredAtMs) this.dropOpeningChannel(channel);
-    }
+    const expiredAtMs = this.getTimeMs() - this.getPace().attemptTimeoutMs;
+    this.dropOpeningChannels(expiredAtMs);
     if (this.candidate && this.candidate.joinSentAtMs <= expiredAtMs) this.dropCandidate();
     this.startDueAttempt();
   }
 
   private startRace(): void {
-    this.race = { startedAtMs: this.getTimeMs(), nextAttemptAtMs: -Infinity };
+    this.race = { startedAtMs: this.getTimeMs(), isAttemptUrgent: true };
     this.joinedChannel?.sendPing();
     this.startDueAttempt();
   }
 
   private stopRace(): void {
     this.race = null;
-    this.openingChannels.forEach((channel) => this.dropOpeningChannel(channel));
+    this.dropOpeningChannels();
   }
 
   private startDueAttempt(): void {
-    const nowMs = this.getTimeMs();
-    if (!this.race || nowMs < this.race.nextAttemptAtMs || this.hasPriorityJoin()) return;
-    const isBackingOff = nowMs - this.race.startedAtMs >= BACKOFF_AFTER_MS;
-    this.race.nextAttemptAtMs = nowMs + (isBackingOff ? BACKOFF_ATTEMPT_INTERVAL_MS : ATTEMPT_INTERVAL_MS);
-    this.lastAttemptAtMs = nowMs;
+    if (!this.race || this.hasPriorityJoin()) return;
+    // An attempt that has already failed takes no bandwidth from the next.
+    const isLinkIdle = this.openingChannels.size === 0 && !this.isBackingOff();
+    const { attemptIntervalMs } = isLinkIdle ? FAST_PACE : this.getPace();
+    if (!this.race.isAttemptUrgent && this.getTimeMs() - this.lastAttemptAtMs < attemptIntervalMs) return;
+    this.race.isAttemptUrgent = false;
+    this.lastAttemptAtMs = this.getTimeMs();
     const { network, url, scheduler } = this.options;
     this.openingChannels.add(new Channel(network, url, scheduler, this.channelListener));
   }
 
   private hasPriorityJoin(): boolean {
-    return this.candidate !== null && this.getTimeMs() - this.candidate.joinSentAtMs < JOIN_PRIORITY_MS;
+    return this.candidate !== null && this.getTimeMs() - this.candidate.joinSentAtMs < this.getPace().joinPriorityMs;
   }
 
-  private dropOpeningChannel(channel: Channel): void {
-    this.openingChannels.delete(channel);
-    channel.close();
+  private dropOpeningChannels(createdUntilMs = Infinity): void {
+    for (const channel of this.openingChannels) {
+      if (channel.createdAtMs > createdUntilMs) continue;
+      this.openingChannels.delete(channel);
+      channel.close();
+    }
   }
 
   private dropCandidate(): void {
@@ -194,8 +201,8 @@ export class Connection {
   }
 
   private handleOpen(channel: Channel): void {
-    if (this.hasPriorityJoin()) return this.dropOpeningChannel(channel);
     this.openingChannels.delete(channel);
+    this.dropOpeningChannels();
     this.dropCandidate();
     this.candidate = { channel, joinSentAtMs: this.getTimeMs() };
     this.hasSentNewerJoin = true;
@@ -211,8 +218,8 @@ export class Connection {
     }
 
     this.joinedChannel = null;
-    // The spacing keeps a server that closes every socket right after its join from causing a busy loop.
-    this.race ??= { startedAtMs: this.getTimeMs(), nextAttemptAtMs: this.lastAttemptAtMs + ATTEMPT_INTERVAL_MS };
+    // Waiting out the interval keeps a server that closes every socket right after its join from causing a busy loop.
+    this.race ??= { startedAtMs: this.getTimeMs(), isAttemptUrgent: false };
     const isOwnReplacement = code === CloseCode.replaced && this.hasSentNewerJoin;
     if (isOwnReplacement && this.candidate) return;
     if (!isOwnReplacement) listener.onClosedByServer(code);

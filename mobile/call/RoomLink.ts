@@ -10,7 +10,7 @@ import type { Scheduler } from './Scheduler';
 import type { ServerClock } from './ServerClock';
 import type { CallError } from './types';
 
-const FIRST_JOIN_TIMEOUT_MS = 15_000;
+const FIRST_JOIN_TIMEOUT_MS = 20_000;
 const MAX_FIRST_JOIN_FAILURE_COUNT = 3;
 /** After this the server has freed the slot by itself, and a join would announce a new member. */
 const LEAVE_DELIVERY_TIMEOUT_MS = 60_000;
@@ -26,7 +26,7 @@ export interface RoomLinkDependencies {
 
 export interface RoomLinkListener extends Pick<
   ConnectionListener,
-  'onJoined' | 'onConnectedChange' | 'onMessage' | 'onVoice' | 'onRoundTrip'
+  'isLinkFast' | 'onJoined' | 'onConnectedChange' | 'onMessage' | 'onVoice' | 'onRoundTrip'
 > {
   getJoinState(): Omit<JoinPayload, 'code' | 'deviceId' | 'deviceToken' | 'joinSequence'>;
   /** The link has closed for good. */
@@ -55,6 +55,7 @@ export class RoomLink {
       scheduler,
       listener: {
         createJoin: () => this.createJoin(),
+        isLinkFast: () => this.phase !== 'firstJoin' && listener.isLinkFast(),
         onJoined: (accepted) => this.handleJoined(accepted),
         onJoinRejected: (rejection) => this.handleRejection(rejection),
         onAttemptFailed: () => this.countFailure(),
