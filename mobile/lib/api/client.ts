@@ -6,14 +6,14 @@ import { unwrapResponse } from './errors';
 import type { paths } from './schema.gen';
 
 const CREDENTIALS_KEY = 'deviceCredentials';
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface DeviceCredentials {
   deviceId: string;
   deviceToken: string;
 }
 
-/** Pass each request to `unwrapResponse` for its body or an `ApiError`. */
+/** Pass each request to `unwrapResponse` for its body or an `ApiError`. Response bodies are read as text. */
 export interface Api {
   /** Sends no credential unless the request sets its own header. */
   anonymousClient: Client<paths>;
@@ -28,14 +28,26 @@ export interface Api {
 export function createApi({ network, secureStorage, clock }: CoreServices): Api {
   let pendingCredentials: Promise<DeviceCredentials> | undefined;
 
-  async function fetchWithTimeout(request: Request): Promise<Response> {
+  /** Expo's `fetch` resolves at the headers, so the body is read here, where the timeout covers it. */
+  async function fetchWholeResponse(request: Request): Promise<Response> {
+    const response = await network.fetch(request);
+    const body = await response.text();
+    return new Response(body || null, { status: response.status, headers: response.headers });
+  }
+
+  /** Aborting is not enough: on Android, reading a body that was cut off or aborted never settles. */
+  function fetchWithTimeout(request: Request): Promise<Response> {
     const controller = new AbortController();
-    const cancelTimeout = clock.startInterval(() => controller.abort(), REQUEST_TIMEOUT_MS);
-    try {
-      return await network.fetch(new Request(request, { signal: controller.signal }));
-    } finally {
-      cancelTimeout();
-    }
+    return new Promise((resolve, reject) => {
+      const cancelTimeout = clock.startInterval(() => {
+        cancelTimeout();
+        controller.abort();
+        reject(new Error(`no complete response within ${REQUEST_TIMEOUT_MS} ms`));
+      }, REQUEST_TIMEOUT_MS);
+      fetchWholeResponse(new Request(request, { signal: controller.signal }))
+        .finally(cancelTimeout)
+        .then(resolve, reject);
+    });
   }
 
   async function fetchWithDeviceToken(request: Request): Promise<Response> {
