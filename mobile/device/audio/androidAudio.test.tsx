@@ -2,7 +2,7 @@ import { androidPermissions } from '../../../dev/jest/androidPlatform';
 import { nativeAudio } from '../../../dev/jest/libraryMocks/audio';
 import '../../../dev/jest/libraryMocks/core';
 
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { AppState, DeviceEventEmitter, NativeModules, PermissionsAndroid } from 'react-native';
 
 import { flushPromises } from '../../../dev/fakes/FakeClock';
 import { createAndroidAudioSession } from './androidAudioSession';
@@ -34,9 +34,12 @@ test('a call starts on the loudspeaker and lets the screen turn off', async () =
   expect(InCallManager.setKeepScreenOn).toHaveBeenCalledWith(false);
 });
 
-test('activation waits for the voice link of a connected Bluetooth headset', async () => {
+test.each([
+  ['Bluetooth', 'Bluetooth SCO'],
+  ['LE Audio', 'Other (26)'],
+])('activation waits for the voice link of a connected %s headset', async (_kind, category) => {
   const { session, activate } = createSession();
-  nativeAudio.outputs = [HEADSET];
+  nativeAudio.outputs = [{ ...HEADSET, category }];
 
   const routeAtActivation = activate().then(session.getRoute);
   await flushPromises();
@@ -53,6 +56,17 @@ test('a refused Bluetooth permission leaves the call on the loudspeaker', async 
   await activate();
 
   expect(session.getRoute()).toEqual({ kind: 'speaker' });
+});
+
+test('a refused Bluetooth permission is not requested again when the audio restarts', async () => {
+  const { activate } = createSession();
+  AppState.currentState = 'active';
+  androidPermissions.isPromptAccepted = false;
+
+  await activate();
+  await activate();
+
+  expect(PermissionsAndroid.requestMultiple).toHaveBeenCalledTimes(1);
 });
 
 test('plugging and unplugging a headset changes the route', async () => {

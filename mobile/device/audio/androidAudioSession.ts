@@ -10,17 +10,10 @@ import { createRouteState, type AudioSession } from './audioSession';
 /** A Bluetooth headset is selected only once its voice link is up, which takes about a second. */
 const ROUTE_TIMEOUT_MS = 4000;
 
-type SelectedDevice = 'SPEAKER_PHONE' | 'EARPIECE' | 'WIRED_HEADSET' | 'BLUETOOTH' | 'NONE' | '';
+/** The audio library has no name for device type 26, an LE Audio headset. */
+const HEADSET_CATEGORIES = ['Bluetooth SCO', 'Other (26)'];
 
-/** Resolves to whether a headset is connected and permitted. Without the permission a call works, but not through the headset. */
-async function prepareBluetoothHeadset(): Promise<boolean> {
-  const permissionNames: Permission[] = Number(Platform.Version) >= 31 ? ['android.permission.BLUETOOTH_CONNECT'] : [];
-  const isPermitted = await (AppState.currentState === 'active'
-    ? requestAndroidPermissions(permissionNames)
-    : hasAndroidPermissions(permissionNames));
-  const { availableOutputs } = await AudioManager.getDevicesInfo();
-  return isPermitted && availableOutputs.some(({ category }) => category === 'Bluetooth SCO');
-}
+type SelectedDevice = 'SPEAKER_PHONE' | 'EARPIECE' | 'WIRED_HEADSET' | 'BLUETOOTH' | 'NONE' | '';
 
 export function createAndroidAudioSession(): AudioSession {
   const { setRoute, ...routeEvents } = createRouteState();
@@ -30,6 +23,18 @@ export function createAndroidAudioSession(): AudioSession {
   // A phone call takes the headset's voice link, which must not be reported as earphones lost.
   let isActive = false;
   let isInterrupted = false;
+  // Even a request that Android refuses unseen pauses the activity, and each return to the foreground retries the audio.
+  let hasPrompted = false;
+
+  /** Resolves to whether a headset is connected and permitted. Without the permission a call uses the loudspeaker. */
+  async function prepareBluetoothHeadset(): Promise<boolean> {
+    const names: Permission[] = Number(Platform.Version) >= 31 ? ['android.permission.BLUETOOTH_CONNECT'] : [];
+    const shouldPrompt = !hasPrompted && AppState.currentState === 'active';
+    if (shouldPrompt) hasPrompted = true;
+    const isPermitted = await (shouldPrompt ? requestAndroidPermissions(names) : hasAndroidPermissions(names));
+    const { availableOutputs } = await AudioManager.getDevicesInfo();
+    return isPermitted && availableOutputs.some(({ category }) => HEADSET_CATEGORIES.includes(category));
+  }
 
   function publishRoute() {
     const hasEarphones = selectedDevice === 'BLUETOOTH' || selectedDevice === 'WIRED_HEADSET';
