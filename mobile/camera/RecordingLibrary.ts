@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { StoreApi } from 'zustand';
 
 import { createTaskQueue } from '@/lib/taskQueue';

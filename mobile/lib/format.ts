@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 function padTwoDigits(value: number): string {

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 const JST_OFFSET_MS = 9 * 60 * 60_000;
 

@@ -1,5 +1,5 @@
 import { hex } from '@scure/base';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { unwrapResponse } from '@/lib/api/errors';
 import type { CoreRuntime } from '@/runtime/core';
