@@ -8,20 +8,20 @@ import { DEV_PHONE_DIRECTORY, MOBILE_DIRECTORY, runCommand } from './commands';
 type LinkedModules = Record<string, { platforms: Record<string, Record<string, string>> } | undefined>;
 
 /** A patch that reverses cleanly is one that is applied. */
-export function checkPatches(): void {
+export async function checkPatches(): Promise<void> {
   const patchPaths = readdirSync(path.join(REPOSITORY_ROOT, 'patches')).map((fileName) => `patches/${fileName}`);
-  runCommand('git', ['apply', '--reverse', '--check', ...patchPaths]);
+  await runCommand('git', ['apply', '--reverse', '--check', ...patchPaths]);
 }
 
-function listLinkedModules(projectRoot: string, platform: 'ios' | 'android'): LinkedModules {
+async function listLinkedModules(projectRoot: string, platform: 'ios' | 'android'): Promise<LinkedModules> {
   const args = [require.resolve('expo/bin/autolinking'), 'react-native-config', '--json', '--platform', platform];
-  return JSON.parse(runCommand(process.execPath, args, projectRoot)).dependencies;
+  return JSON.parse(await runCommand(process.execPath, args, projectRoot)).dependencies;
 }
 
-export function checkAutolinking(): void {
+export async function checkAutolinking(): Promise<void> {
   for (const projectRoot of [MOBILE_DIRECTORY, DEV_PHONE_DIRECTORY]) {
-    const ios = listLinkedModules(projectRoot, 'ios');
-    const android = listLinkedModules(projectRoot, 'android');
+    const ios = await listLinkedModules(projectRoot, 'ios');
+    const android = await listLinkedModules(projectRoot, 'android');
     const opusBuildPaths = {
       podspecPath: ios['opus-codec']?.platforms.ios.podspecPath,
       cmakeListsPath: android['opus-codec']?.platforms.android.cmakeListsPath,

@@ -10,6 +10,9 @@ const DEV_SOURCE_PATTERN = /^\/dev\/|node_modules\/(libopus-wasm|react-native-we
 /** The Hermes compiler has no build for Linux on Arm. */
 const canCompileBytecode = !(process.platform === 'linux' && process.arch === 'arm64');
 
+/** For a bundle whose size is not checked. Without bytecode, Expo would spend its time minifying. */
+const SOURCE_OPTIONS = ['--no-bytecode', '--no-minify'];
+
 interface Bundle {
   platform: string;
   byteCount: number;
@@ -17,10 +20,13 @@ interface Bundle {
   sourcePaths: string[];
 }
 
-function exportBundles(projectRoot: string, platforms: string[], options: string[]): Bundle[] {
+async function exportBundles(projectRoot: string, platforms: string[], options: string[]): Promise<Bundle[]> {
   const outputDirectory = path.join(WORK_DIRECTORY, `${path.basename(projectRoot)}-bundles`);
   const platformOptions = platforms.flatMap((platform) => ['--platform', platform]);
-  runExpo(['export', '--source-maps', '--output-dir', outputDirectory, ...platformOptions, ...options], projectRoot);
+  await runExpo(
+    ['export', '--source-maps', '--output-dir', outputDirectory, ...platformOptions, ...options],
+    projectRoot,
+  );
 
   const readJson = (relativePath: string) => JSON.parse(readFileSync(path.join(outputDirectory, relativePath), 'utf8'));
   return platforms.map((platform) => {
@@ -33,8 +39,8 @@ function exportBundles(projectRoot: string, platforms: string[], options: string
   });
 }
 
-export function checkProductionBundles(): void {
-  const bundles = exportBundles(MOBILE_DIRECTORY, ['ios', 'android'], canCompileBytecode ? [] : ['--no-bytecode']);
+export async function checkProductionBundles(): Promise<void> {
+  const bundles = await exportBundles(MOBILE_DIRECTORY, ['ios', 'android'], canCompileBytecode ? [] : SOURCE_OPTIONS);
   for (const { platform, byteCount, sourcePaths } of bundles) {
     assert(sourcePaths.includes('/mobile/device/index.ts'), `the ${platform} bundle lacks the device services`);
     const devSourcePaths = sourcePaths.filter((sourcePath) => DEV_SOURCE_PATTERN.test(sourcePath));
@@ -46,7 +52,7 @@ export function checkProductionBundles(): void {
 }
 
 /** Only the entry differs from production, so one platform is enough. */
-export function checkDevelopmentBundle(): void {
-  const [{ sourcePaths }] = exportBundles(DEV_PHONE_DIRECTORY, ['android'], ['--no-bytecode']);
+export async function checkDevelopmentBundle(): Promise<void> {
+  const [{ sourcePaths }] = await exportBundles(DEV_PHONE_DIRECTORY, ['android'], SOURCE_OPTIONS);
   assert(sourcePaths.includes('/mobile/device/index.ts'), 'the bundle lacks the device services');
 }

@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import path from 'node:path';
 
 import { REPOSITORY_ROOT } from '../lib/paths';
@@ -21,17 +21,16 @@ const BUILD_ENVIRONMENT = {
 };
 
 /** Returns the standard output. The error of a failed command carries all of its output. */
-export function runCommand(command: string, args: string[], workingDirectory = REPOSITORY_ROOT): string {
-  const { status, stdout, stderr, error } = spawnSync(command, args, {
-    cwd: workingDirectory,
-    env: { ...process.env, ...BUILD_ENVIRONMENT },
-    encoding: 'utf8',
-    maxBuffer: Infinity,
+export function runCommand(command: string, args: string[], workingDirectory = REPOSITORY_ROOT): Promise<string> {
+  const options = { cwd: workingDirectory, env: { ...process.env, ...BUILD_ENVIRONMENT }, maxBuffer: Infinity };
+  return new Promise((resolve, reject) => {
+    execFile(command, args, options, (error, stdout) => {
+      if (error) reject(new Error(`${error.message}\n${stdout}`));
+      else resolve(stdout);
+    });
   });
-  if (status !== 0) throw new Error(`${command} ${args.join(' ')} failed: ${error?.message ?? stdout + stderr}`);
-  return stdout;
 }
 
-export function runExpo(args: string[], projectRoot: string): string {
+export function runExpo(args: string[], projectRoot: string): Promise<string> {
   return runCommand(process.execPath, [require.resolve('expo/bin/cli'), ...args], projectRoot);
 }

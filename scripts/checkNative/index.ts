@@ -6,7 +6,9 @@ import { checkCodec } from './codec';
 import { WORK_DIRECTORY } from './commands';
 import { checkNativeProjects } from './nativeProjects';
 
-const checks: [description: string, runCheck: () => unknown][] = [
+type Check = [description: string, assertCheck: () => Promise<void>];
+
+const checks: Check[] = [
   ['The library patches are applied', checkPatches],
   ['The C++ Opus codec passes its tests', checkCodec],
   ['Both projects link the native modules', checkAutolinking],
@@ -15,18 +17,21 @@ const checks: [description: string, runCheck: () => unknown][] = [
   ['The development build bundles', checkDevelopmentBundle],
 ];
 
+async function runCheck([description, assertCheck]: Check): Promise<void> {
+  try {
+    await assertCheck();
+    console.log(`PASS ${description}`);
+  } catch (error) {
+    console.error(`FAIL ${description}\n${error instanceof Error ? error.message : error}`);
+    process.exitCode = 1;
+  }
+}
+
+/** The checks share no files, so they run concurrently. */
 async function runChecks(): Promise<void> {
   rmSync(WORK_DIRECTORY, { recursive: true, force: true });
   mkdirSync(WORK_DIRECTORY, { recursive: true });
-  for (const [description, runCheck] of checks) {
-    try {
-      await runCheck();
-      console.log(`PASS ${description}`);
-    } catch (error) {
-      console.error(`FAIL ${description}\n${error instanceof Error ? error.message : error}`);
-      process.exitCode = 1;
-    }
-  }
+  await Promise.all(checks.map(runCheck));
   if (process.exitCode) console.error(`The generated files are in ${WORK_DIRECTORY}`);
   else rmSync(WORK_DIRECTORY, { recursive: true });
 }

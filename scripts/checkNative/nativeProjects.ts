@@ -82,7 +82,7 @@ async function checkAndroidProject(): Promise<void> {
 export async function checkNativeProjects(): Promise<void> {
   const excludedPaths = ['ios', 'android', 'node_modules', '.expo'].map((name) => path.join(MOBILE_DIRECTORY, name));
   cpSync(MOBILE_DIRECTORY, PROJECT_ROOT, { recursive: true, filter: (source) => !excludedPaths.includes(source) });
-  runExpo(['prebuild', '--no-install'], PROJECT_ROOT);
+  await runExpo(['prebuild', '--no-install'], PROJECT_ROOT);
   checkIosProject();
   await checkAndroidProject();
 }
