@@ -25,7 +25,7 @@ const HEADER_FADE = [
 
 export function PowderMapScreen() {
   const { t } = useTranslation('powder');
-  const { top } = useSafeAreaInsets();
+  const topInset = Math.max(useSafeAreaInsets().top, spacing.sm);
   const selectedResort = useSelectedResort();
   const [resortId, setResortId] = useState(getPowderResortId(selectedResort.id));
   const [window, setWindow] = useState(DEFAULT_POWDER_WINDOW);
@@ -37,10 +37,10 @@ export function PowderMapScreen() {
     <View style={styles.screen}>
       <View style={styles.stage}>
         <View
-          style={[styles.controls, { paddingTop: Math.max(top, spacing.sm) }]}
+          style={[styles.controls, { marginTop: topInset }]}
           onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
         >
-          <LinearGradient colors={HEADER_FADE} style={styles.fade} />
+          <LinearGradient colors={HEADER_FADE} style={[styles.fade, { top: -topInset }]} />
           <ScreenHeader
             title={t('title')}
             right={
@@ -60,7 +60,7 @@ export function PowderMapScreen() {
               key={resortId}
               resortId={resortId}
               layer={view.layer}
-              topInset={controlsHeight}
+              topInset={topInset + controlsHeight}
               accessibilityLabel={t('map', { resort: t(`resorts.${resortId}`), hours: window })}
             />
           </View>
@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   stage: { flex: 1 },
   controls: { zIndex: 1, gap: spacing.sm, paddingBottom: spacing.sm, pointerEvents: 'box-none' },
-  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
 });

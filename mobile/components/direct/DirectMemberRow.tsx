@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MemberAvatar } from '@/components/call/MemberAvatar';
-import { Badge, Button, ListRow, useIsLargeText } from '@/components/ui';
+import { Badge, Button, ListRow, Text, useIsLargeText } from '@/components/ui';
 import type { DirectMember } from '@/hooks/useDirectMode';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import { spacing } from '@/theme';
 
 const AVATAR_SIZE = 40;
-/** On a narrower phone the control moves under the name. */
-const MIN_SINGLE_ROW_WIDTH = 360;
 
 const BADGES = {
+  idle: null,
+  unpaired: null,
   unsupported: { key: 'networkOnly', icon: 'cellular', tone: 'neutral' },
   otherPlatform: { key: 'networkOnly', icon: 'cellular', tone: 'neutral' },
   peerOff: { key: 'peerOff', icon: 'power', tone: 'neutral' },
@@ -23,46 +23,58 @@ const BADGES = {
 export function DirectMemberRow({ member, linkState, isPaired, pairingCode }: DirectMember) {
   const { t } = useTranslation('direct');
   const { controller } = useRuntime().direct;
-  const { width } = useWindowDimensions();
-  const isStacked = useIsLargeText() || width < MIN_SINGLE_ROW_WIDTH;
+  const isLargeText = useIsLargeText();
+  const badgeStyle = BADGES[linkState];
+  const badge = badgeStyle && (
+    <Badge label={t(`badge.${badgeStyle.key}`)} icon={badgeStyle.icon} tone={badgeStyle.tone} />
+  );
 
   function getSubtitle(): string {
     if (linkState === 'idle' || linkState === 'searching' || linkState === 'linked') {
       return t(isPaired ? 'member.paired' : 'member.notPaired');
     }
-    return t(`member.${linkState}`, { code: pairingCode });
-  }
-
-  function renderControl() {
-    if (linkState === 'idle') return null;
-    if (linkState !== 'unpaired') {
-      const { key, icon, tone } = BADGES[linkState];
-      return <Badge label={t(`badge.${key}`)} icon={icon} tone={tone} />;
-    }
-    return (
-      <Button
-        size="small"
-        label={t('member.pair')}
-        aria-label={t('member.pairWith', { name: member.displayName })}
-        onPress={() => controller.pairWithMember(member.participantId)}
-      />
-    );
+    return t(`member.${linkState}`);
   }
 
   return (
-    <View testID={`directMember-${member.displayName}`}>
+    <View>
       <ListRow
         leading={<MemberAvatar member={member} size={AVATAR_SIZE} />}
         title={member.displayName}
         subtitle={getSubtitle()}
-        trailing={isStacked ? null : renderControl()}
+        trailing={!isLargeText && badge}
         divider={false}
       />
-      {isStacked && <View style={styles.stackedControl}>{renderControl()}</View>}
+      <View style={styles.details}>
+        {(linkState === 'unpaired' || linkState === 'awaitingPeer') && (
+          <Text variant="title" color="primary" numeric style={styles.code}>
+            {pairingCode}
+          </Text>
+        )}
+        {linkState === 'unpaired' && (
+          <Button
+            size="small"
+            label={t('member.pair')}
+            aria-label={t('member.pairWith', { name: member.displayName })}
+            onPress={() => controller.pairWithMember(member.participantId)}
+            style={styles.pairButton}
+          />
+        )}
+        {isLargeText && badge}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stackedControl: { alignItems: 'flex-start', marginLeft: AVATAR_SIZE + spacing.md },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    marginLeft: AVATAR_SIZE + spacing.md,
+  },
+  code: { letterSpacing: 4 },
+  pairButton: { minWidth: 112 },
 });

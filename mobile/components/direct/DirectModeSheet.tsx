@@ -40,7 +40,9 @@ export function DirectModeSheet() {
 
   return (
     <Sheet visible={isSheetVisible} onClose={() => setSheetVisible(false)} title={t('title')}>
-      <Text color="textSecondary">{t('sheet.introduction')}</Text>
+      <Text color="textSecondary" maxScale={1.4}>
+        {t('sheet.introduction')}
+      </Text>
       <Card style={styles.switchCard}>
         <SwitchRow
           title={t('switchLabel')}

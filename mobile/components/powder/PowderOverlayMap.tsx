@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { SceneMap } from '@/components/map/SceneMap';
 import type { PowderLayer } from '@/lib/powder/layer';
-import { type Bounds, type Coordinate, getBounds } from '@/lib/geometry';
+import { type Bounds, type Coordinate, getBounds, offsetCoordinate } from '@/lib/geometry';
 import type { MapPin } from '@/lib/map/scene';
 import { getBandColor } from '@/lib/powder/bands';
 import { readSnowCm } from '@/lib/powder/surface';
 import { getResort, listResortLifts, type ResortId } from '@/lib/resortCatalog';
 import { colors } from '@/theme';
 
-const ATTRIBUTION_HEIGHT = 28;
+/** Clears the attribution, with room for a pin's caption. */
+const BOTTOM_INSET = 44;
+/** About as far as the estimate reaches beyond the lifts, so that the camera hardly moves when it arrives. */
+const LIFT_MARGIN_M = 450;
 
 interface PowderOverlayMapProps {
   resortId: ResortId;
@@ -22,7 +25,12 @@ interface PowderOverlayMapProps {
 }
 
 function getLiftBounds(resortId: ResortId): Bounds {
-  return getBounds(listResortLifts(getResort(resortId)).flatMap(({ bottom, top }) => [bottom, top ?? bottom]));
+  const stations = listResortLifts(getResort(resortId)).flatMap(({ bottom, top }) => [bottom, top ?? bottom]);
+  return getBounds(
+    stations.flatMap((station) =>
+      [-LIFT_MARGIN_M, LIFT_MARGIN_M].map((marginM) => offsetCoordinate(station, marginM, marginM)),
+    ),
+  );
 }
 
 /** The colour bands under the lifts and runs. One pin reads the deepest spot until the user taps another. */
@@ -47,7 +55,7 @@ export function PowderOverlayMap({ resortId, layer, topInset, accessibilityLabel
     <SceneMap
       overlay={{ areas: layer?.areas, pins }}
       focus={layer?.bounds ?? getLiftBounds(resortId)}
-      insets={{ top: topInset, bottom: ATTRIBUTION_HEIGHT }}
+      insets={{ top: topInset, bottom: BOTTOM_INSET }}
       runStyle="muted"
       credits={t('credits')}
       accessibilityLabel={accessibilityLabel}

@@ -15,7 +15,7 @@ export const direct = {
     partlyLinked: 'Connected to {{name}}',
     linked: 'Connected to everyone',
   },
-  turnedOff: 'Direct Mode is off. It works with up to 3 people.',
+  turnedOff: 'Direct Mode is off: it only works with up to 3 people',
   sheet: {
     introduction:
       'Nearby phones talk straight to each other, so the call goes on with no signal. Each friend turns it on. Out of range, the call uses the network again.',
@@ -35,8 +35,8 @@ export const direct = {
     unsupported: 'Their phone doesn’t support it',
     otherPlatform: 'iPhone and Android can’t connect directly',
     peerOff: 'Hasn’t turned it on',
-    unpaired: 'Pair once if you both see {{code}}',
-    awaitingPeer: 'Ask them to pair with {{code}}',
+    unpaired: 'Same number on their phone?',
+    awaitingPeer: 'Ask them to tap Pair',
     pair: 'Pair',
     pairWith: 'Pair with {{name}}',
   },

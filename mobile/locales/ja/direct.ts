@@ -12,7 +12,7 @@ export const direct: typeof en = {
     alone: '仲間が参加すると始まります',
     nobodyCompatible: '直接つながる相手がいません',
     searching: '近くの仲間を探しています…',
-    unpaired: '{{name}}さんを発見。タップしてペアリング',
+    unpaired: '{{name}}さんとペアリング',
     awaitingPeer: '{{name}}さんのペアリング待ち',
     partlyLinked: '{{name}}さんと接続中',
     linked: '全員と接続中',
@@ -21,13 +21,13 @@ export const direct: typeof en = {
   sheet: {
     introduction:
       '近くのスマートフォン同士が直接つながり、圏外でも通話を続けられます。全員がオンにしてください。離れると自動でネットワークに戻ります。',
-    requirement: 'Wi-FiとBluetoothはオンのままに',
+    requirement: 'Wi-FiとBluetoothが必要',
     members: 'このルームのメンバー',
     forget: 'ペアリングをすべて解除',
     forgotten: 'ペアリングを解除しました',
   },
   problem: {
-    permission: { title: '付近のデバイスを許可してください', message: '検索には位置情報の許可も必要です。' },
+    permission: { title: '許可が必要です', message: '「付近のデバイス」と「位置情報」を許可してください。' },
     radio: { title: '端末を探せません', message: 'Wi-FiとBluetoothをオンにし、付近のデバイスを許可してください。' },
     localNetwork: '見つからないときは、近づいたうえで、設定でYamabikoのローカルネットワークを許可してください。',
   },
@@ -37,15 +37,15 @@ export const direct: typeof en = {
     unsupported: '相手の端末が対応していません',
     otherPlatform: 'iPhoneとAndroidは直接つながりません',
     peerOff: 'まだオンにしていません',
-    unpaired: '相手も {{code}} なら、初回のみペアリング',
-    awaitingPeer: '相手に {{code}} でペアリングしてもらいます',
+    unpaired: '相手の画面も同じ番号ですか？',
+    awaitingPeer: '相手の確認を待っています',
     pair: 'ペアリング',
     pairWith: '{{name}}さんとペアリング',
   },
   badge: { networkOnly: 'ネットのみ', peerOff: 'オフ', searching: '検索中', awaitingPeer: '待機中', linked: '接続中' },
   resume: {
     title: 'ダイレクトモードで再開',
-    subtitle: 'ルーム {{code}}・圏外でも使えます',
+    subtitle: '{{code}}・圏外でもOK',
     failed: 'ルームを再開できませんでした。もう一度お試しください。',
   },
 };
