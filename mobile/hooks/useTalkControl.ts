@@ -30,7 +30,8 @@ function selectTalkMode(state: CallState): TalkMode {
   if (state.isListenOnly) return 'listenOnly';
   if (state.muteState !== 'ptt') return state.muteState;
   if (!state.pttHeld) return 'ready';
-  return state.connection === 'reconnecting' ? 'talkingOffline' : 'talking';
+  const reachesAnyone = state.connection !== 'reconnecting' || state.members.some((member) => member.isDirect);
+  return reachesAnyone ? 'talking' : 'talkingOffline';
 }
 
 /** What the talk or mute control shows and does, whatever its shape. */

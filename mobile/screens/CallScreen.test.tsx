@@ -109,6 +109,21 @@ describe('notices', () => {
   });
 });
 
+describe('without signal but with a direct link to one of two friends', () => {
+  it('says that only nearby friends hear the user', async () => {
+    const { clock, phones } = await startTestCall([{ name: 'Host' }, { name: 'Near' }, { name: 'Far' }]);
+    const [host, near] = phones;
+    host.services.network.setSignal(false);
+    await clock.advanceTime(8000);
+    host.runtime.call.peers.setReachable([near.call.ownParticipantId ?? '']);
+    await renderRuntime(host.runtime);
+
+    await pressButton(/^Return to call/);
+
+    expect(screen.getByText('Only nearby friends can hear you')).toBeOnTheScreen();
+  });
+});
+
 describe('members', () => {
   it('shows a member who takes a phone call as on hold', async () => {
     const { guest, runAndWait } = await showCall('Host');

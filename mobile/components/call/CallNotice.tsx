@@ -7,12 +7,14 @@ import { useCallState } from '@/hooks/useCall';
 export function CallNotice() {
   const { t } = useTranslation('call');
   const isReconnecting = useCallState((state) => state.connection === 'reconnecting');
+  const hasDirectMember = useCallState((state) => state.members.some((member) => member.isDirect));
   const isOnHold = useCallState((state) => state.suspensions.includes('interruption'));
   const isListenOnly = useCallState((state) => state.isListenOnly);
   const muteAllNotice = useCallState((state) => (state.muteState === 'muted' ? state.muteAllNotice : null));
 
   if (isReconnecting) {
-    return <Banner icon="sync" title={t('notice.reconnecting')} message={t('notice.reconnectingDetail')} />;
+    const message = hasDirectMember ? t('notice.reconnectingDirectDetail') : t('notice.reconnectingDetail');
+    return <Banner icon="sync" title={t('notice.reconnecting')} message={message} />;
   }
   if (isOnHold) return <Banner icon="pause" title={t('status.onHold')} message={t('notice.onHoldDetail')} />;
   if (isListenOnly) {

@@ -53,6 +53,7 @@ export const call = {
   notice: {
     reconnecting: 'Reconnecting…',
     reconnectingDetail: 'Friends can’t hear you yet',
+    reconnectingDirectDetail: 'Only nearby friends can hear you',
     onHoldDetail: 'Another app has the audio',
     listenOnly: 'Listening only',
     listenOnlyDetail: 'Allow the microphone to talk',
