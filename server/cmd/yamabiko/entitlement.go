@@ -11,6 +11,9 @@ import (
 	"yamabiko/server/internal/app"
 )
 
+// maxGrantDayCount keeps a mistyped --days from overflowing time.Duration.
+const maxGrantDayCount = 3660
+
 func newEntitlementCommands() []*cobra.Command {
 	var dayCount int
 	command := &cobra.Command{
@@ -25,6 +28,9 @@ func newEntitlementCommands() []*cobra.Command {
 			tier := api.PlanTier(args[1])
 			if tier == api.PlanTierDay24 && !cmd.Flags().Changed("days") {
 				dayCount = 1
+			}
+			if dayCount < 1 || dayCount > maxGrantDayCount {
+				return fmt.Errorf("--days must be from 1 to %d, not %d", maxGrantDayCount, dayCount)
 			}
 			duration := time.Duration(dayCount) * 24 * time.Hour
 			if err := a.Entitlement.Store.Grant(cmd.Context(), deviceID, tier, duration); err != nil {

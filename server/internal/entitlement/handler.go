@@ -9,8 +9,9 @@ import (
 	"yamabiko/server/internal/ratelimit"
 )
 
-// Each submission costs a request to the app store.
-var submissionLimit = ratelimit.Limit{Name: "purchase_submissions", Count: 60, Window: time.Hour}
+// Each submission costs a request to the app store. The app retries an unconfirmed purchase 240 times an hour, and
+// a lower Count would delay a paid plan after a store outage.
+var submissionLimit = ratelimit.Limit{Name: "purchase_submissions", Count: 300, Window: time.Hour}
 
 // Handler serves the entitlement routes.
 type Handler struct {

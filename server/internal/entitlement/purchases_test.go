@@ -20,6 +20,8 @@ import (
 const (
 	day   = 24 * time.Hour
 	month = 30 * day
+	// appRetryInterval is PURCHASE_RETRY_INTERVAL_MS in mobile/runtime/plans.ts.
+	appRetryInterval = 15 * time.Second
 )
 
 // fakeAppStore maps receipts to purchases.
@@ -219,6 +221,20 @@ func TestStoreOutageKeepsThePlan(t *testing.T) {
 	require.ErrorIs(t, f.verifyPurchases(), f.appStore.outageErr)
 
 	assert.Equal(t, expected, f.getEntitlement(f.buyer))
+}
+
+func TestPurchaseIsAcceptedAfterAnHourOfRetriesDuringAStoreOutage(t *testing.T) {
+	f := startFixture(t)
+	f.recordPurchase("receipt", api.PlanTierMonth5, month)
+	f.appStore.outageErr = errors.New("store unavailable")
+	for range time.Hour / appRetryInterval {
+		f.submitReceipt(f.buyer, "receipt")
+	}
+	f.appStore.outageErr = nil
+
+	actual := apptest.DecodeResponse[api.Entitlement](f.submitReceipt(f.buyer, "receipt"), http.StatusOK)
+
+	assert.Equal(t, api.PlanTierMonth5, actual.Tier)
 }
 
 func TestPurgeDeletesOnlyPlansExpiredForThirtyDays(t *testing.T) {
