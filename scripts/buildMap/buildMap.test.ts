@@ -123,6 +123,7 @@ describe('sources', () => {
     ['GeoJSON', '{"type":"FeatureCollection","features":[]}', 'region.json is not an Overpass JSON response'],
     ['a timed-out query', '{"remark":"runtime error: Query timed out","elements":[]}', 'region.json is incomplete'],
     ['ways without geometry', '{"elements":[{"type":"way","id":1,"nodes":[1,2]}]}', 'out geom'],
+    ['an unknown element type', '{"elements":[{"type":"Way","id":1}]}', 'elements[0].type'],
     ['no ski features', '{"elements":[]}', 'no lift or downhill run'],
   ])('%s fails the build and keeps the previous tiles', async (_description, content, expectedMessage) => {
     await buildFeatures();

@@ -6,7 +6,7 @@ const geometrySchema = z.array(
 );
 
 const elementSchema = z.object({
-  type: z.string(),
+  type: z.enum(['node', 'way', 'relation', 'area', 'count']),
   id: z.number(),
   tags: z.record(z.string(), z.string()).default({}),
   geometry: geometrySchema.optional(),

@@ -6,6 +6,7 @@ import { formatDistance } from '@/lib/formatDistance';
 import { getGridCell } from '@/lib/map/grid';
 import { clampZoom, type MapCamera, type Size, type Viewport } from '@/lib/map/projection';
 import { colors, radii, spacing, touchTargets } from '@/theme';
+import { mapColors } from '@/theme/map';
 
 /** On a shorter map the zoom buttons would cover too much of it. */
 const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 400;
@@ -74,7 +75,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     paddingHorizontal: spacing.xs,
     borderRadius: spacing.xs,
-    backgroundColor: colors.scrim,
+    // Opaque, so that a pin's caption underneath cannot make the attribution unreadable.
+    backgroundColor: mapColors.ground,
     fontSize: 11,
     lineHeight: SMALL_TEXT_HEIGHT,
   },
