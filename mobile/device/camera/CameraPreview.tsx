@@ -31,6 +31,8 @@ export function CameraPreview({ lens, onReady, onError, style }: CameraPreviewPr
       mode="video"
       // Unless it is muted from the first render, the camera takes the microphone from the call.
       mute
+      // The app is portrait-only; this makes iOS record a phone held sideways in landscape.
+      responsiveOrientationWhenOrientationLocked
       videoQuality="1080p"
       videoBitrate={VIDEO_BITRATE_BPS}
       onCameraReady={() => {

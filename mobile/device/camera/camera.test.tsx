@@ -1,9 +1,12 @@
 import '../../../dev/jest/libraryMocks/camera';
 
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { EventEmitter } from 'expo';
 import { CameraView } from 'expo-camera';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { shareAsync } from 'expo-sharing';
+import { useVideoPlayer } from 'expo-video';
 import { cleanFiles, isValidFile, mixAudio } from 'react-native-video-trim';
 
 import type { VideoCamera } from '@/services/camera';
@@ -11,8 +14,10 @@ import type { VideoCamera } from '@/services/camera';
 import { createDeviceCameraServices } from '.';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const { CameraPreview, recordingFiles, videoEditor, photoLibrary } = createDeviceCameraServices();
+const { CameraPreview, VideoPlayer, recordingFiles, videoEditor, photoLibrary, shareVideo } =
+  createDeviceCameraServices();
 
 describe('CameraPreview', () => {
   async function renderPreview() {
@@ -41,6 +46,37 @@ describe('CameraPreview', () => {
     await fireEvent(nativeView, 'mountError', { nativeEvent: { message: 'Camera could not be started' } });
     expect(onError).toHaveBeenCalledWith(new Error('Camera could not be started'));
   });
+});
+
+describe('VideoPlayer', () => {
+  async function renderPlayer() {
+    const player = Object.assign(new EventEmitter<{ statusChange(event: object): void }>(), { play: jest.fn() });
+    jest.mocked(useVideoPlayer).mockImplementationOnce((_source, setUpPlayer) => {
+      setUpPlayer?.(player as never);
+      return player as never;
+    });
+    const onError = jest.fn();
+    await render(<VideoPlayer uri="file:///clip.mp4" onError={onError} />);
+    return { player, onError };
+  }
+
+  test('plays the clip at once', async () => {
+    const { player } = await renderPlayer();
+    expect(useVideoPlayer).toHaveBeenLastCalledWith('file:///clip.mp4', expect.any(Function));
+    expect(player.play).toHaveBeenCalledTimes(1);
+  });
+
+  test('reports only the error status', async () => {
+    const { player, onError } = await renderPlayer();
+    await act(() => player.emit('statusChange', { status: 'loading' }));
+    await act(() => player.emit('statusChange', { status: 'error', error: { message: 'Cannot Open' } }));
+    expect(onError.mock.calls).toEqual([[new Error('Cannot Open')]]);
+  });
+});
+
+test('shareVideo passes the file to the share sheet', async () => {
+  await shareVideo('file:///clip.mp4');
+  expect(shareAsync).toHaveBeenCalledWith('file:///clip.mp4');
 });
 
 describe('recordingFiles, on the mock file system of expo-file-system', () => {
