@@ -1,5 +1,11 @@
+import { format } from 'date-fns/format';
+
 import type { AdOutcome, Ads, Billing, Product, ProductId, StorePurchase } from '@/services/plans';
 import type { Clock } from '@/services/system';
+import { BASE_ALLOWANCE_S } from '@/stores/usage';
+
+import { FakeClock } from './FakeClock';
+import { FakeStorage } from './system';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -68,6 +74,15 @@ export class FakeAds implements Ads {
   outcome: AdOutcome = 'rewarded';
 
   showRewardedAd = async () => this.outcome;
+}
+
+/** Returns the storage of a phone that has `remainingS` left on the day that a `FakeClock` starts. */
+export async function createUsageStorage(remainingS: number): Promise<FakeStorage> {
+  const storage = new FakeStorage();
+  const date = format(new FakeClock().getWallTimeMs(), 'yyyy-MM-dd');
+  const today = { date, usedS: BASE_ALLOWANCE_S - remainingS, bonusS: 0, adsWatched: 0 };
+  await storage.setItem('usage', JSON.stringify({ days: [today] }));
+  return storage;
 }
 
 export function createFakePlansServices({ clock }: { clock: Clock }) {

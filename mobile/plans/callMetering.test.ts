@@ -1,14 +1,9 @@
-import { format } from 'date-fns';
-
-import { FakeClock } from '../../dev/fakes/FakeClock';
-import { FakeStorage } from '../../dev/fakes/system';
+import { createUsageStorage } from '../../dev/fakes/plans';
 import { EARPHONES, startTestCall } from '../../dev/fakes/testCall';
 
 /** The guest has `remainingS` left and an open microphone, as does the host with a full allowance. */
 async function startCallWithTimeLeft(remainingS, planTier = 'free') {
-  const storage = new FakeStorage();
-  const today = { date: format(new FakeClock().getWallTimeMs(), 'yyyy-MM-dd'), bonusS: 0, adsWatched: 0 };
-  await storage.setItem('usage', JSON.stringify({ days: [{ ...today, usedS: 30 * 60 - remainingS }] }));
+  const storage = await createUsageStorage(remainingS);
   const phoneOptions = [
     { name: 'Host', route: EARPHONES },
     { name: 'Guest', route: EARPHONES, storage },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { OutOfMinutesBanner } from '@/components/plans/OutOfMinutesBanner';
 import { Banner } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
 import { useSystemActions } from '@/hooks/useSystemActions';
@@ -22,12 +23,13 @@ const HINT_STYLES = {
 type HintName = keyof typeof HINT_STYLES;
 type BannerAction = ComponentProps<typeof Banner>['action'];
 
-/** The most important reason why the map is incomplete, if there is one. */
+/** The Plans prompt, or else the most important reason why the map is incomplete, if there is one. */
 export function MapHint({ ownFix }: { ownFix: LocationFix | undefined }) {
   const { t } = useTranslation(['location', 'common']);
   const { hub } = useRuntime().location;
   const { permissions, isEnabled } = useStore(hub.status);
   const isReconnecting = useCallState((state) => state.connection === 'reconnecting');
+  const isOutOfMinutes = useCallState((state) => state.suspensions.includes('outOfMinutes'));
   const { openSystemSettings } = useSystemActions();
 
   function getHintName(): HintName | null {
@@ -38,6 +40,13 @@ export function MapHint({ ownFix }: { ownFix: LocationFix | undefined }) {
     return ownFix.accuracyM > MAX_ROUTE_ACCURACY_M ? 'approximate' : null;
   }
 
+  if (isOutOfMinutes) {
+    return (
+      <View style={styles.backing}>
+        <OutOfMinutesBanner />
+      </View>
+    );
+  }
   const hintName = getHintName();
   if (!hintName) return null;
   const requestPermission = () => void hub.requestPermission('foreground');

@@ -8,7 +8,6 @@ export const camera = {
   talking: '{{name}} is talking',
   talkingWithOthers: '{{name}} +{{otherCount}} are talking',
   ownVoiceRecorded: 'Muted, but the video still records you',
-  outOfMinutes: { title: 'Out of minutes', action: 'See plans' },
   permission: {
     title: 'Allow the camera',
     message: 'Yamabiko needs the camera to film your run. Your call keeps going.',

@@ -10,7 +10,6 @@ export const camera: typeof en = {
   talking: '{{name}}が話し中',
   talkingWithOthers: '{{name}}ほか{{otherCount}}人が話し中',
   ownVoiceRecorded: 'ミュート中も、動画にはあなたの声が入ります。',
-  outOfMinutes: { title: '無料時間が終了しました', action: 'プランを見る' },
   permission: {
     title: 'カメラを許可してください',
     message: '滑りを撮影するにはカメラの許可が必要です。通話はそのまま続きます。',
