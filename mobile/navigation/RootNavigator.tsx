@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CallEndedSheet } from '@/components/call/CallEndedSheet';
+import { OutOfMinutesSheet } from '@/components/plans/OutOfMinutesSheet';
 import { useSettings } from '@/hooks/useSettings';
 import { AboutScreen } from '@/screens/AboutScreen';
 import { CallScreen } from '@/screens/CallScreen';
@@ -85,6 +86,7 @@ export function RootNavigator() {
           )}
         </Stack.Navigator>
         <CallEndedSheet />
+        <OutOfMinutesSheet navigationRef={navigationRef} />
       </BottomSheetModalProvider>
     </NavigationContainer>
   );
