@@ -80,8 +80,8 @@ func OpenRedis(t testing.TB) (client *redis.Client, namespace string) {
 // DeleteNamespace deletes the keys and the job queue of a Redis namespace.
 func DeleteNamespace(ctx context.Context, client *redis.Client, namespace string) error {
 	keys := client.Scan(ctx, 0, "*"+namespace+"*", 1000).Iterator()
-	for keys.Next(ctx) {
-		if err := client.Del(ctx, keys.Val()).Err(); err != nil {
+	for key := range keys.Vals(ctx) {
+		if err := client.Del(ctx, key).Err(); err != nil {
 			return err
 		}
 	}
