@@ -11,7 +11,7 @@ import { spacing } from '@/theme';
 
 import { MemberAvatar } from './MemberAvatar';
 
-function RemoveMemberAction({ member, onRemoved }: { member: CallMember; onRemoved: () => void }) {
+export function RemoveMemberAction({ member, onRemoved }: { member: CallMember; onRemoved: () => void }) {
   const { t } = useTranslation(['call', 'common']);
   const call = useCallActions();
   const isServerConnected = useCallState((state) => state.isServerConnected);
