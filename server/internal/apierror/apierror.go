@@ -2,7 +2,6 @@
 package apierror
 
 import (
-	"errors"
 	"fmt"
 	"net/http"
 	"time"
@@ -33,12 +32,6 @@ func New(status int, code, message string) *Error {
 // NewInvalidRequest returns a 400 invalid_request Error with a formatted message.
 func NewInvalidRequest(format string, args ...any) *Error {
 	return New(http.StatusBadRequest, "invalid_request", fmt.Sprintf(format, args...))
-}
-
-// HasCode reports whether err is or wraps an Error with the given code.
-func HasCode(err error, code string) bool {
-	coded, ok := errors.AsType[*Error](err)
-	return ok && coded.Code == code
 }
 
 func (e *Error) Error() string {

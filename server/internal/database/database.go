@@ -3,6 +3,7 @@ package database
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"fmt"
 	"net/url"
@@ -68,7 +69,7 @@ func Close(db *gorm.DB) error {
 
 // Migrate applies the pending migrations. An advisory lock serializes concurrent callers.
 func Migrate(ctx context.Context, databaseURL string) error {
-	pool, err := goose.OpenDBWithDriver("pgx", databaseURL)
+	pool, err := sql.Open("pgx", databaseURL)
 	if err != nil {
 		return fmt.Errorf("parse DATABASE_URL: %w", err)
 	}

@@ -18,9 +18,6 @@ import (
 	"yamabiko/server/internal/apierror"
 )
 
-// ErrorCode is the code of the error that an exhausted limit returns.
-const ErrorCode = "rate_limited"
-
 const (
 	redisTimeout = 2 * time.Second
 	// redisRetryDelay is how long Redis is skipped after a failure, so that requests do not each wait for the timeout.
@@ -114,7 +111,7 @@ func (l *Limiter) addEvents(ctx context.Context, limit Limit, key string, delta 
 func (l *Limiter) newError(limit Limit, current counter) error {
 	return &apierror.Error{
 		Status:     http.StatusTooManyRequests,
-		Code:       ErrorCode,
+		Code:       "rate_limited",
 		Message:    fmt.Sprintf("limit %s allows %d per %s", limit.Name, limit.Count, limit.Window),
 		RetryAfter: current.endsAt.Sub(l.clock.Now()),
 	}
