@@ -51,7 +51,7 @@ export class CallAudio {
 
   constructor(private readonly options: CallAudioOptions) {
     const { services, events } = options;
-    const { bitrateBps, framesPerMessage, maxAudioAgeMs } = VOICE_PROFILES[this.profile];
+    const { bitrateBps, framesPerMessage } = VOICE_PROFILES[this.profile];
     this.batcher = new VoiceBatcher(framesPerMessage, options.onVoiceProduced);
     this.capture = new CapturePipeline({
       codec: services.codec,
@@ -67,7 +67,6 @@ export class CallAudio {
       onTalkingChange: options.onTalkingChange,
       onFramePlayed: (frame) => events.emit('framePlayed', frame),
     });
-    this.playback.setMaxAgeMs(maxAudioAgeMs);
     this.capture.addTap((samples) => events.emit('microphoneSamples', samples));
     this.playback.addVoiceTap((samples) => events.emit('voiceSamples', samples));
   }

@@ -1,3 +1,5 @@
+import { DEFAULT_MAX_AGE_MS } from '@/voice/PlaybackPipeline';
+
 import type { VoiceProfile } from './protocol/messages';
 
 export interface VoiceProfileSettings {
@@ -9,7 +11,7 @@ export interface VoiceProfileSettings {
 }
 
 export const VOICE_PROFILES: Record<VoiceProfile, VoiceProfileSettings> = {
-  good: { bitrateBps: 12_000, framesPerMessage: 2, maxAudioAgeMs: 900 },
+  good: { bitrateBps: 12_000, framesPerMessage: 2, maxAudioAgeMs: DEFAULT_MAX_AGE_MS },
   fair: { bitrateBps: 8000, framesPerMessage: 2, maxAudioAgeMs: 1600 },
   poor: { bitrateBps: 6000, framesPerMessage: 3, maxAudioAgeMs: 2400 },
 };

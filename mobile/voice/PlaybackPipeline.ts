@@ -10,7 +10,7 @@ import type { SampleListener } from './samples';
 import { createPlayoutStatistics, type PlayoutStatistics } from './statistics';
 
 /** Leaves 100 ms of a one-second limit to the output queue of the device. */
-const DEFAULT_MAX_AGE_MS = 900;
+export const DEFAULT_MAX_AGE_MS = 900;
 /** Keeps the talking indicator steady across a short underrun. */
 const TALKING_HOLD_MS = 300;
 
