@@ -53,7 +53,7 @@ func run(ctx context.Context) error {
 	}
 
 	s := &devServer{options: options}
-	if err := runSteps(ctx, s.configureEntitlement, s.configureResort, s.configurePowder, s.configureStaff); err != nil {
+	if err := runSteps(ctx, s.configureEntitlement, s.configureResort, s.configureStaff); err != nil {
 		return err
 	}
 	if s.app, err = app.New(s.options); err != nil {
@@ -65,7 +65,7 @@ func run(ctx context.Context) error {
 		return err
 	}
 	s.routes = s.app.Router.Engine.Group("/dev")
-	if err := runSteps(ctx, s.setUpEntitlement, s.setUpResort, s.setUpPowder, s.setUpStaff); err != nil {
+	if err := runSteps(ctx, s.setUpEntitlement, s.setUpResort, s.setUpStaff); err != nil {
 		return err
 	}
 

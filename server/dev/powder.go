@@ -1,7 +1,6 @@
 package main
 
 import (
-	"context"
 	"net/http"
 	"time"
 
@@ -12,14 +11,4 @@ import (
 func registerPowderUpstream(mux *http.ServeMux) {
 	powdertest.RegisterWeather(mux, createStorm(time.Now()))
 	powdertest.RegisterTerrain(mux, createTerrain())
-}
-
-// configurePowder hands in the powder stand-ins.
-func (s *devServer) configurePowder(context.Context) error {
-	return nil
-}
-
-// setUpPowder adds the powder seed data and control routes.
-func (s *devServer) setUpPowder(context.Context) error {
-	return nil
 }

@@ -32,7 +32,7 @@ func newRootCommand() *cobra.Command {
 		SilenceUsage: true,
 	}
 	root.AddCommand(newServeCommand(), newMigrateCommand())
-	root.AddCommand(slices.Concat(newEntitlementCommands(), newResortCommands(), newPowderCommands(), newStaffCommands())...)
+	root.AddCommand(slices.Concat(newEntitlementCommands(), newResortCommands(), newStaffCommands())...)
 	return root
 }
 

@@ -40,7 +40,6 @@ type App struct {
 	Entitlement EntitlementServices
 	Call        CallServices
 	Resort      ResortServices
-	Powder      PowderServices
 	Staff       StaffServices
 
 	workers        []func(ctx context.Context)

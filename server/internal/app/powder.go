@@ -25,9 +25,6 @@ type PowderOptions struct {
 	Areas []powder.Area
 }
 
-// PowderServices holds what commands, the dev entry and tests use of the powder feature.
-type PowderServices struct{}
-
 func (a *App) wirePowder() error {
 	areas := a.Options.Powder.Areas
 	if areas == nil {
