@@ -47,6 +47,19 @@ test('Plans: no store', async ({ openPhone }) => {
   await captureScreen(phone, 'plans-not-on-sale');
 });
 
+test('Plans: out of minutes on Home and on the map', async ({ openPhone }) => {
+  const phone = await openPhone('Host', { storedValues: createUsage(15) });
+  await createRoom(phone);
+  await phone.findButton('Hide call').click();
+  await expect(phone.findText('Out of free minutes')).toBeVisible();
+  await captureScreen(phone, 'home-out-of-minutes');
+
+  await phone.findButton('Not now').click();
+  await phone.findButton(/Return to call/).click();
+  await phone.findButton('Map').click();
+  await captureScreen(phone, 'map-out-of-minutes');
+});
+
 test('Plans: out of minutes', async ({ openPhone }) => {
   const phone = await openPhone('Host', { storedValues: createUsage(0) });
   await createRoom(phone);

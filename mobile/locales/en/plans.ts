@@ -19,7 +19,7 @@ export const plans = {
   roomSize: { free: 'Free rooms hold 2 people.', paid: 'This room holds {{count}} people.' },
   restore: 'Restore',
   restoreLabel: 'Restore purchases',
-  watchAd: 'Watch an ad for 15 min · {{count}} left',
+  watchAd: 'Watch an ad for 15 min · {{count}}\u00A0left',
   noAdsLeft: 'No ads left today',
   pricesError: 'Couldn’t load prices',
   pricesErrorMessage: 'The store didn’t answer. Check your signal and try again.',

@@ -104,6 +104,20 @@ func TestRoomSizeFollowsThePurchasedTier(t *testing.T) {
 	}
 }
 
+func TestSixthMemberOfAFivePersonRoomIsRefused(t *testing.T) {
+	f := startFixture(t)
+	f.buyPlan("receipt", api.PlanTierDay24, day)
+	code := f.CreateRoom(f.buyer)
+	f.JoinRoom(code, f.buyer)
+	for range 4 {
+		f.JoinRoom(code, f.RegisterDevice())
+	}
+
+	rejected := f.SendJoin(code, f.RegisterDevice()).RequireRejection(api.RejectionReasonRoomFull)
+
+	assert.Equal(t, new(5), rejected.MaxMembers)
+}
+
 func TestForgedReceiptIsRefused(t *testing.T) {
 	f := startFixture(t)
 
