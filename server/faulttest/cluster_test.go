@@ -10,10 +10,13 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"yamabiko/server/internal/api"
 	"yamabiko/server/internal/loadtest"
+	"yamabiko/server/internal/room"
 )
 
 // locationInterval is shorter than the app's, so that every fault overlaps many route points.
@@ -95,6 +98,22 @@ func (c *cluster) startCall() *loadtest.Call {
 	call.Phones[0].Voice.IsTalking.Store(true)
 	c.calls = append(c.calls, call)
 	return call
+}
+
+// startGuideRoom returns the code of a new guide's room, and the guide's phone once it has joined.
+func (c *cluster) startGuideRoom(guideID, companyID uuid.UUID) (string, *loadtest.Phone) {
+	device, err := c.endpoint.RegisterDevice(c.t.Context())
+	require.NoError(c.t, err)
+	created, err := c.Operator.Call.Rooms.CreateGuideRoom(c.t.Context(), device.DeviceID,
+		room.Guide{ID: guideID, Company: api.RoomGuideCompany{ID: companyID.String()}, MaxMembers: 12})
+	require.NoError(c.t, err)
+	return created.Code, c.joinRoom(created.Code, device)
+}
+
+func (c *cluster) joinRoom(code string, device api.DeviceRegistration) *loadtest.Phone {
+	phone := c.endpoint.StartPhone(c.t.Context(), code, device, locationInterval)
+	c.waitUntil("the phone has joined", func() bool { return phone.GetState().JoinCount > 0 })
+	return phone
 }
 
 // countSockets returns the number of room sockets on each node.

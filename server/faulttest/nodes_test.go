@@ -11,8 +11,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"yamabiko/server/internal/api"
-	"yamabiko/server/internal/loadtest"
-	"yamabiko/server/internal/room"
 )
 
 func TestKilledNodesCallsMoveToTheOtherNode(t *testing.T) {
@@ -51,17 +49,12 @@ func TestPurchaseAndRevocationReachARoomFromAnotherProcess(t *testing.T) {
 	c := createCluster(t)
 	c.start(2)
 	ctx := t.Context()
-	guide := room.Guide{ID: uuid.New(), Company: api.RoomGuideCompany{Name: "Test Tours"}, MaxMembers: 12}
-	guideDevice, err := c.endpoint.RegisterDevice(ctx)
-	require.NoError(t, err)
-	guideRoom, err := c.Operator.Call.Rooms.CreateGuideRoom(ctx, guideDevice.DeviceID, guide)
-	require.NoError(t, err)
-	guidePhone := c.endpoint.StartPhone(ctx, guideRoom.Code, guideDevice, loadtest.LocationInterval)
-	c.waitUntil("the guide has joined", func() bool { return guidePhone.GetState().JoinCount > 0 })
+	guideID := uuid.New()
+	_, guidePhone := c.startGuideRoom(guideID, uuid.New())
 	buyer := c.calls[0].Phones[0]
 
 	require.NoError(t, c.Operator.Entitlement.Store.Grant(ctx, buyer.Device.DeviceID, api.PlanTierMonth5, 30*24*time.Hour))
-	require.NoError(t, c.Operator.Call.Hub.RevokeGuide(ctx, guide.ID))
+	require.NoError(t, c.Operator.Call.Hub.RevokeGuide(ctx, guideID))
 
 	c.waitUntil("the room has the plan", func() bool { return buyer.GetState().Room.PlanTier == api.PlanTierMonth5 })
 	c.waitUntil("the guide is removed", func() bool {

@@ -3,6 +3,12 @@
 package faulttest
 
 import (
+	"bytes"
+	"image"
+	"image/png"
+	"maps"
+	"net"
+	"net/http"
 	"os"
 	"testing"
 	"time"
@@ -73,6 +79,39 @@ func TestCallsContinueAndStartWhileRedisIsDown(t *testing.T) {
 			c.requireSameMembersAndCompleteRoutes()
 		})
 	}
+}
+
+func TestCallsContinueWhileStorageAndMailAreDown(t *testing.T) {
+	c := createCluster(t)
+	closedAddress := findFreeAddress(t)
+	host, port, err := net.SplitHostPort(closedAddress)
+	require.NoError(t, err)
+	maps.Copy(c.Environment, map[string]string{
+		"S3_ENDPOINT": "http://" + closedAddress, "S3_USE_PATH_STYLE": "true", "S3_BUCKET": "photos",
+		"S3_ACCESS_KEY_ID": "test", "S3_SECRET_ACCESS_KEY": "test",
+		"SMTP_HOST": host, "SMTP_PORT": port, "SMTP_FROM": "guides@yamabiko.test",
+	})
+	c.start(2)
+	accounts := c.Operator.Staff.Accounts
+	accounts.Mail.Host = host
+	company, err := accounts.CreateCompany(t.Context(), "Test Tours", 12)
+	require.NoError(t, err)
+	guide, err := accounts.IssueGuide(t.Context(), company.ID, "guide@yamabiko.test")
+	require.NoError(t, err)
+	code, _ := c.startGuideRoom(guide.ID, company.ID)
+	customer, err := c.endpoint.RegisterDevice(t.Context())
+	require.NoError(t, err)
+	c.joinRoom(code, customer)
+	var photo bytes.Buffer
+	require.NoError(t, png.Encode(&photo, image.NewGray(image.Rect(0, 0, 64, 64))))
+
+	_, err = loadtest.SendRequest[any](t.Context(), c.endpoint, http.MethodPut,
+		"/rooms/"+code+"/photo?companyId="+company.ID.String(), customer.DeviceToken, &photo)
+
+	assert.ErrorContains(t, err, "photo_storage_unavailable")
+	c.requireCallsContinue()
+	assert.Contains(t, c.ReadLog(), `"msg":"job failed"`)
+	c.requireSameMembersAndCompleteRoutes()
 }
 
 func TestCallsMoveWhenANodeIsKilledWhileRedisIsDown(t *testing.T) {
