@@ -2,7 +2,6 @@ package realtime
 
 import (
 	"cmp"
-	"slices"
 
 	"github.com/google/uuid"
 
@@ -81,15 +80,16 @@ func (r *liveRoom) announceRecording(member *liveMember) {
 	r.broadcastMessage(typeRec, api.MemberRecPayload{MemberID: member.ID.String(), Type: eventType}, nil)
 }
 
+// handleRemoveMember also accepts a member who left, because that member still holds the Direct Mode key.
 func (r *liveRoom) handleRemoveMember(sender *liveMember, payload api.RemoveMemberPayload) error {
 	if sender.DeviceID != r.HostDeviceID {
 		return newRejection(api.RejectionReasonNotHost, "only the host can remove a member")
 	}
-	index := slices.IndexFunc(r.listed, func(m *liveMember) bool { return m.ID.String() == payload.MemberID })
-	if index < 0 || r.listed[index] == sender {
-		return newRejection(api.RejectionReasonMemberNotFound, "memberId is not another listed member")
+	target := r.findMemberByID(payload.MemberID)
+	if target == nil || target == sender || target.Presence == room.PresenceRemoved {
+		return newRejection(api.RejectionReasonMemberNotFound, "memberId is not another present or former member")
 	}
-	r.unlistMember(r.listed[index], api.MemberRemovalReasonRemovedByHost)
+	r.unlistMember(target, api.MemberRemovalReasonRemovedByHost)
 	r.RotateDirectKey()
 	r.markRoomUnsaved()
 	r.updateRoomInfo()

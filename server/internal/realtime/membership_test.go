@@ -151,6 +151,18 @@ func TestRemovalRotatesTheDirectKeyForTheRemainingMembersOnly(t *testing.T) {
 	assert.True(t, websocket.IsCloseError(err, 4002), "error: %v", err)
 }
 
+func TestHostCanRemoveAMemberWhoLeft(t *testing.T) {
+	c := startCall(t, api.PlanTierFree)
+	guest := c.joinGuest()
+	guest.SendMessage("leave", nil)
+	guest.WaitForClose()
+
+	c.host.SendMessage("removeMember", api.RemoveMemberPayload{MemberID: guest.Accepted.MemberID})
+
+	assert.Equal(t, 2, apptest.WaitForMessage[api.RoomInfo](c.host, "roomUpdated").DirectKey.Version)
+	c.SendJoin(c.code, guest.Device).RequireRejection(api.RejectionReasonRemovedFromRoom)
+}
+
 func TestOnlyTheHostRemovesAndNotItself(t *testing.T) {
 	c := startCall(t, api.PlanTierFree)
 	guest := c.joinGuest()

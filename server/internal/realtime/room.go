@@ -60,6 +60,16 @@ func (r *liveRoom) isListed(deviceID uuid.UUID) bool {
 	return member != nil && member.Presence.IsListed()
 }
 
+// findMemberByID returns the present or former member with the ID, or nil.
+func (r *liveRoom) findMemberByID(memberID string) *liveMember {
+	for _, member := range r.members {
+		if member.ID.String() == memberID {
+			return member
+		}
+	}
+	return nil
+}
+
 func (r *liveRoom) isOccupied() bool {
 	return slices.ContainsFunc(r.listed, func(m *liveMember) bool { return m.conn != nil })
 }
