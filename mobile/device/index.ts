@@ -21,11 +21,12 @@ export function createDeviceServices(apiUrl: string): Services {
   const audio = new NativeAudioDevice(
     system.platform === 'ios' ? createIosAudioSession() : createAndroidAudioSession(),
   );
+  const network = createNetwork(apiUrl);
   return {
     ...system,
     audio,
     codec: nativeCodec,
-    network: createNetwork(apiUrl),
+    network,
     speech: createSpeech(() => audio.isStarted),
     ...createDevicePlansServices(),
     ...createDeviceLocationServices(),
@@ -33,7 +34,7 @@ export function createDeviceServices(apiUrl: string): Services {
     ...createDeviceCameraServices(),
     ...createDeviceResortsServices(),
     ...createDevicePowderServices(),
-    ...createDeviceStaffServices(),
+    ...createDeviceStaffServices(network, system.clock),
     ...createDeviceDirectServices(),
   };
 }

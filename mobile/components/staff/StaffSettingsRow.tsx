@@ -1,3 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui';
+
 export function StaffSettingsRow() {
-  return null;
+  const { t } = useTranslation('staff');
+  const navigation = useNavigation();
+
+  return <ListRow icon="id-card-outline" title={t('title')} onPress={() => navigation.navigate('Staff')} />;
 }

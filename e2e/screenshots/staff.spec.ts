@@ -1,0 +1,147 @@
+import { once } from 'node:events';
+
+import WebSocket from 'ws';
+
+import { offsetCoordinate } from '@/lib/geometry';
+import { buildSocketUrl } from '@/lib/webSocket';
+
+import { submitRoomCode } from '../support/call';
+import { expect, getApiUrl, test } from '../support/fixtures';
+import { setPosition } from '../support/location';
+import type { Phone } from '../support/Phone';
+import { openTab } from '../support/resorts';
+import { captureScreen } from '../support/screenshots';
+import {
+  exhaustAttempts,
+  issueGuide,
+  openStaffFeature,
+  PASSCODE,
+  previewMessage,
+  setUpVenue,
+  startGuideCall,
+  submitSecret,
+} from '../support/staff';
+
+const SLOPE = { lat: 42.8648, lng: 140.6905 };
+const PING_FRAME = Uint8Array.of(1, 0, 0, 0, 0);
+const CUSTOMER_NAMES = ['Wwwwwwwwwwwwwwwwwwww', 'おきゃくさま', ...[...'ABCDEFGH'].map((letter) => `Skier ${letter}`)];
+
+/** Joins over a bare socket, with a position and, for most, a photo. Ten app instances would be too slow. */
+async function joinCustomer({ page }: Phone, index: number): Promise<WebSocket> {
+  const room = await page.evaluate(() => window.yamabiko.runtime.call.store.getState().room);
+  const roomPath = `/rooms/${room?.code}`;
+  const device = await (await page.request.post(`${getApiUrl()}/devices`)).json();
+  const socket = new WebSocket(buildSocketUrl(getApiUrl(), `${roomPath}/socket`));
+  const sendMessage = (type: string, payload: object) => socket.send(JSON.stringify({ type, payload }));
+  await once(socket, 'open');
+  sendMessage('join', { ...device, code: room?.code, displayName: CUSTOMER_NAMES[index], joinSequence: 1 });
+  await once(socket, 'message');
+  const position = offsetCoordinate(SLOPE, Math.cos(index * 2.4) * (index + 2) * 60, Math.sin(index * 2.4) * 260);
+  const heartbeat = setInterval(sendHeartbeat, 3000);
+  socket.on('close', () => clearInterval(heartbeat));
+
+  function sendHeartbeat(): void {
+    socket.send(PING_FRAME);
+    sendMessage('loc', { ...position, accuracyM: 8, at: new Date().toISOString() });
+  }
+
+  sendHeartbeat();
+  if (index % 4 === 3) return socket;
+  const portraitUri = await page.evaluate((hue) => window.yamabiko.staff.drawPortrait(hue), index * 47);
+  await page.request.put(`${getApiUrl()}${roomPath}/photo?companyId=${room?.guideCompany?.id}`, {
+    headers: { Authorization: `Bearer ${device.deviceToken}` },
+    data: Buffer.from(portraitUri.split(',')[1], 'base64'),
+  });
+  return socket;
+}
+
+async function captureCustomerScreens(customer: Phone, code: string): Promise<void> {
+  await submitRoomCode(customer, code);
+  await expect(customer.findButton('Add a photo')).toBeVisible();
+  await captureScreen(customer, 'staff-photo-prompt');
+  await customer.findButton('Add a photo').click();
+  await expect(customer.findButton('Take photo')).toBeEnabled();
+  await captureScreen(customer, 'staff-photo-camera');
+  await customer.page.evaluate(() => (window.yamabiko.staff.faults.isCaptureFailing = true));
+  await customer.findButton('Take photo').click();
+  await captureScreen(customer, 'staff-photo-camera-failed');
+  await customer.page.evaluate(() => (window.yamabiko.staff.faults.isCaptureFailing = false));
+  await customer.findButton('Try again').click();
+  await customer.findButton('Take photo').click();
+  await customer.page.route(/\/photo\?/, (route) => route.abort(), { times: 1 });
+  await customer.findButton('Share with my guide').click();
+  await captureScreen(customer, 'staff-photo-review-offline');
+  await customer.findButton('Share with my guide').click();
+  await expect(customer.findText('Your guide has your photo')).toBeVisible();
+  await captureScreen(customer, 'staff-call-customer');
+}
+
+test('Guide Mode', async ({ openPhone }) => {
+  const { signInToken } = await issueGuide('Niseko Powder Tours');
+  const guide = await openPhone('Guide');
+  await setPosition(guide, SLOPE);
+  await openStaffFeature(guide, 'Guide Mode');
+  await submitSecret(guide, 'Sign-in code', 'ABCD-EFGH');
+  await expect(guide.findText(/4 tries left/)).toBeVisible();
+  await captureScreen(guide, 'staff-guide-sign-in');
+  await submitSecret(guide, 'Sign-in code', signInToken);
+  await expect(guide.findButton('Start guide call')).toBeVisible();
+  await captureScreen(guide, 'staff-guide-home');
+  const code = await startGuideCall(guide);
+  await captureScreen(guide, 'staff-console-empty');
+
+  const sockets: WebSocket[] = [];
+  for (const index of CUSTOMER_NAMES.keys()) sockets.push(await joinCustomer(guide, index));
+  sockets[4].terminate();
+  const customer = await openPhone('Customer', { permissions: { microphone: 'granted', camera: 'granted' } });
+  await captureCustomerScreens(customer, code);
+
+  await captureScreen(guide, 'staff-console-twelve');
+  await guide.findButton(/^Skier C.*Last contact/).click();
+  await expect(guide.findButton('Show on map')).toBeVisible();
+  await captureScreen(guide, 'staff-console-customer');
+  await guide.findButton('Show on map').click();
+  await guide.findButton('Back').click();
+  await captureScreen(guide, 'staff-call-guide');
+  await guide.findButton(/^Guide console/).click();
+  await guide.setSignal(false);
+  await expect(guide.findText('This list may be out of date')).toBeVisible();
+  await captureScreen(guide, 'staff-console-offline');
+  for (const socket of sockets) socket.terminate();
+});
+
+test('MC Broadcast', async ({ openPhone }) => {
+  await setUpVenue('kiroro', 'Mountain Center');
+  const mc = await openPhone('MC', { storedValues: { resortSelection: { resortId: 'kiroro', mode: 'manual' } } });
+  await openStaffFeature(mc, 'MC Broadcast');
+  await expect(mc.findButton('Sign in')).toBeVisible();
+  await captureScreen(mc, 'staff-mc-sign-in');
+  await submitSecret(mc, 'Passcode', PASSCODE);
+  await expect(mc.findButton('Preview')).toBeVisible();
+  await captureScreen(mc, 'staff-mc-compose');
+  await previewMessage(mc, 'Night skiing opens at 16:30');
+  await captureScreen(mc, 'staff-mc-preview');
+  await mc.findButton('Start broadcast').click();
+  await expect(mc.findButton('Stop broadcast')).toBeVisible();
+  await captureScreen(mc, 'staff-mc-live');
+  await mc.findButton('Back').click();
+  await captureScreen(mc, 'staff-features');
+  await mc.findButton('Back').click();
+  await openTab(mc, 'Home');
+  await captureScreen(mc, 'staff-home-banner');
+  await mc.findButton(/Night skiing/).click();
+  await captureScreen(mc, 'staff-broadcast');
+  await mc.page.evaluate(() => window.yamabiko.runtime.staff.mc.stopBroadcast());
+  await captureScreen(mc, 'staff-broadcast-ended');
+});
+
+test('MC lockout', async ({ openPhone }) => {
+  const mc = await openPhone('MC');
+  await mc.setSignal(false);
+  await openStaffFeature(mc, 'MC Broadcast');
+  await expect(mc.findText('No connection')).toBeVisible();
+  await captureScreen(mc, 'staff-mc-offline');
+  await mc.setSignal(true);
+  await exhaustAttempts(mc, 5);
+  await captureScreen(mc, 'staff-mc-locked');
+});

@@ -1,0 +1,73 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button, FieldError, Sheet, Text, TextField } from '@/components/ui';
+import { useStaffErrorText } from '@/hooks/useStaff';
+import { countCharacters, findTextProblem } from '@/lib/userText';
+import { useRuntime } from '@/runtime/RuntimeContext';
+
+import { BroadcastCard } from './BroadcastCard';
+
+const MAX_TEXT_LENGTH = 500;
+
+interface BroadcastComposerProps {
+  venueName: string;
+  /** Replaces the text of the live broadcast instead of starting one. */
+  isEdit: boolean;
+  onSent(): void;
+}
+
+export function BroadcastComposer({ venueName, isEdit, onSent }: BroadcastComposerProps) {
+  const { t } = useTranslation('staff');
+  const { mc } = useRuntime().staff;
+  const draftText = useStore(mc.draft, (state) => state.text);
+  const [step, setStep] = useState<'typing' | 'submitted' | 'preview'>('typing');
+  // The server takes one line, and pasted text often has several.
+  const text = draftText.replace(/\s*[\t\n\r\u2028\u2029]\s*/g, ' ').trim();
+  const problem = findTextProblem(text, MAX_TEXT_LENGTH);
+  const isProblemShown = problem !== null && (step !== 'typing' || problem !== 'empty');
+  const counts = { length: countCharacters(text), maxLength: MAX_TEXT_LENGTH };
+  const submission = useMutation({
+    mutationFn: () => (isEdit ? mc.editBroadcast(text) : mc.startBroadcast(text)),
+    onSuccess: onSent,
+  });
+  const errorText = useStaffErrorText(submission.error);
+
+  function showPreview(): void {
+    submission.reset();
+    setStep(problem ? 'submitted' : 'preview');
+    if (!problem) Keyboard.dismiss();
+  }
+
+  return (
+    <>
+      <TextField
+        multiline
+        label={t('mc.message')}
+        placeholder={t('mc.placeholder')}
+        value={draftText}
+        hint={t('mc.length', counts)}
+        error={isProblemShown ? t(`mc.problem.${problem}`, counts) : undefined}
+        onChangeText={(typedText) => mc.draft.setState({ text: typedText })}
+      />
+      <Button icon="eye-outline" label={t('mc.preview')} onPress={showPreview} />
+      <Sheet visible={step === 'preview'} title={t('mc.preview')} onClose={() => setStep('typing')}>
+        <BroadcastCard broadcast={{ venueName, text }} />
+        <Text variant="caption" color="textSecondary">
+          {t(isEdit ? 'mc.editEffect' : 'mc.startEffect')}
+        </Text>
+        {errorText && <FieldError message={errorText} />}
+        <Button
+          variant="transmitting"
+          icon="megaphone"
+          label={t(isEdit ? 'mc.update' : 'mc.start')}
+          loading={submission.isPending}
+          onPress={() => submission.mutate()}
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { describeCallError } from '@/components/room/describeCallError';
+import { Banner, Button, FieldError, ListRow, Screen, ScreenHeader, Text, TextField } from '@/components/ui';
+import { useCallState } from '@/hooks/useCall';
+import { useDisplayNameField } from '@/hooks/useDisplayNameField';
+import { useRoomEntry } from '@/hooks/useRoomEntry';
+import { useGuideRole, useStaffErrorText } from '@/hooks/useStaff';
+import { useRuntime } from '@/runtime/RuntimeContext';
+import type { GuideSession } from '@/staff/types';
+
+import { SignOutButton } from './SignOutButton';
+
+export function GuideHome({ session }: { session: GuideSession }) {
+  const { t } = useTranslation('staff');
+  const translateStart = useTranslation('start').t;
+  const navigation = useNavigation();
+  const { call, staff } = useRuntime();
+  const isGuiding = useGuideRole() === 'guide';
+  const isInCall = useCallState((state) => state.phase === 'active');
+  const { fieldProps, submitName } = useDisplayNameField();
+  const entry = useRoomEntry();
+  const creation = useMutation({ mutationFn: staff.guide.createRoom });
+  const creationErrorText = useStaffErrorText(creation.error);
+  // Without signal, the account saved at sign-in is shown.
+  const { data: account = session.account } = useQuery({
+    queryKey: ['guideAccount', session.account.id],
+    queryFn: staff.guide.fetchAccount,
+  });
+
+  /** The console sits above Call, which closes both when the call ends. */
+  function openConsole(): void {
+    navigation.dispatch((state) =>
+      CommonActions.reset({ index: 2, routes: [state.routes[0], { name: 'Call' }, { name: 'GuideConsole' }] }),
+    );
+  }
+
+  function startCall(): void {
+    const displayName = submitName();
+    if (displayName === null) return;
+    entry.clearError();
+    creation.mutate(undefined, {
+      async onSuccess({ code }) {
+        if (await entry.trackAttempt(call.store.getState().joinRoom(code, displayName))) openConsole();
+      },
+    });
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('guide.title')}
+          right={<SignOutButton message={t('guide.signOut')} onSignOut={staff.guide.signOut} />}
+        />
+      }
+      footer={
+        <>
+          {creationErrorText && <FieldError message={creationErrorText} />}
+          {entry.error && <FieldError {...describeCallError(entry.error, translateStart)} />}
+          <Button
+            icon="people"
+            label={t(isGuiding ? 'guide.openConsole' : 'guide.startCall')}
+            loading={creation.isPending || entry.status === 'pending'}
+            onPress={isGuiding ? openConsole : startCall}
+          />
+        </>
+      }
+    >
+      <View>
+        <Text role="heading" variant="title" maxScale={1.3}>
+          {account.companyName}
+        </Text>
+        <Text color="textSecondary">{account.email}</Text>
+      </View>
+      {isInCall && !isGuiding && <Banner icon="call" title={t('guide.leavesCall')} />}
+      <View>
+        <ListRow
+          icon="people-outline"
+          title={t('guide.sizeTitle', { maxMembers: account.maxMembers })}
+          subtitle={t('guide.sizeDetail')}
+        />
+        <ListRow
+          icon="happy-outline"
+          title={t('guide.photosTitle')}
+          subtitle={t('guide.photosDetail')}
+          divider={false}
+        />
+      </View>
+      {!isGuiding && <TextField {...fieldProps} hint={t('guide.nameHint')} returnKeyType="done" />}
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { base64 } from '@scure/base';
+import createClient from 'openapi-fetch';
+import { createStore, type StoreApi } from 'zustand';
+
+import { hasErrorCode, UNREACHABLE_CODE, unwrapResponse } from '@/lib/api/errors';
+import type { paths } from '@/lib/api/schema.gen';
+import type { RuntimeWith } from '@/runtime/types';
+
+import type { GuideAccount } from './guideAccount';
+
+const DOWNLOAD_TIMEOUT_MS = 30_000;
+const RETRY_DELAY_MS = 10_000;
+
+/** Data URIs by `Member.photoUrl`. */
+export type CustomerPhotos = StoreApi<Record<string, string | undefined>>;
+
+export function encodeJpegUri(jpeg: Uint8Array): string {
+  return `data:image/jpeg;base64,${base64.encode(jpeg)}`;
+}
+
+/**
+ * Downloads each customer's photo as soon as it is shared, so that the guide has it after signal is lost.
+ * Photos stay in memory only, and are dropped when the customer leaves or withdraws, or the guide signs out.
+ */
+export function createCustomerPhotos({ services, call }: RuntimeWith<'call'>, guide: GuideAccount): CustomerPhotos {
+  const photos: CustomerPhotos = createStore(() => ({}));
+  // The shared clients read every response as text.
+  const binaryClient = createClient<paths>({ baseUrl: services.network.apiUrl, fetch: services.network.fetch });
+  /** Downloading, waiting for a retry, or gone from the server. */
+  const requestedUrls = new Set<string>();
+
+  function listSharedUrls(): string[] {
+    const { members } = call.store.getState();
+    const isGuide = guide.store.getState().session !== null && members.some(({ isSelf, isHost }) => isSelf && isHost);
+    return isGuide ? members.flatMap(({ photoUrl, isSelf }) => (photoUrl && !isSelf ? [photoUrl] : [])) : [];
+  }
+
+  async function fetchJpeg(photoUrl: string): Promise<Uint8Array> {
+    const controller = new AbortController();
+    const cancelTimeout = call.scheduler.setTimeout(() => controller.abort(), DOWNLOAD_TIMEOUT_MS);
+    const options = { params: { path: { id: photoUrl.replace('/photos/', '') } }, signal: controller.signal };
+    const request = guide.sendRequest((headers) =>
+      unwrapResponse(binaryClient.GET('/photos/{id}', { ...options, headers, parseAs: 'arrayBuffer' })),
+    );
+    return new Uint8Array(await request.finally(cancelTimeout));
+  }
+
+  async function downloadPhoto(photoUrl: string): Promise<void> {
+    function allowDownload(): void {
+      requestedUrls.delete(photoUrl);
+      syncPhotos();
+    }
+
+    requestedUrls.add(photoUrl);
+    try {
+      const jpeg = await fetchJpeg(photoUrl);
+      photos.setState({ [photoUrl]: encodeJpegUri(jpeg) });
+      allowDownload();
+    } catch (error) {
+      if (hasErrorCode(error, 'photo_not_found')) return;
+      if (!hasErrorCode(error, UNREACHABLE_CODE)) services.logError('downloading a face photo', error);
+      call.scheduler.setTimeout(allowDownload, RETRY_DELAY_MS);
+    }
+  }
+
+  function syncPhotos(): void {
+    const sharedUrls = listSharedUrls();
+    const entries = Object.entries(photos.getState());
+    const keptEntries = entries.filter(([photoUrl]) => sharedUrls.includes(photoUrl));
+    if (keptEntries.length < entries.length) photos.setState(Object.fromEntries(keptEntries), true);
+    for (const photoUrl of sharedUrls) {
+      if (!photos.getState()[photoUrl] && !requestedUrls.has(photoUrl)) void downloadPhoto(photoUrl);
+    }
+  }
+
+  call.store.subscribe(syncPhotos);
+  guide.store.subscribe(syncPhotos);
+  return photos;
+}
