@@ -27,7 +27,7 @@ async function expectPhoto(container: Locator): Promise<void> {
 }
 
 function listSpokenTexts({ page }: Phone): Promise<string[]> {
-  return page.evaluate(() => window.yamabiko.speech.spokenTexts.map(({ text }) => text));
+  return page.evaluate(() => window.yamabiko.speech.utterances.map(({ text }) => text));
 }
 
 test('Guide Mode: a guide finds a customer by photo, mutes and removes them, and loses access when revoked', async ({

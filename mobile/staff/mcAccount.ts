@@ -11,10 +11,10 @@ const BROADCAST_PATH = '/venues/{id}/broadcast';
 
 export type McAccount = Awaited<ReturnType<typeof createMcAccount>>;
 
-interface VenueRequestOptions {
+type VenueRequestOptions = {
   headers: { Authorization: string };
   params: { path: { id: string } };
-}
+};
 
 export async function createMcAccount({ services, api: { anonymousClient, deviceClient } }: CoreRuntime) {
   const session = await createStaffSession<McSession>(services, 'mcSession', (headers, { venue }) =>

@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -33,9 +33,7 @@ export function GuideHome({ session }: { session: GuideSession }) {
 
   /** The console sits above Call, which closes both when the call ends. */
   function openConsole(): void {
-    navigation.dispatch((state) =>
-      CommonActions.reset({ index: 2, routes: [state.routes[0], { name: 'Call' }, { name: 'GuideConsole' }] }),
-    );
+    navigation.reset({ index: 2, routes: [{ name: 'Tabs' }, { name: 'Call' }, { name: 'GuideConsole' }] });
   }
 
   function startCall(): void {
