@@ -34,6 +34,10 @@ export function useGuideRole(): 'guide' | 'customer' | null {
   });
 }
 
+export function useHasOwnPhoto(): boolean {
+  return useCallState((state) => state.members.some(({ isSelf, photoUrl }) => isSelf && photoUrl));
+}
+
 /** Returns a function from a member to the image source of their downloaded photo. */
 export function useCustomerPhotos(): (member: { photoUrl?: string }) => { uri: string } | undefined {
   const uris = useStore(useRuntime().staff.customerPhotos);

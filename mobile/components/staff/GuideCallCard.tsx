@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
-import { useGuideRole } from '@/hooks/useStaff';
+import { useGuideRole, useHasOwnPhoto } from '@/hooks/useStaff';
+import { useRuntime } from '@/runtime/RuntimeContext';
 import { spacing } from '@/theme';
-
-import { CustomerCallCard } from './CustomerCallCard';
 
 function ConsoleCard() {
   const { t } = useTranslation('staff');
@@ -36,8 +35,29 @@ function ConsoleCard() {
   );
 }
 
+function CustomerCard() {
+  const { t } = useTranslation('staff');
+  const { facePhoto } = useRuntime().staff;
+  const company = useCallState((state) => state.room?.guideCompany?.name);
+  const hasPhoto = useHasOwnPhoto();
+
+  return (
+    <Card style={{ paddingVertical: 0 }}>
+      <ListRow
+        icon={hasPhoto ? 'checkmark-circle' : 'camera'}
+        iconColor={hasPhoto ? 'success' : 'primary'}
+        title={t('photo.guidedBy', { company })}
+        subtitle={t(hasPhoto ? 'photo.shared' : 'photo.notShared')}
+        divider={false}
+        style={{ paddingVertical: spacing.sm }}
+        onPress={() => facePhoto.prompt.setState({ answeredRoomId: null })}
+      />
+    </Card>
+  );
+}
+
 export function GuideCallCard() {
   const role = useGuideRole();
   if (role === null) return null;
-  return role === 'guide' ? <ConsoleCard /> : <CustomerCallCard />;
+  return role === 'guide' ? <ConsoleCard /> : <CustomerCard />;
 }
