@@ -15,6 +15,7 @@ import { DirectModeSheet } from '@/components/direct/DirectModeSheet';
 import { MapCallAction } from '@/components/map/MapCallAction';
 import { OutOfMinutesPrompt } from '@/components/plans/OutOfMinutesPrompt';
 import { InfoCallAction } from '@/components/resorts/InfoCallAction';
+import { FacePhotoSheet } from '@/components/staff/FacePhotoSheet';
 import { GuideCallCard } from '@/components/staff/GuideCallCard';
 import { Screen, ScrollRegion, useIsCompactHeight, useIsLargeText } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
@@ -88,6 +89,7 @@ export function CallScreen() {
       {!isOutOfMinutes && <TalkStage />}
       <InviteSheet code={code} visible={isInviteVisible} onClose={() => setIsInviteVisible(false)} />
       <DirectModeSheet />
+      <FacePhotoSheet />
     </Screen>
   );
 }
