@@ -41,6 +41,19 @@ it('previews Niseko when Moiwa is selected', async () => {
   expect(await screen.findByText('Niseko, deepest in 24 h')).toBeOnTheScreen();
 });
 
+it('requests nothing while Home is covered by another screen', async () => {
+  const services = await createFakeServices();
+  serveNiseko(services);
+  await renderApp(services);
+  await screen.findByText('Niseko, deepest in 24 h');
+  await pressButton(/Join room/);
+  services.network.requests.length = 0;
+
+  await act(async () => services.network.setSignal(true));
+
+  expect(services.network.requests.filter(({ url }) => url.includes('/powder/'))).toEqual([]);
+});
+
 it('marks Rusutsu and Kiroro as trials', async () => {
   await showPowderMap(serveNiseko);
   expect(screen.getAllByRole('radio', { name: /Trial/ })).toEqual([

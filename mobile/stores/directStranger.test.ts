@@ -1,5 +1,5 @@
 import { DirectNetwork } from '@/call/direct/DirectNetwork';
-import { generateIdentityKeys } from '@/call/direct/keys';
+import { generateIdentityKeys, type IdentityKeys } from '@/call/direct/keys';
 import { HEARTBEAT_INTERVAL_MS } from '@/call/direct/PeerSession';
 
 import { FakePeerTransport } from '../../dev/fakes/FakePeerTransport';
@@ -23,6 +23,33 @@ function addStrangerRadio(world: TestWorld, medium: FakeRadioMedium): FakePeerTr
   const radio = new FakePeerTransport({ clock: world.clock, platform: 'ios' });
   medium.addRadio(radio);
   return radio;
+}
+
+function getIdentity(phone: TestPhone): IdentityKeys {
+  const { identity } = phone.runtime.direct.pairings.getState();
+  if (!identity) throw new Error(`phone "${phone.name}" has no identity`);
+  return identity;
+}
+
+/** Runs the protocol against `peer` without the app, under the room's real key. */
+function startModifiedClient(world: TestWorld, medium: FakeRadioMedium, identity: IdentityKeys, peer: TestPhone) {
+  const onPeerState = jest.fn();
+  const network = new DirectNetwork(
+    { ...peer.services, peerTransport: addStrangerRadio(world, medium) },
+    {
+      identity,
+      roomKey: peer.call.room?.directKey.key ?? '',
+      getServerTimeMs: world.clock.getWallTimeMs,
+      hasPaired: () => true,
+      onPeerState,
+      onVoice: jest.fn(),
+      onMessage: jest.fn(),
+      onRadioStatus: jest.fn(),
+    },
+    [{ participantId: 'peer', publicKey: getIdentity(peer).publicKey }],
+  );
+  world.clock.startInterval(() => network.maintainSessions(), HEARTBEAT_INTERVAL_MS);
+  return { network, onPeerState };
 }
 
 /** Lets `phone` run as a hub once, and returns the name that anyone nearby saw. */
@@ -64,23 +91,8 @@ test('an invitation from outside the room is refused', async () => {
 test('an impostor with the room key but not the member’s secret key is refused', async () => {
   const { world, medium, phones } = await startNearbyCall(PAIR);
   const [host, guest] = phones;
-  const getPublicKey = (phone: TestPhone) => phone.runtime.direct.pairings.getState().identity?.publicKey ?? '';
-  const onPeerState = jest.fn();
-  const impostor = new DirectNetwork(
-    { ...guest.services, peerTransport: addStrangerRadio(world, medium) },
-    {
-      identity: { ...generateIdentityKeys(guest.services.getRandomBytes), publicKey: getPublicKey(guest) },
-      roomKey: host.call.room?.directKey.key ?? '',
-      getServerTimeMs: world.clock.getWallTimeMs,
-      hasPaired: () => true,
-      onPeerState,
-      onVoice: jest.fn(),
-      onMessage: jest.fn(),
-      onRadioStatus: jest.fn(),
-    },
-    [{ participantId: 'host', publicKey: getPublicKey(host) }],
-  );
-  world.clock.startInterval(() => impostor.maintainSessions(), HEARTBEAT_INTERVAL_MS);
+  const identity = { ...generateIdentityKeys(guest.services.getRandomBytes), publicKey: getIdentity(guest).publicKey };
+  const { onPeerState } = startModifiedClient(world, medium, identity, host);
 
   await host.runtime.direct.controller.enableDirectMode();
   await waitUntil(world, () => medium.frames.some(({ type }) => type === 'text'));
@@ -88,6 +100,23 @@ test('an impostor with the room key but not the member’s secret key is refused
 
   expect(getPeerState(host, guest)).toBe('searching');
   expect(onPeerState).not.toHaveBeenCalled();
+});
+
+test('a member who announces a leave but stays linked is listed again', async () => {
+  const { world, medium, phones } = await startNearbyCall(PAIR);
+  const [host, guest] = phones;
+  const participantId = guest.call.ownParticipantId;
+  const isGuestListed = () => host.call.members.some((member) => member.participantId === participantId);
+  await linkPhones(world, phones);
+  guest.call.leaveCall();
+  await waitUntil(world, () => !isGuestListed());
+  const { network } = startModifiedClient(world, medium, getIdentity(guest), host);
+  await waitUntil(world, isGuestListed);
+
+  network.sendContent({ type: 'control', message: { type: 'leave', payload: {} } });
+  await world.clock.advanceTime(2 * HEARTBEAT_INTERVAL_MS);
+
+  expect(isGuestListed()).toBe(true);
 });
 
 test('a hub that copies an advertised name does not keep members apart', async () => {
@@ -153,4 +182,21 @@ test('a removed member who never heard of it cannot link again', async () => {
 
   expect(await world.measureSpeechMs(host, removed)).toBe(0);
   expect(host.findMember(removed)).toBeUndefined();
+});
+
+test('the host can remove a member who left and came back over a direct link', async () => {
+  const { world, phones } = await startNearbyCall(PAIR);
+  const [host, guest] = phones;
+  await linkPhones(world, phones);
+  guest.call.leaveCall();
+  await world.clock.advanceTime(1000);
+  guest.services.network.setSignal(false);
+  await world.waitForResult(guest.runtime.direct.controller.resumeLastRoom());
+  await waitUntil(world, () => areAllLinked(phones));
+
+  host.call.removeMember(host.findMember(guest)?.id ?? '');
+  await world.clock.advanceTime(SEARCH_DURATION_MS);
+
+  expect(host.call.members).toHaveLength(1);
+  expect(await world.measureSpeechMs(host, guest)).toBe(0);
 });

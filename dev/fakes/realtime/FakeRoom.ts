@@ -58,6 +58,8 @@ export class FakeRoom {
   private readonly id = crypto.randomUUID();
   private readonly joinSequences = new Map<string, number>();
   private readonly participantIds = new Map<string, string>();
+  /** Participants who left, by member id. The host can still remove them. */
+  private readonly formerParticipants = new Map<string, Participant>();
   private readonly removedDeviceIds = new Set<string>();
   private directKey = createDirectKey(1);
   private lastMuteAll: MuteAllEvent | undefined;
@@ -260,7 +262,9 @@ export class FakeRoom {
 
   private removeByHost(sender: Participant, memberId: string): void {
     if (!sender.member.isHost) return sender.socket?.rejectRequest('not_host');
-    const target = [...this.participants.values()].find(({ member }) => member.id === memberId);
+    const target =
+      [...this.participants.values()].find(({ member }) => member.id === memberId) ??
+      this.formerParticipants.get(memberId);
     if (!target || target === sender) return sender.socket?.rejectRequest('member_not_found');
     this.removedDeviceIds.add(target.deviceId);
     this.unlistParticipant(target, 'removedByHost');
@@ -276,7 +280,8 @@ export class FakeRoom {
     );
     this.participants.delete(participant.deviceId);
     participant.socket?.close(hasLeft ? CloseCode.normal : CloseCode.removed);
-    if (!hasLeft) this.directKey = createDirectKey(this.directKey.version + 1);
+    if (hasLeft) this.formerParticipants.set(memberId, { ...participant, socket: null });
+    else this.directKey = createDirectKey(this.directKey.version + 1);
     this.publishRoomInfo();
   }
 

@@ -30,7 +30,7 @@ export class PeerSession {
   private readonly channel: SecureChannel;
   private clock = new PeerClock();
   private lastHeard?: { atMs: number; linkId: string };
-  /** Undefined until the session's first heartbeat. */
+  /** Undefined until the session's first heartbeat, and after a `leave`. */
   private hasPeerPaired?: boolean;
 
   constructor(
@@ -98,7 +98,14 @@ export class PeerSession {
       this.host.onVoice({ ...content.message, captureTimeMs: content.message.captureTimeMs + skewMs });
     } else if (this.state === 'linked' && content.type === 'control') {
       this.host.onMessage(content.message);
+      if (content.message.type === 'leave') this.unlinkUntilHeartbeat();
     }
+  }
+
+  /** A peer who left is not listed, so it must receive nothing. Another heartbeat links and lists it again. */
+  private unlinkUntilHeartbeat(): void {
+    this.hasPeerPaired = undefined;
+    this.updateState();
   }
 
   private sendHeartbeat(): void {
