@@ -18,11 +18,8 @@ export const POWDER_BANDS = [
 const BAND_OPACITY = 0.8;
 /** Converts coverage to the scale of centimetres, so that one contour follows both the snow and the area's outline. */
 const COVERAGE_SCALE_CM = 20;
-/**
- * The coverage at which each band's contour ends. The first lies outside the area and draws a rim. The
- * others differ by a hair, because a native polygon's hole must not touch its outline.
- */
-const OUTLINE_COVERAGES = [-0.1, 0, 0.01, 0.02];
+/** The coverage at which each band's contour ends. They differ because a native polygon's hole must not touch its outline. */
+const OUTLINE_COVERAGES = [-0.01, 0, 0.01, 0.02];
 const SIMPLIFY_TOLERANCE_SAMPLES = 0.03;
 
 type Ring = [number, number][];

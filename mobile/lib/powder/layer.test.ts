@@ -81,6 +81,11 @@ test('a spot outside the area has no figure', () => {
   ).toEqual([null, null, null]);
 });
 
+test('a spot just outside the area is not drawn as 0–5 cm', () => {
+  const layer = createLayer(() => 20);
+  expect(listColorsAt(layer, getCellCenter(-0.7, 20))).toEqual([]);
+});
+
 test('the deepest spot is where the most snow is', () => {
   const layer = createLayer((column, row) => (Math.hypot(column - 10, row - 30) < 4 ? 42 : 10));
   expect(layer.deepestSpot.snowCm).toBe(42);
