@@ -68,3 +68,14 @@ test('between calls the time follows the wall clock through a sleep, with the me
 
   expect(serverClock.getTimeMs()).toBe(expected);
 });
+
+test('a sleep after the last exchange of a call is not kept as a clock error', async () => {
+  const { clock, serverClock, runExchange } = createClocks();
+  await runExchange(10, 10);
+  const expected = serverClock.getTimeMs() + 3_600_000;
+
+  clock.setWallTime(clock.getWallTimeMs() + 3_600_000);
+  serverClock.stopTracking();
+
+  expect(serverClock.getTimeMs()).toBe(expected);
+});

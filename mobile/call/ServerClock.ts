@@ -16,7 +16,7 @@ interface Estimate {
 /** Estimates the server's clock, on which all members stamp and age their voice. */
 export class ServerClock {
   private estimate: Estimate | null = null;
-  /** Server time minus wall time; used while there is no estimate. */
+  /** Server time minus wall time at the last exchange; used while there is no estimate. */
   private wallOffsetMs = 0;
 
   constructor(private readonly clock: Clock) {}
@@ -33,11 +33,11 @@ export class ServerClock {
     const uncertaintyMs = (nowMs - sentAtMs) / 2;
     const sample = { offsetMs: serverTimeMs + uncertaintyMs - nowMs, uncertaintyMs, measuredAtMs: nowMs };
     if (!this.estimate || isBetterEstimate(sample, this.estimate)) this.estimate = sample;
+    this.wallOffsetMs = this.getTimeMs() - this.clock.getWallTimeMs();
   }
 
   /** Falls back to the corrected wall clock, because the monotonic one stops while an idle phone sleeps. */
   stopTracking(): void {
-    this.wallOffsetMs = this.getTimeMs() - this.clock.getWallTimeMs();
     this.estimate = null;
   }
 }
