@@ -174,13 +174,15 @@ export class CallSession {
 
   private handleJoined({ memberId, members, room, positions, lastMuteAll }: JoinAccepted): void {
     this.room = room;
-    this.roster.replaceMembers(members, members.find(({ id }) => id === memberId)?.participantId ?? null);
-    // A change made after the join was sent went to the replaced socket, or nowhere.
-    this.sendStateSince(this.joinState);
+    const ownMember = members.find(({ id }) => id === memberId);
+    this.roster.replaceMembers(members, ownMember?.participantId ?? null);
 
     const { lastServerId } = this.muteAllTracker;
     if (lastServerId === undefined) this.muteAllTracker.recordServerId(lastMuteAll?.id ?? '');
     else if (lastMuteAll && lastMuteAll.id !== lastServerId) this.handleServerMuteAll(lastMuteAll);
+    // A change made after the join was sent went to the replaced socket, or nowhere. The server also reads the join as
+    // muted because of an All that this phone has since received on that socket.
+    this.sendStateSince({ ...this.joinState, muteState: ownMember?.muteState ?? this.joinState.muteState });
     const unconfirmedId = this.muteAllTracker.getIdToResend(this.options.scheduler.getTimeMs());
     if (unconfirmedId !== null) this.sendMessage({ type: 'muteAll', payload: { id: unconfirmedId } });
 

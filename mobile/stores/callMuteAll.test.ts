@@ -97,6 +97,25 @@ describe('All', () => {
     expect(sender.findMember(open)).toMatchObject({ connection: 'connected', muteState: 'open' });
   });
 
+  test('lets its sender stay unmuted when its echo crosses a new join', async () => {
+    const { world, clock, sender, open } = await startTrio();
+    await clock.advanceTime(1000);
+    sender.link.setRoundTripMs(200);
+    sender.link.sockets[0].stallTraffic();
+    sender.call.muteAll();
+    sender.call.toggleMute();
+    sender.services.network.reportConnectivity({ isOnline: true, type: 'cellular' });
+    await clock.advanceTime(120);
+    sender.link.sockets[1].stallTraffic();
+
+    sender.link.sockets[0].releaseTraffic();
+    await clock.advanceTime(500);
+    sender.link.sockets[1].releaseTraffic();
+    await clock.advanceTime(500);
+
+    expect(await world.measureSpeechMs(sender, open)).toBeGreaterThan(500);
+  });
+
   test('does not apply to someone who joins afterwards', async () => {
     const { world, sender, code } = await startTrio();
     sender.call.muteAll();
