@@ -14,8 +14,8 @@ import type { Cue } from '@/voice/cues';
 import { CUE_HAPTICS, findCues, findDepartedMembers } from './callCues';
 import type { CallHistory } from './callHistory';
 import {
+  applyForcedMute,
   applyInitialRoute,
-  applyMuteAll,
   applyResumption,
   applyRouteChange,
   applySuspension,
@@ -51,8 +51,8 @@ interface Call {
 /** Starts and ends calls, and keeps the audio and the room in step with the store. */
 export class CallController {
   private call: Call | null = null;
-  /** May still be delivering its leave. */
-  private previousSession: CallSession | undefined;
+  /** Sessions that may still be delivering their leave, by room code. */
+  private readonly leavingSessions = new Map<string, CallSession>();
   /** The state for which cues were last played. */
   private announcedState: CallData | null = null;
 
@@ -131,8 +131,10 @@ export class CallController {
     const { history, serverClock } = this.dependencies;
     this.call = null;
     call.audio?.close();
-    if (error === null) call.session?.leaveRoom();
-    this.previousSession = call.session ?? this.previousSession;
+    if (error === null && call.code && call.session) {
+      call.session.leaveRoom();
+      this.leavingSessions.set(call.code, call.session);
+    }
     serverClock.stopTracking();
 
     const isRoomGone = error?.reason === 'room_not_found' || error?.reason === 'removed_from_room';
@@ -148,10 +150,16 @@ export class CallController {
   }
 
   async resumeCall(reason: SuspensionReason): Promise<boolean> {
+    if (!this.getState().suspensions.includes(reason)) return true;
     const { audio } = this;
-    if (reason === 'interruption' && audio && this.getState().suspensions.includes(reason)) {
+    const { services } = this.dependencies;
+    if (reason === 'interruption' && audio) {
       if (!(await audio.restartDevice()) || this.audio !== audio) return false;
-      this.updateState(applyRouteChange(this.getState(), this.dependencies.services.audio.getRoute()));
+      this.updateState(applyRouteChange(this.getState(), services.audio.getRoute()));
+    }
+    // Minutes also return at midnight or with the host's purchase, which must not open a microphone in a pocket.
+    if (reason === 'outOfMinutes' && !services.appState.isForeground()) {
+      this.updateState(applyForcedMute(this.getState()));
     }
     this.updateState(applyResumption(this.getState(), reason));
     return true;
@@ -171,7 +179,9 @@ export class CallController {
   private async connectCall(call: Call, { displayName, getRoomCode, snapshot }: CallRequest): Promise<void> {
     const [code] = await Promise.all([getRoomCode(), this.startAudio(call)]);
     if (this.call !== call) return;
-    this.previousSession?.close();
+    // An undelivered leave would end the new membership of the same room.
+    this.leavingSessions.get(code)?.close();
+    this.leavingSessions.delete(code);
     call.code = code;
     call.session = new CallSession({
       ...this.dependencies,
@@ -182,7 +192,7 @@ export class CallController {
       listener: {
         onViewChange: (view) => this.applyView(call, view),
         onVoice: (participantId, message) => call.audio?.receiveVoice(participantId, message),
-        onMuteAll: (muteAllNotice) => this.updateState({ ...applyMuteAll(this.getState()), muteAllNotice }),
+        onMuteAll: (muteAllNotice) => this.updateState({ ...applyForcedMute(this.getState()), muteAllNotice }),
         onFailed: (error) => this.endCall(error),
       },
     });

@@ -245,6 +245,25 @@ describe('a suspension', () => {
     expect(await measureSpeechMs()).toBeGreaterThan(500);
   });
 
+  test('for minutes restores the open microphone when the user gets more', async () => {
+    const { talker } = await startPair({ route: EARPHONES });
+    talker.call.suspend('outOfMinutes');
+
+    await talker.call.resume('outOfMinutes');
+
+    expect(talker.call).toMatchObject({ suspensions: [], muteState: 'open' });
+  });
+
+  test('for minutes that ends while the phone is locked leaves the member muted', async () => {
+    const { talker } = await startPair({ route: EARPHONES });
+    talker.call.suspend('outOfMinutes');
+    talker.services.appState.setForeground(false);
+
+    await talker.call.resume('outOfMinutes');
+
+    expect(talker.call).toMatchObject({ suspensions: [], muteState: 'muted' });
+  });
+
   test('continues when the system refuses to return the audio', async () => {
     const { talker } = await startPair();
     talker.call.suspend('interruption');

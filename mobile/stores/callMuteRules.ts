@@ -31,7 +31,8 @@ export function applyMuteToggle({ phase, muteState, isListenOnly }: CallData): C
   return { muteState: muteState === 'open' ? 'muted' : 'open' };
 }
 
-export function applyMuteAll({ muteState }: CallData): Change {
+/** Closes an open microphone, as an All does. A push-to-talk hold continues. */
+export function applyForcedMute({ muteState }: CallData): Change {
   return muteState === 'open' ? { muteState: 'muted' } : {};
 }
 

@@ -141,6 +141,21 @@ describe('leaving', () => {
     expect(guest.call.phase).toBe('idle');
   });
 
+  test('for another room without signal frees the old slot when the signal returns', async () => {
+    const { world, clock, phones } = await startTestCall([{ name: 'Host' }, { name: 'Guest' }]);
+    const [host, guest] = phones;
+    const otherCode = await world.createRoom(await world.addPhone({ name: 'Other host' }));
+    guest.services.network.setSignal(false);
+
+    void guest.call.joinRoom(otherCode, guest.name);
+    await clock.advanceTime(1000);
+    guest.services.network.setSignal(true);
+    await clock.advanceTime(100);
+
+    expect(guest.call.room?.code).toBe(otherCode);
+    expect(host.findMember(guest)).toBeUndefined();
+  });
+
   test('opens no socket after the server has confirmed it', async () => {
     const { clock, phones } = await startTestCall([{ name: 'Host' }]);
 
