@@ -197,6 +197,17 @@ describe.each([
     expect((await guest.takeEvent('requestRejected')).payload.reason).toBe('invalid_location');
   });
 
+  test('a backlog for a room that the device never joined is acknowledged and discarded', async () => {
+    const { guest, createPosition } = await startPair();
+    const { code: otherCode } = await startPair();
+
+    guest.sendMessage({ type: 'locBatch', payload: { code: otherCode, points: [createPosition(1000)] } });
+
+    await guest.takeEvent('locAck');
+    const route = await sendRequest('GET', `/rooms/${otherCode}/route`, guest.credentials.deviceToken);
+    expect(route).toEqual({ points: [] });
+  });
+
   test('a recording is announced to its sender too, once, and ends when the recorder leaves', async () => {
     const { host, guest } = await startPair();
 

@@ -147,11 +147,13 @@ export class FakeRoom {
     }
   }
 
-  /** Stores `points` in the route of `routeRoom`, and relays the newest when that is this room. */
+  /** Stores `points` in `routeRoom` if the sender has been in it, and relays the newest when that is this room. */
   receivePositions(sender: Participant, points: Position[], routeRoom: FakeRoom | undefined): void {
     const validPoints = points.filter((point) => isPlausiblePosition(point, this.context.getTimeMs()));
     if (validPoints.length < points.length) sender.socket?.rejectRequest('invalid_location');
-    routeRoom?.routes.set(sender.deviceId, extendRoute(routeRoom.routes.get(sender.deviceId) ?? [], validPoints));
+    if (routeRoom?.participantIds.has(sender.deviceId)) {
+      routeRoom.routes.set(sender.deviceId, extendRoute(routeRoom.routes.get(sender.deviceId) ?? [], validPoints));
+    }
     const newest = sortByTime([...validPoints, ...(sender.position ? [sender.position] : [])]).at(-1);
     if (routeRoom === this && newest && newest !== sender.position) {
       sender.position = newest;
