@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -33,6 +33,8 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
+  // The title stays centred until a wide `right` would cover it, and then moves left.
+  const [rightWidth, setRightWidth] = useState(0);
 
   return (
     <View style={styles.header}>
@@ -51,7 +53,11 @@ export function ScreenHeader({
           </Text>
         )}
       </View>
-      <View style={[styles.side, styles.right]}>{right}</View>
+      <View style={[styles.side, styles.right, { minWidth: Math.max(rightWidth, touchTargets.minimum) }]}>
+        <View style={styles.rightContent} onLayout={(event) => setRightWidth(event.nativeEvent.layout.width)}>
+          {right}
+        </View>
+      </View>
     </View>
   );
 }
@@ -67,5 +73,6 @@ const styles = StyleSheet.create({
   },
   side: { flexGrow: 1, flexShrink: 0, flexBasis: 0, minWidth: touchTargets.minimum, flexDirection: 'row' },
   center: { flexShrink: 1, alignItems: 'center' },
+  rightContent: { flexDirection: 'row' },
   right: { justifyContent: 'flex-end' },
 });
