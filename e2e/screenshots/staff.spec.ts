@@ -55,11 +55,22 @@ async function joinCustomer({ page }: Phone, index: number): Promise<WebSocket> 
   return socket;
 }
 
+/** As in the system settings, which the app reads again on its return. */
+async function setCameraPermission(phone: Phone, status: 'granted' | 'blocked'): Promise<void> {
+  await phone.setLocked(true);
+  await phone.page.evaluate((value) => (window.yamabiko.permissions.statuses.camera = value), status);
+  await phone.setLocked(false);
+}
+
 async function captureCustomerScreens(customer: Phone, code: string): Promise<void> {
   await submitRoomCode(customer, code);
   await expect(customer.findButton('Add a photo')).toBeVisible();
   await captureScreen(customer, 'staff-photo-prompt');
   await customer.findButton('Add a photo').click();
+  await setCameraPermission(customer, 'blocked');
+  await expect(customer.findText('Camera is off')).toBeVisible();
+  await captureScreen(customer, 'staff-photo-denied');
+  await setCameraPermission(customer, 'granted');
   await expect(customer.findButton('Take photo')).toBeEnabled();
   await captureScreen(customer, 'staff-photo-camera');
   await customer.page.evaluate(() => (window.yamabiko.staff.faults.isCaptureFailing = true));
@@ -116,6 +127,9 @@ test('MC Broadcast', async ({ openPhone }) => {
   await openStaffFeature(mc, 'MC Broadcast');
   await expect(mc.findButton('Sign in')).toBeVisible();
   await captureScreen(mc, 'staff-mc-sign-in');
+  await mc.findButton(/^Venue/).click();
+  await captureScreen(mc, 'staff-mc-venues');
+  await mc.page.getByRole('radio', { name: 'Mountain Center' }).click();
   await submitSecret(mc, 'Passcode', PASSCODE);
   await expect(mc.findButton('Preview')).toBeVisible();
   await captureScreen(mc, 'staff-mc-compose');

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { MemberMap, useMapFocus } from '@/components/map/MemberMap';
 import { CustomerSheet } from '@/components/staff/CustomerSheet';
 import { RosterPanel } from '@/components/staff/RosterPanel';
-import { Banner } from '@/components/ui';
+import { Banner, useIsCompactHeight, useIsLargeText } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
 import { useMemberLocations, useMemberPins } from '@/hooks/useMemberLocations';
 import { useCustomerPhotos } from '@/hooks/useStaff';
@@ -38,6 +38,8 @@ export function GuideConsoleScreen() {
   const getPhoto = useCustomerPhotos();
   const focus = useMapFocus();
   const notice = useConsoleNotice();
+  const isCompact = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
   const [selectedId, setSelectedId] = useState<string>();
   const findCustomer = (participantId?: string) =>
     locations.find(({ member }) => !member.isSelf && member.participantId === participantId);
@@ -47,7 +49,7 @@ export function GuideConsoleScreen() {
   if (!code) return null;
   return (
     <MemberMap
-      title={t('console.title')}
+      title={t(isCompact || isLargeText ? 'console.shortTitle' : 'console.title')}
       locations={locations}
       pins={pins}
       focus={focus}

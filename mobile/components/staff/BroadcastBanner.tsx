@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Card, Icon, Text } from '@/components/ui';
+import { Card, Icon, Text, useIsCompactHeight } from '@/components/ui';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import { spacing } from '@/theme';
 
@@ -11,6 +11,7 @@ import { spacing } from '@/theme';
 export function BroadcastBanner() {
   const { t } = useTranslation('staff');
   const navigation = useNavigation();
+  const isCompact = useIsCompactHeight();
   const [newest, ...others] = useStore(useRuntime().staff.broadcastFeed, (state) => state.broadcasts) ?? [];
 
   if (!newest) return null;
@@ -21,7 +22,7 @@ export function BroadcastBanner() {
         <Text variant="label" color="transmitting" maxScale={1.3} numberOfLines={1}>
           {t('broadcast.liveAt', { venue: newest.venueName })}
         </Text>
-        <Text weight="semibold" maxScale={1.5} numberOfLines={2}>
+        <Text weight="semibold" maxScale={1.5} numberOfLines={isCompact ? 1 : 2}>
           {newest.text}
         </Text>
       </View>

@@ -9,6 +9,7 @@ import { useVenueBroadcast } from '@/hooks/useVenueBroadcast';
 import { getResort, localizeName } from '@/lib/resortCatalog';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import type { Venue } from '@/staff/types';
+import { spacing } from '@/theme';
 
 import { BroadcastCard } from './BroadcastCard';
 import { BroadcastComposer } from './BroadcastComposer';
@@ -61,6 +62,7 @@ export function McConsole({ venue }: { venue: Venue }) {
           right={<SignOutButton message={t('mc.signOut')} onSignOut={mc.signOut} />}
         />
       }
+      contentStyle={{ gap: spacing.lg }}
       footer={shownBroadcast && <LiveActions onEdit={startEditing} />}
     >
       <View>

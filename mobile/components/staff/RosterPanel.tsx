@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { InviteSheet } from '@/components/call/InviteSheet';
 import { TalkControl } from '@/components/call/TalkControl';
 import { MapPanel } from '@/components/map/MapPanel';
-import { Button, IconButton, ListRow, Section, useIsCompactHeight, useToast } from '@/components/ui';
+import { Button, IconButton, ListRow, Section, useIsCompactHeight, useIsLargeText, useToast } from '@/components/ui';
 import { useCallActions, useCallState } from '@/hooks/useCall';
 import { formatRoomCode } from '@/lib/format';
 import type { MemberLocation } from '@/location/memberLocations';
@@ -25,6 +25,7 @@ export function RosterPanel({ code, locations, onCustomerPress }: RosterPanelPro
   const call = useCallActions();
   const showToast = useToast();
   const isCompact = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
   const hasFreeSlot = useCallState(({ room, members }) => members.length < (room?.maxMembers ?? 0));
   const [isInviteVisible, setIsInviteVisible] = useState(false);
   const roster = groupCustomers(locations);
@@ -35,6 +36,7 @@ export function RosterPanel({ code, locations, onCustomerPress }: RosterPanelPro
     showToast({ message: t('call:notice.mutedAllBySelf'), icon: 'volume-mute' });
   }
 
+  const muteAllProps = { label: t('call:talk.muteAll'), onPress: muteAll };
   return (
     <MapPanel
       summary={
@@ -45,12 +47,11 @@ export function RosterPanel({ code, locations, onCustomerPress }: RosterPanelPro
       maxListHeightRatio={isCompact ? 0.3 : 0.36}
       footer={
         <View style={styles.controls}>
-          <IconButton
-            icon="volume-mute-outline"
-            size={touchTargets.callControl}
-            label={t('call:talk.muteAll')}
-            onPress={muteAll}
-          />
+          {isCompact || isLargeText ? (
+            <IconButton icon="volume-mute-outline" size={touchTargets.callControl} {...muteAllProps} />
+          ) : (
+            <Button variant="secondary" style={styles.muteAll} {...muteAllProps} />
+          )}
           <View style={styles.talk}>
             <TalkControl variant="pill" />
           </View>
@@ -103,5 +104,6 @@ export function RosterPanel({ code, locations, onCustomerPress }: RosterPanelPro
 const styles = StyleSheet.create({
   section: { marginTop: 0, marginBottom: spacing.md },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  muteAll: { minHeight: touchTargets.callControl },
   talk: { flex: 1 },
 });

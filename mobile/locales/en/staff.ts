@@ -7,7 +7,7 @@ export const staff = {
     attemptsLeft_one: '{{error}} 1 try left.',
     attemptsLeft_other: '{{error}} {{count}} tries left.',
     lockedTitle: 'Too many wrong tries',
-    lockedMessage: 'Sign-in is locked on this phone. You can try again in',
+    lockedMessage: 'You can try signing in again in',
   },
   signOut: { action: 'Sign out', question: 'Sign out?', confirm: 'Yes, sign out' },
   errors: {
@@ -39,6 +39,7 @@ export const staff = {
   },
   console: {
     title: 'Guide console',
+    shortTitle: 'Guide',
     customerCount_one: '1 customer',
     customerCount_other: '{{count}} customers',
     outOfContactCount: '{{count}} out of contact',

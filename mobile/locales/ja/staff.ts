@@ -9,7 +9,7 @@ export const staff: typeof en = {
     attemptsLeft_one: '{{error}}あと1回試せます。',
     attemptsLeft_other: '{{error}}あと{{count}}回試せます。',
     lockedTitle: '入力の誤りが続きました',
-    lockedMessage: 'この端末のサインインをロックしています。解除まで',
+    lockedMessage: 'サインインのロック解除まで',
   },
   signOut: { action: 'サインアウト', question: 'サインアウトしますか？', confirm: 'サインアウトする' },
   errors: {
@@ -24,7 +24,7 @@ export const staff: typeof en = {
   guide: {
     title: 'ガイドモード',
     description: 'お客様と通話しながら、顔写真で居場所を確認できます。',
-    signInTitle: 'ガイド用サインイン',
+    signInTitle: 'コードを入力',
     secretLabel: 'サインインコード',
     secretHint: '招待メールのコードを貼り付けてください。届いていない場合は所属会社にご確認ください。',
     secretEmpty: 'メールのコードを入力してください。',
@@ -41,6 +41,7 @@ export const staff: typeof en = {
   },
   console: {
     title: 'ガイド画面',
+    shortTitle: 'ガイド',
     customerCount_one: 'お客様1人',
     customerCount_other: 'お客様{{count}}人',
     outOfContactCount: '{{count}}人が未接続',
