@@ -9,40 +9,55 @@ import { spacing } from '@/theme';
 
 const MAX_HEADLINE_LENGTH = 80;
 
-/** Without an `id` and times, the broadcast is an MC's preview. */
-export function BroadcastCard({
-  broadcast,
-}: {
+interface BroadcastProps {
+  /** Without an `id` and times, it is an MC's preview. */
   broadcast: Pick<Broadcast, 'venueName' | 'text'> & Partial<Broadcast>;
-}) {
+  /** The broadcast is the screen's only content. */
+  isProminent?: boolean;
+}
+
+export function BroadcastMessage({ broadcast: { venueName, text, startedAt, endsAt }, isProminent }: BroadcastProps) {
   const { t } = useTranslation('staff');
-  const { id = 'preview', venueName, text, startedAt, endsAt } = broadcast;
   const formatTime = useResortTime();
-  const listen = useListen(`broadcast:${id}`, text);
+  const headlineVariant = isProminent ? 'title' : 'headline';
 
   return (
-    <Card tone="transmitting" style={styles.card}>
+    <View style={styles.message}>
       <View style={styles.heading}>
         <Icon name="megaphone" size={20} color="transmitting" />
-        <Text variant="label" color="transmitting" style={styles.venue}>
+        <Text variant="label" color="transmitting" maxScale={1.5} style={styles.venue}>
           {startedAt ? t('broadcast.liveAt', { venue: venueName }) : venueName}
         </Text>
       </View>
-      <Text variant={text.length > MAX_HEADLINE_LENGTH ? 'bodyLarge' : 'headline'} maxScale={1.6}>
+      <Text variant={text.length > MAX_HEADLINE_LENGTH ? 'bodyLarge' : headlineVariant} maxScale={1.6}>
         {text}
       </Text>
       {startedAt && endsAt && (
-        <Text variant="caption" color="textSecondary">
+        <Text variant={isProminent ? 'body' : 'caption'} color="textSecondary" maxScale={1.6}>
           {t('broadcast.times', { start: formatTime(startedAt), end: formatTime(endsAt) })}
         </Text>
       )}
-      <Button variant="secondary" icon={listen.icon} label={listen.label} onPress={listen.toggleSpeech} />
+    </View>
+  );
+}
+
+export function ListenButton({ broadcast: { id = 'preview', text }, isProminent }: BroadcastProps) {
+  const { icon, label, toggleSpeech } = useListen(`broadcast:${id}`, text);
+  const appearance = isProminent ? {} : ({ variant: 'secondary', size: 'small' } as const);
+  return <Button icon={icon} label={label} onPress={toggleSpeech} {...appearance} />;
+}
+
+export function BroadcastCard({ broadcast }: Pick<BroadcastProps, 'broadcast'>) {
+  return (
+    <Card tone="transmitting" style={styles.message}>
+      <BroadcastMessage broadcast={broadcast} />
+      <ListenButton broadcast={broadcast} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.screen },
+  message: { gap: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   venue: { flex: 1 },
 });

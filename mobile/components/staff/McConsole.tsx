@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, FieldError, Screen, ScreenHeader, Skeleton, Text } from '@/components/ui';
+import { Banner, Button, FieldError, Screen, ScreenHeader, Skeleton, Text, useIsCompactHeight } from '@/components/ui';
 import { useStaffErrorText } from '@/hooks/useStaff';
 import { useVenueBroadcast } from '@/hooks/useVenueBroadcast';
 import { getResort, localizeName } from '@/lib/resortCatalog';
@@ -18,20 +18,30 @@ import { SignOutButton } from './SignOutButton';
 function LiveActions({ onEdit }: { onEdit(): void }) {
   const { t } = useTranslation('staff');
   const { mc } = useRuntime().staff;
+  const isCompact = useIsCompactHeight();
   const stop = useMutation({ mutationFn: mc.stopBroadcast });
   const errorText = useStaffErrorText(stop.error);
 
   return (
     <>
       {errorText && <FieldError message={errorText} />}
-      <Button variant="secondary" icon="create-outline" label={t('mc.edit')} onPress={onEdit} />
-      <Button
-        variant="destructive"
-        icon="stop"
-        label={t('mc.stop')}
-        loading={stop.isPending}
-        onPress={() => stop.mutate()}
-      />
+      <View style={[styles.actions, isCompact && styles.compactActions]}>
+        <Button
+          variant="secondary"
+          icon={isCompact ? undefined : 'create-outline'}
+          label={t('mc.edit')}
+          style={isCompact && styles.compactAction}
+          onPress={onEdit}
+        />
+        <Button
+          variant="destructive"
+          icon={isCompact ? undefined : 'stop'}
+          label={t('mc.stop')}
+          loading={stop.isPending}
+          style={isCompact && styles.compactAction}
+          onPress={() => stop.mutate()}
+        />
+      </View>
     </>
   );
 }
@@ -62,7 +72,7 @@ export function McConsole({ venue }: { venue: Venue }) {
           right={<SignOutButton message={t('mc.signOut')} onSignOut={mc.signOut} />}
         />
       }
-      contentStyle={{ gap: spacing.lg }}
+      contentStyle={styles.content}
       footer={shownBroadcast && <LiveActions onEdit={startEditing} />}
     >
       <View>
@@ -89,3 +99,10 @@ export function McConsole({ venue }: { venue: Venue }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+  actions: { gap: spacing.md },
+  compactActions: { flexDirection: 'row' },
+  compactAction: { flex: 1 },
+});

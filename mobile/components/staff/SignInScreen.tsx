@@ -40,7 +40,7 @@ export function SignInScreen({ role, wasRefused, inputProps, onSignIn, children 
           title={t('signIn.lockedTitle')}
           message={t('signIn.lockedMessage')}
         >
-          <Text role="timer" variant="display" color="warning" numeric maxScale={1.4}>
+          <Text role="timer" variant="display" color="warning" numeric tabular maxScale={1.4}>
             {formatDuration(lockout.remainingS)}
           </Text>
         </EmptyState>

@@ -111,7 +111,7 @@ export const staff: typeof en = {
     editEffect: '全員の表示が変わります。読み上げは繰り返されません。',
     start: '放送を開始',
     update: '放送を更新',
-    edit: 'メッセージを編集',
+    edit: '編集する',
     discard: '変更を破棄',
     stop: '放送を終了',
     notEmergency: '緊急連絡には使えません',
