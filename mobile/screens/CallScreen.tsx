@@ -78,9 +78,9 @@ export function CallScreen() {
       <ScrollRegion fill={isOutOfMinutes}>
         {isOutOfMinutes && isSpaceShort && <OutOfMinutesPrompt />}
         <CallBadges />
+        {isSpaceShort && <GuideCallCard />}
         <MemberGrid onInvite={showInvite} />
         {isOutOfMinutes && !isSpaceShort && <OutOfMinutesPrompt />}
-        {isSpaceShort && <GuideCallCard />}
         {!isDirectCardPinned && <DirectModeCard />}
       </ScrollRegion>
       <View style={styles.notice}>
