@@ -16,10 +16,11 @@ function getLiftName(resort: Resort, lift: Lift, language: string): string {
   return catalogLift ? localizeName(catalogLift.name, language) : lift.name;
 }
 
-/** Returns null when no status is known, which must not read as "none open". */
-export function countOpenLifts(lifts: Lift[]): number | null {
-  if (lifts.every(({ status }) => status === 'unknown')) return null;
-  return lifts.filter(({ status }) => status === 'open').length;
+/** Leaves out lifts of unknown status, which must not read as closed. Returns null when that leaves none. */
+export function countOpenLifts(lifts: Lift[]): { openCount: number; liftCount: number } | null {
+  const knownLifts = lifts.filter(({ status }) => status !== 'unknown');
+  if (knownLifts.length === 0) return null;
+  return { openCount: knownLifts.filter(({ status }) => status === 'open').length, liftCount: knownLifts.length };
 }
 
 export function areAllLiftsStale(lifts: Lift[]): boolean {
@@ -71,16 +72,14 @@ export function describeChanges(resort: Resort, changes: ResortChanges, i18n: I1
 /** The text of the summary's Listen button. Missing figures are left out. */
 export function describeResort(resort: Resort, { report, lifts }: ResortStatus, i18n: I18n): string {
   const { snowCm, tempC } = report;
-  const openCount = countOpenLifts(lifts);
+  const counts = countOpenLifts(lifts);
   const temperatureKey = Math.round(tempC ?? 0) < 0 ? 'temperatureBelowZero' : 'temperature';
   return [
     i18n.t('resorts:speech.resort', { name: localizeName(resort.name, i18n.language) }),
     report.source?.isStation && i18n.t('resorts:speech.source', { name: describeSource(report, i18n) }),
     snowCm !== null && i18n.t('resorts:speech.newSnow', { count: Math.round(snowCm) }),
     tempC !== null && i18n.t(`resorts:speech.${temperatureKey}`, { count: Math.abs(Math.round(tempC)) }),
-    openCount === null
-      ? i18n.t('resorts:speech.noStatus')
-      : i18n.t('resorts:speech.openCount', { openCount, liftCount: lifts.length }),
+    counts ? i18n.t('resorts:speech.openCount', counts) : i18n.t('resorts:speech.noStatus'),
     ...describeStatusGroup(resort, lifts, 'hold', i18n),
     ...describeWaits(resort, lifts, i18n),
     (report.stale || lifts.some(({ stale }) => stale)) && i18n.t('resorts:speech.stale'),

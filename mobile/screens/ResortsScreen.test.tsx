@@ -41,6 +41,13 @@ it('shows missing data as missing, not as zero', async () => {
   expect(screen.queryByText(/^0\b/)).toBeNull();
 });
 
+it('does not count a lift of unknown status as closed', async () => {
+  await openResorts((server) => server.updateLift('hanazono-2', { status: 'unknown' }));
+
+  expect(await screen.findByText('3 of 3 open')).toBeOnTheScreen();
+  expect(screen.getByText(/\/26/)).toBeOnTheScreen();
+});
+
 it('loads after "Try again" when the first request failed', async () => {
   const { services } = await openResorts((_server, { network }) =>
     network.handleRoute('GET /resorts/niseko-united', () => Response.json({ code: 'unavailable' }, { status: 503 })),

@@ -17,15 +17,12 @@ export function AreaLifts({ area, resortLifts }: { area: ResortArea; resortLifts
     resortLifts.filter((lift) => lift.id === id).map((lift) => ({ lift, name: localizeName(name, i18n.language) })),
   );
   const lifts = rows.map(({ lift }) => lift);
-  const openCount = countOpenLifts(lifts);
+  const counts = countOpenLifts(lifts);
   // When the whole resort is stale, its "Updated" line says so once.
   const staleTime = !areAllLiftsStale(resortLifts) && lifts.find(({ stale }) => stale)?.updatedAt;
 
   return (
-    <Section
-      title={localizeName(area.name, i18n.language)}
-      detail={openCount === null ? undefined : t('lift.openCount', { openCount, liftCount: lifts.length })}
-    >
+    <Section title={localizeName(area.name, i18n.language)} detail={counts ? t('lift.openCount', counts) : undefined}>
       {staleTime && (
         <Text variant="caption" color="warning">
           {t('stale', { time: formatTime(staleTime) })}

@@ -17,7 +17,7 @@ export function ResortSummary({ resort, status }: { resort: Resort; status: Reso
   const listen = useListen(`summary:${resort.id}`, describeResort(resort, status, i18n));
   const gapStyle = { columnGap: useIsCompactHeight() ? spacing.md : spacing.xl };
   const { report, lifts } = status;
-  const openCount = countOpenLifts(lifts);
+  const counts = countOpenLifts(lifts);
   const time = report.updatedAt && formatTime(report.updatedAt);
   const attribution = [
     translateTerm(report.conditions, i18n),
@@ -39,8 +39,8 @@ export function ResortSummary({ resort, status }: { resort: Resort; status: Reso
             <Stat
               variant="title"
               label={t('summary.open')}
-              value={formatMeasurement(openCount)}
-              unit={`/${lifts.length}`}
+              value={formatMeasurement(counts?.openCount ?? null)}
+              unit={`/${counts?.liftCount ?? lifts.length}`}
             />
           </View>
         </View>

@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 
 import { hasErrorCode, UNREACHABLE_CODE } from '@/lib/api/errors';
 import type { ResortId } from '@/lib/resortCatalog';
 import { expireCachedStatus } from '@/resorts/cachedStatus';
 import { createResortQuery, type ResortStatus } from '@/resorts/resortQuery';
 import { useRuntime } from '@/runtime/RuntimeContext';
+
+import { useIsForeground } from '../useIsForeground';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
@@ -20,11 +21,8 @@ export interface ResortStatusResult {
 /** Refreshes when it becomes visible, and every minute while it is on screen. */
 export function useResortStatus(resortId: ResortId, isVisible: boolean): ResortStatusResult {
   const runtime = useRuntime();
-  const { appState, clock } = runtime.services;
-  const isForeground = useSyncExternalStore(
-    (listener) => appState.subscribeToForeground(listener),
-    () => appState.isForeground(),
-  );
+  const { clock } = runtime.services;
+  const isForeground = useIsForeground();
   const { data, error, isFetchedAfterMount, refetch } = useQuery({
     ...createResortQuery(runtime, resortId),
     enabled: isVisible && isForeground,
