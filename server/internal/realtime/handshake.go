@@ -133,14 +133,18 @@ func (h *Hub) joinWithinLimits(
 	if err := h.Limiter.Consume(ctx, failedJoinsPerDevice, payload.DeviceID); err != nil {
 		return nil, newRejection(api.RejectionReasonRateLimited, "%v", err)
 	}
-	if err := h.Limiter.Consume(ctx, h.failedJoinsPerAddress, clientAddress); err != nil {
+	refundAttempt := func() {
 		h.Limiter.Refund(ctx, failedJoinsPerDevice, payload.DeviceID)
+		h.Limiter.Refund(ctx, h.failedJoinsPerAddress, clientAddress)
+	}
+	if err := h.Limiter.Consume(ctx, h.failedJoinsPerAddress, clientAddress); err != nil {
+		// Many valid joins in flight, as after a restart, also exceed the limit and must not lock the address.
+		refundAttempt()
 		return nil, newRejection(api.RejectionReasonRateLimited, "%v", err)
 	}
 	joined, err := h.joinRoom(ctx, request, urlCode)
 	if err == nil || errors.Is(err, errUnavailable) || errors.Is(err, errStaleJoin) {
-		h.Limiter.Refund(ctx, failedJoinsPerDevice, payload.DeviceID)
-		h.Limiter.Refund(ctx, h.failedJoinsPerAddress, clientAddress)
+		refundAttempt()
 	}
 	return joined, err
 }

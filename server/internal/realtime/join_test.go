@@ -11,6 +11,7 @@ import (
 	"yamabiko/server/internal/api"
 	"yamabiko/server/internal/app"
 	"yamabiko/server/internal/apptest"
+	"yamabiko/server/internal/ratelimit"
 )
 
 const unknownCode = "000000"
@@ -140,6 +141,18 @@ func TestAddressLimitBlocksNewMembersButNotReconnects(t *testing.T) {
 
 	c.SendJoin(c.code, c.RegisterDevice()).RequireRejection(api.RejectionReasonRateLimited)
 	c.JoinRoom(c.code, c.host.Device)
+}
+
+func TestJoinRefusedByTheAddressLimitIsNotCountedAsAFailure(t *testing.T) {
+	c := startCall(t, api.PlanTierFree, func(o *app.Options) { o.Config.FailedJoinsPerAddressPerMinute = 1 })
+	addressLimit := ratelimit.Limit{Name: "failed_joins_per_address", Count: 1, Window: time.Minute}
+	device := c.RegisterDevice()
+	// This stands for another phone's join, which is in flight and then succeeds.
+	require.NoError(t, c.Limiter.Consume(t.Context(), addressLimit, "127.0.0.1"))
+	c.SendJoin(c.code, device).RequireRejection(api.RejectionReasonRateLimited)
+	c.Limiter.Refund(t.Context(), addressLimit, "127.0.0.1")
+
+	assert.Len(t, c.JoinRoom(c.code, device).Accepted.Members, 2)
 }
 
 func TestRoomExpiresTwelveHoursAfterItWasLastOccupied(t *testing.T) {
