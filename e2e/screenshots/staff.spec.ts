@@ -116,7 +116,7 @@ test('Guide Mode', async ({ openPhone }) => {
   await captureScreen(guide, 'staff-call-guide');
   await guide.findButton(/^Guide console/).click();
   await guide.setSignal(false);
-  await expect(guide.findText('This list may be out of date')).toBeVisible();
+  await expect(guide.findText('Showing last known places')).toBeVisible();
   await captureScreen(guide, 'staff-console-offline');
   for (const socket of sockets) socket.terminate();
 });

@@ -1,35 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { MemberMap, useMapFocus } from '@/components/map/MemberMap';
 import { CustomerSheet } from '@/components/staff/CustomerSheet';
 import { RosterPanel } from '@/components/staff/RosterPanel';
-import { Banner, useIsCompactHeight, useIsLargeText } from '@/components/ui';
+import { useIsCompactHeight, useIsLargeText } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
 import { useMemberLocations, useMemberPins } from '@/hooks/useMemberLocations';
 import { useCustomerPhotos } from '@/hooks/useStaff';
-import { useRuntime } from '@/runtime/RuntimeContext';
-import { colors, spacing } from '@/theme';
 
-/** Says why the roster may be incomplete. */
-function useConsoleNotice() {
-  const { t } = useTranslation(['staff', 'call']);
-  const navigation = useNavigation();
-  const isServerConnected = useCallState((state) => state.isServerConnected);
-  const isSignedIn = useStore(useRuntime().staff.guide.store, (state) => state.session !== null);
-
-  if (!isServerConnected) {
-    return (
-      <Banner icon="sync" title={t('call:notice.reconnecting')} message={t('console.stale')} style={styles.notice} />
-    );
-  }
-  if (isSignedIn) return undefined;
-  const action = { label: t('signIn.submit'), onPress: () => navigation.navigate('GuideMode') };
-  return <Banner icon="lock-closed" title={t('console.photosHidden')} action={action} style={styles.notice} />;
-}
+/** With more pins than this, only the followed customer and those out of contact keep their captions. */
+const MAX_CAPTIONED_PIN_COUNT = 5;
 
 export function GuideConsoleScreen() {
   const { t } = useTranslation('staff');
@@ -37,13 +18,21 @@ export function GuideConsoleScreen() {
   const locations = useMemberLocations();
   const getPhoto = useCustomerPhotos();
   const focus = useMapFocus();
-  const notice = useConsoleNotice();
   const isCompact = useIsCompactHeight();
   const isLargeText = useIsLargeText();
   const [selectedId, setSelectedId] = useState<string>();
   const findCustomer = (participantId?: string) =>
     locations.find(({ member }) => !member.isSelf && member.participantId === participantId);
-  const pins = useMemberPins(locations).map((pin) => ({ ...pin, photo: getPhoto(findCustomer(pin.id)?.member ?? {}) }));
+  const memberPins = useMemberPins(locations);
+  const pins = memberPins.map((pin) => {
+    const customer = findCustomer(pin.id)?.member;
+    if (!customer) return pin;
+    const needsCaption = customer.connection !== 'connected' || pin.id === focus.participantId;
+    const isCaptionHidden = memberPins.length > MAX_CAPTIONED_PIN_COUNT && !needsCaption;
+    return { ...pin, photo: getPhoto(customer), isCaptionHidden };
+  });
+  // An earlier pin keeps its position, and the wide ones are the hardest to move.
+  pins.sort((first, second) => Number(first.isCaptionHidden ?? false) - Number(second.isCaptionHidden ?? false));
   const selected = findCustomer(selectedId);
 
   if (!code) return null;
@@ -53,7 +42,6 @@ export function GuideConsoleScreen() {
       locations={locations}
       pins={pins}
       focus={focus}
-      notice={notice}
       onPinPress={setSelectedId}
     >
       <RosterPanel code={code} locations={locations} onCustomerPress={setSelectedId} />
@@ -70,7 +58,3 @@ export function GuideConsoleScreen() {
     </MemberMap>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.screen, backgroundColor: colors.surfaceRaised },
-});

@@ -23,16 +23,18 @@ export function MapPinView({ pin }: { pin: MapPin }) {
             <Avatar name={avatarName} size={size} color={color} ringColor={ringColor} photo={photo} />
           )}
         </View>
-        <View style={styles.caption}>
-          <Text variant="caption" weight="bold" maxScale={1} numberOfLines={1} style={detail ? styles.title : null}>
-            {title}
-          </Text>
-          {detail ? (
-            <Text variant="caption" weight="semibold" color="textSecondary" maxScale={1} numberOfLines={1}>
-              {`\u00A0·\u00A0${detail}`}
+        {!pin.isCaptionHidden && (
+          <View style={styles.caption}>
+            <Text variant="caption" weight="bold" maxScale={1} numberOfLines={1} style={detail ? styles.title : null}>
+              {title}
             </Text>
-          ) : null}
-        </View>
+            {detail ? (
+              <Text variant="caption" weight="semibold" color="textSecondary" maxScale={1} numberOfLines={1}>
+                {`\u00A0·\u00A0${detail}`}
+              </Text>
+            ) : null}
+          </View>
+        )}
       </View>
     </View>
   );

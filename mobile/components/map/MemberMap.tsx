@@ -37,15 +37,13 @@ interface MemberMapProps {
   locations: MemberLocation[];
   pins: MapPin[];
   focus: ReturnType<typeof useMapFocus>;
-  /** Replaces the hint under the header. */
-  notice?: ReactNode;
   onPinPress(participantId: string): void;
   /** The panel under the map. */
   children: ReactNode;
 }
 
 /** A full screen with the call's members and this phone's route on the map. */
-export function MemberMap({ title, locations, pins, focus, notice, onPinPress, children }: MemberMapProps) {
+export function MemberMap({ title, locations, pins, focus, onPinPress, children }: MemberMapProps) {
   const { t } = useTranslation('location');
   const paddingTop = Math.max(useSafeAreaInsets().top, spacing.sm);
   const route = useStore(useRuntime().location.callLocation, (state) => state.route);
@@ -89,7 +87,7 @@ export function MemberMap({ title, locations, pins, focus, notice, onPinPress, c
             </View>
           }
         />
-        {notice ?? <MapHint ownFix={ownLocation?.position?.fix} />}
+        <MapHint ownFix={ownLocation?.position?.fix} />
       </View>
       {children}
     </View>

@@ -72,7 +72,9 @@ export function GuideHome({ session }: { session: GuideSession }) {
         <Text role="heading" variant="title" maxScale={1.3}>
           {account.companyName}
         </Text>
-        <Text color="textSecondary">{account.email}</Text>
+        <Text color="textSecondary" maxScale={1.3}>
+          {account.email}
+        </Text>
       </View>
       {isInCall && !isGuiding && <Banner icon="call" title={t('guide.leavesCall')} />}
       <View>

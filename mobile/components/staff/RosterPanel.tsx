@@ -13,6 +13,7 @@ import { groupCustomers } from '@/staff/roster';
 import { spacing, touchTargets } from '@/theme';
 
 import { CustomerRow } from './CustomerRow';
+import { SignedOutNotice } from './SignedOutNotice';
 
 interface RosterPanelProps {
   code: string;
@@ -59,6 +60,7 @@ export function RosterPanel({ code, locations, onCustomerPress }: RosterPanelPro
         </View>
       }
     >
+      <SignedOutNotice />
       {(['outOfContact', 'inContact'] as const).map(
         (group) =>
           roster[group].length > 0 && (

@@ -185,7 +185,14 @@ export function GoogleMap({ scene, viewport, onCameraChange, onPress, onPinPress
       {scene.pins.map((pin) => (
         <BitmapMarker
           key={pin.id}
-          appearance={JSON.stringify([pin.color, pin.ringColor, pin.title, pin.detail, pin.photo?.uri])}
+          appearance={JSON.stringify([
+            pin.color,
+            pin.ringColor,
+            pin.title,
+            pin.detail,
+            pin.isCaptionHidden,
+            pin.photo?.uri,
+          ])}
           settleMs={pin.photo ? PHOTO_SETTLE_MS : MARKER_SETTLE_MS}
           coordinate={toLatLng(pin.coordinate)}
           anchor={PIN_ANCHOR}

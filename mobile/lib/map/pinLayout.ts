@@ -27,10 +27,14 @@ export interface PinLayout {
   boxes: Box[];
 }
 
-export function getPinBox({ avatarName, title, detail }: MapPin, { x, y }: Point): Box {
+export function getPinBox({ avatarName, title, detail, isCaptionHidden }: MapPin, { x, y }: Point): Box {
   const { avatarSize, spotSize, captionGap, captionHeight, captionPadding, captionFontSize, maxTitleWidth } =
     PIN_METRICS;
   const radius = (avatarName === undefined ? spotSize : avatarSize) / 2;
+  if (isCaptionHidden) {
+    const extent = radius + PIN_SPACING;
+    return { left: x - extent, right: x + extent, top: y - extent, bottom: y + extent };
+  }
   const textWidth =
     Math.min(maxTitleWidth, estimateTextWidth(title, captionFontSize)) +
     (detail ? estimateTextWidth(` ·${detail}`, captionFontSize) : 0);

@@ -28,6 +28,8 @@ export interface Viewport extends MapCamera, Size {}
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 18;
 const MAX_FIT_ZOOM = 15;
+/** Screen points that fitted bounds get when the insets leave fewer. */
+const MIN_FIT_SIZE = 40;
 const MAX_LATITUDE = 85.05;
 const EQUATOR_LENGTH_M = 40_075_016.686;
 
@@ -94,8 +96,8 @@ export function fitCamera(bounds: Bounds, size: Size, insets: Insets): MapCamera
   const northWest = projectToWorld({ lat: bounds.north, lng: bounds.west });
   const southEast = projectToWorld({ lat: bounds.south, lng: bounds.east });
   const fittingWorldSize = Math.min(
-    Math.max(1, size.width - insets.left - insets.right) / (southEast.x - northWest.x),
-    Math.max(1, size.height - insets.top - insets.bottom) / (southEast.y - northWest.y),
+    Math.max(MIN_FIT_SIZE, size.width - insets.left - insets.right) / (southEast.x - northWest.x),
+    Math.max(MIN_FIT_SIZE, size.height - insets.top - insets.bottom) / (southEast.y - northWest.y),
   );
   const zoom = clampZoom(Math.min(MAX_FIT_ZOOM, Math.log2(fittingWorldSize / getWorldSize(0))));
   const worldSize = getWorldSize(zoom);

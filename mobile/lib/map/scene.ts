@@ -45,6 +45,8 @@ export interface MapPin {
   /** Truncated when long, so that `detail` stays visible. */
   title: string;
   detail?: string;
+  /** Leaves out `title` and `detail`, so that many pins fit. */
+  isCaptionHidden?: boolean;
   ringColor?: string;
   accessibilityLabel: string;
 }

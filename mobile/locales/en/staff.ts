@@ -53,7 +53,6 @@ export const staff = {
     noPhoto: 'No photo shared',
     photoPending: 'Photo not loaded yet',
     photosHidden: 'Photos are hidden',
-    stale: 'This list may be out of date',
   },
   photo: {
     title: 'Your photo',

@@ -55,7 +55,6 @@ export const staff: typeof en = {
     noPhoto: '写真は共有されていません',
     photoPending: '写真をまだ読み込めていません',
     photosHidden: '写真は非表示です',
-    stale: '最新の情報ではない可能性があります',
   },
   photo: {
     title: 'あなたの写真',
