@@ -2,14 +2,12 @@ import { registerApp } from '@/registerApp';
 
 import { measureToneDurationMs } from '../fakes/testVoice';
 import { createBrowserCore } from './core';
-import { createBrowserPocket } from './features/pocket';
-import { createBrowserPlans } from './features/plans';
-import { createBrowserLocation } from './features/location';
 import { createBrowserCamera } from './features/camera';
-import { createBrowserResorts } from './features/resorts';
-import { createBrowserPowder } from './features/powder';
-import { createBrowserStaff } from './features/staff';
 import { createBrowserDirect } from './features/direct';
+import { createBrowserLocation } from './features/location';
+import { createBrowserPlans } from './features/plans';
+import { createBrowserPocket } from './features/pocket';
+import { createBrowserStaff } from './features/staff';
 import { FontScaleProvider } from './fontScale';
 import { fillPanel } from './panel';
 import { readSetup } from './setup';
@@ -21,8 +19,6 @@ export async function startApp() {
   const plans = createBrowserPlans(core.services);
   const location = createBrowserLocation(core.services);
   const camera = createBrowserCamera(core.services);
-  const resorts = createBrowserResorts(core.services);
-  const powder = createBrowserPowder(core.services);
   const staff = createBrowserStaff(core.services);
   const direct = createBrowserDirect(core.services);
 
@@ -32,8 +28,6 @@ export async function startApp() {
     Plans: plans.panelItems,
     Location: location.panelItems,
     Camera: camera.panelItems,
-    Resorts: resorts.panelItems,
-    Powder: powder.panelItems,
     Staff: staff.panelItems,
     Direct: direct.panelItems,
   });
@@ -45,8 +39,6 @@ export async function startApp() {
       ...plans.services,
       ...location.services,
       ...camera.services,
-      ...resorts.services,
-      ...powder.services,
       ...staff.services,
       ...direct.services,
     },
@@ -62,8 +54,6 @@ export async function startApp() {
     plans: plans.controls,
     location: location.controls,
     camera: camera.controls,
-    resorts: resorts.controls,
-    powder: powder.controls,
     staff: staff.controls,
     direct: direct.controls,
   };

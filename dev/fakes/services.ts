@@ -1,15 +1,13 @@
 import type { Services } from '@/services';
 
-import { createFakePocketServices } from './pocket';
-import { createFakePlansServices } from './plans';
-import { createFakeLocationServices } from './location';
 import { createFakeCameraServices } from './camera';
-import { createFakeResortsServices } from './resorts';
-import { createFakePowderServices } from './powder';
-import { createFakeStaffServices } from './staff';
-import { createFakeDirectServices } from './direct';
 import { createFakeCoreServices, type FakeOptions } from './core';
+import { createFakeDirectServices } from './direct';
+import { createFakeLocationServices } from './location';
 import { loadNodeCodec } from './nodeCodec';
+import { createFakePlansServices } from './plans';
+import { createFakePocketServices } from './pocket';
+import { createFakeStaffServices } from './staff';
 
 /** The services of one phone in a Node process. Pass them to `createRuntime`. */
 export async function createFakeServices(options: FakeOptions = {}) {
@@ -20,8 +18,6 @@ export async function createFakeServices(options: FakeOptions = {}) {
     ...createFakePlansServices(core),
     ...createFakeLocationServices(core),
     ...createFakeCameraServices(core),
-    ...createFakeResortsServices(core),
-    ...createFakePowderServices(core),
     ...createFakeStaffServices(core),
     ...createFakeDirectServices(core),
   } satisfies Services;

@@ -6,11 +6,7 @@ import { addCallConfig } from './call';
 import { addCameraConfig } from './camera';
 import { addDirectConfig } from './direct';
 import { addLocationConfig } from './location';
-import { addPlansConfig } from './plans';
 import { addPocketConfig } from './pocket';
-import { addPowderConfig } from './powder';
-import { addResortsConfig } from './resorts';
-import { addStaffConfig } from './staff';
 
 const BACKGROUND_COLOR = '#0A0D12';
 
@@ -81,15 +77,8 @@ export function createAppConfig({ name, applicationId, mobileDirectory, apiUrl }
     ],
   };
 
-  return [
-    addCallConfig,
-    addPlansConfig,
-    addLocationConfig,
-    addPocketConfig,
-    addCameraConfig,
-    addResortsConfig,
-    addPowderConfig,
-    addStaffConfig,
-    addDirectConfig,
-  ].reduce((config, addFeatureConfig) => addFeatureConfig(config), baseConfig);
+  return [addCallConfig, addLocationConfig, addPocketConfig, addCameraConfig, addDirectConfig].reduce(
+    (config, addFeatureConfig) => addFeatureConfig(config),
+    baseConfig,
+  );
 }

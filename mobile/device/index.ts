@@ -10,8 +10,6 @@ import { createDeviceLocationServices } from './location';
 import { createNetwork } from './network';
 import { createDevicePlansServices } from './plans';
 import { createDevicePocketServices } from './pocket';
-import { createDevicePowderServices } from './powder';
-import { createDeviceResortsServices } from './resorts';
 import { createSpeech } from './speech';
 import { createDeviceStaffServices } from './staff';
 import { createSystemServices } from './system';
@@ -32,8 +30,6 @@ export function createDeviceServices(apiUrl: string): Services {
     ...createDeviceLocationServices(),
     ...createDevicePocketServices(),
     ...createDeviceCameraServices(),
-    ...createDeviceResortsServices(),
-    ...createDevicePowderServices(),
     ...createDeviceStaffServices(network, system.clock),
     ...createDeviceDirectServices(),
   };

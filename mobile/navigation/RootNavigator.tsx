@@ -17,12 +17,10 @@ import { PrivacyScreen } from '@/screens/PrivacyScreen';
 import { colors } from '@/theme';
 
 import { cameraScreens } from './cameraRoutes';
-import { directScreens } from './directRoutes';
 import { locationScreens } from './locationRoutes';
 import { plansScreens } from './plansRoutes';
 import { pocketScreens } from './pocketRoutes';
 import { powderScreens } from './powderRoutes';
-import { resortsScreens } from './resortsRoutes';
 import type { RootRouteParams } from './routes';
 import type { ScreenMap } from './screenMap';
 import { staffScreens } from './staffRoutes';
@@ -41,12 +39,10 @@ const screens: ScreenMap<Omit<RootRouteParams, 'Onboarding'>> = {
   Privacy: PrivacyScreen,
   About: AboutScreen,
   ...cameraScreens,
-  ...directScreens,
   ...locationScreens,
   ...plansScreens,
   ...pocketScreens,
   ...powderScreens,
-  ...resortsScreens,
   ...staffScreens,
 };
 const screenNames = Object.keys(screens) as (keyof typeof screens)[];

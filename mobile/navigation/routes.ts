@@ -1,12 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { CameraRouteParams } from './cameraRoutes';
-import type { DirectRouteParams } from './directRoutes';
 import type { LocationRouteParams } from './locationRoutes';
 import type { PlansRouteParams } from './plansRoutes';
 import type { PocketRouteParams } from './pocketRoutes';
 import type { PowderRouteParams } from './powderRoutes';
-import type { ResortsRouteParams } from './resortsRoutes';
 import type { StaffRouteParams } from './staffRoutes';
 
 export type TabRouteParams = {
@@ -28,12 +26,10 @@ type CoreRouteParams = {
 
 export type RootRouteParams = CoreRouteParams &
   CameraRouteParams &
-  DirectRouteParams &
   LocationRouteParams &
   PlansRouteParams &
   PocketRouteParams &
   PowderRouteParams &
-  ResortsRouteParams &
   StaffRouteParams;
 
 declare global {

@@ -7,12 +7,7 @@ export interface DirectRuntime extends DirectStores {
   controller: DirectController;
 }
 
-export async function createDirectRuntime({
-  services,
-  call,
-}: RuntimeWith<
-  'call' | 'plans' | 'location' | 'pocket' | 'camera' | 'resorts' | 'powder' | 'staff'
->): Promise<DirectRuntime> {
+export async function createDirectRuntime({ services, call }: RuntimeWith<'call'>): Promise<DirectRuntime> {
   const stores = await createDirectStores(services);
   return { ...stores, controller: new DirectController(services, call, stores) };
 }

@@ -18,7 +18,7 @@ export interface LocationRuntime {
   deleteMyData(): Promise<void>;
 }
 
-export async function createLocationRuntime(runtime: RuntimeWith<'call' | 'plans'>): Promise<LocationRuntime> {
+export async function createLocationRuntime(runtime: RuntimeWith<'call'>): Promise<LocationRuntime> {
   const { services, i18n, api, call } = runtime;
   const hub = await createLocationHub(services, (name) => ({
     title: i18n.t(`location:notification.${name}.title`),

@@ -8,7 +8,7 @@ export interface PocketRuntime {
   externalButton: ExternalButtonController;
 }
 
-export async function createPocketRuntime(runtime: RuntimeWith<'call' | 'plans' | 'location'>): Promise<PocketRuntime> {
+export async function createPocketRuntime(runtime: RuntimeWith<'call'>): Promise<PocketRuntime> {
   startLiveStatus(runtime);
   startInterruptionHandling(runtime);
   return { externalButton: await createExternalButton(runtime) };

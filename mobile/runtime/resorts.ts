@@ -33,7 +33,7 @@ export interface ResortsRuntime extends Omit<ResortSelector, 'suggestResort'> {
 }
 
 export async function createResortsRuntime(
-  runtime: RuntimeWith<'call' | 'plans' | 'location' | 'pocket' | 'camera'>,
+  runtime: RuntimeWith<'call' | 'plans' | 'location'>,
 ): Promise<ResortsRuntime> {
   const { services, location } = runtime;
   const preferences = await createPersistedStore<ResortPreferences>(services, 'resortPreferences', {

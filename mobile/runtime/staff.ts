@@ -14,9 +14,7 @@ export interface StaffRuntime {
   broadcastFeed: BroadcastFeed;
 }
 
-export async function createStaffRuntime(
-  runtime: RuntimeWith<'call' | 'plans' | 'location' | 'pocket' | 'camera' | 'resorts' | 'powder'>,
-): Promise<StaffRuntime> {
+export async function createStaffRuntime(runtime: RuntimeWith<'call' | 'resorts'>): Promise<StaffRuntime> {
   const [guide, facePhoto, mc, broadcastFeed] = await Promise.all([
     createGuideAccount(runtime),
     createFacePhoto(runtime),

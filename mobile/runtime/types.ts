@@ -1,13 +1,12 @@
 import type { CallRuntime } from './call';
-import type { PlansRuntime } from './plans';
-import type { LocationRuntime } from './location';
-import type { PocketRuntime } from './pocket';
 import type { CameraRuntime } from './camera';
-import type { ResortsRuntime } from './resorts';
-import type { PowderRuntime } from './powder';
-import type { StaffRuntime } from './staff';
-import type { DirectRuntime } from './direct';
 import type { CoreRuntime } from './core';
+import type { DirectRuntime } from './direct';
+import type { LocationRuntime } from './location';
+import type { PlansRuntime } from './plans';
+import type { PocketRuntime } from './pocket';
+import type { ResortsRuntime } from './resorts';
+import type { StaffRuntime } from './staff';
 
 interface FeatureRuntimes {
   call: CallRuntime;
@@ -16,7 +15,6 @@ interface FeatureRuntimes {
   pocket: PocketRuntime;
   camera: CameraRuntime;
   resorts: ResortsRuntime;
-  powder: PowderRuntime;
   staff: StaffRuntime;
   direct: DirectRuntime;
 }

@@ -1,14 +1,12 @@
-import type { PocketServices } from './pocket';
-import type { PlansServices } from './plans';
-import type { LocationServices } from './location';
-import type { CameraServices } from './camera';
-import type { ResortsServices } from './resorts';
-import type { PowderServices } from './powder';
-import type { StaffServices } from './staff';
-import type { DirectServices } from './direct';
 import type { AudioDevice } from './audio';
+import type { CameraServices } from './camera';
 import type { VoiceCodec } from './codec';
+import type { DirectServices } from './direct';
+import type { LocationServices } from './location';
 import type { Network } from './network';
+import type { PlansServices } from './plans';
+import type { PocketServices } from './pocket';
+import type { StaffServices } from './staff';
 import type { SystemServices } from './system';
 
 export interface CoreServices extends SystemServices {
@@ -25,7 +23,5 @@ export interface Services
     PlansServices,
     LocationServices,
     CameraServices,
-    ResortsServices,
-    PowderServices,
     StaffServices,
     DirectServices {}

@@ -1,5 +1,0 @@
-import type { FakeCoreServices } from './core';
-
-export function createFakePowderServices(_core: FakeCoreServices) {
-  return {};
-}

@@ -1,5 +1,0 @@
-import type { FakeCoreServices } from './core';
-
-export function createFakeResortsServices(_core: FakeCoreServices) {
-  return {};
-}

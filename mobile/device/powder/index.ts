@@ -1,5 +1,0 @@
-import type { PowderServices } from '@/services/powder';
-
-export function createDevicePowderServices(): PowderServices {
-  return {};
-}

@@ -1,5 +1,0 @@
-import type { ResortsServices } from '@/services/resorts';
-
-export function createDeviceResortsServices(): ResortsServices {
-  return {};
-}

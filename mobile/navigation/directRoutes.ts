@@ -1,5 +1,0 @@
-import type { ScreenMap } from './screenMap';
-
-export type DirectRouteParams = Record<never, undefined>;
-
-export const directScreens: ScreenMap<DirectRouteParams> = {};
