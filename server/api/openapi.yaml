@@ -8,7 +8,7 @@ info:
 paths:
   /health:
     get:
-      tags: [ health ]
+      tags: [health]
       operationId: getHealth
       summary: Reports that the process is running.
       responses:
@@ -16,7 +16,7 @@ paths:
           description: The process is running.
   /ready:
     get:
-      tags: [ health ]
+      tags: [health]
       operationId: getReadiness
       summary: Reports whether a load balancer should send traffic to this node.
       description: >-
@@ -31,7 +31,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /devices:
     post:
-      tags: [ device ]
+      tags: [device]
       operationId: registerDevice
       summary: Registers an anonymous device.
       responses:
@@ -43,20 +43,20 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /devices/me/data:
     delete:
-      tags: [ device ]
+      tags: [device]
       operationId: deleteDeviceData
       summary: Deletes the device's routes, latest positions and face photos. Its plan is kept.
-      security: [ { deviceToken: [] } ]
+      security: [{ deviceToken: [] }]
       responses:
         '204':
           description: The data is deleted.
         default: { $ref: '#/components/responses/Error' }
   /rooms:
     post:
-      tags: [ room ]
+      tags: [room]
       operationId: createRoom
       summary: Creates a room hosted by the device.
-      security: [ { deviceToken: [] } ]
+      security: [{ deviceToken: [] }]
       responses:
         '201':
           description: The new room.
@@ -66,11 +66,11 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /rooms/{code}/route:
     get:
-      tags: [ room ]
+      tags: [room]
       operationId: getOwnRoute
       summary: Returns the route that the device stored in a room, oldest point first.
       description: The route is empty when the room is unknown or the device has stored no point in it.
-      security: [ { deviceToken: [] } ]
+      security: [{ deviceToken: [] }]
       parameters:
         - { name: code, in: path, required: true, schema: { type: string, maxLength: 32 } }
       responses:
@@ -117,10 +117,10 @@ paths:
           description: The Digital Asset Links statements.
   /entitlement:
     get:
-      tags: [ entitlement ]
+      tags: [entitlement]
       operationId: getEntitlement
       summary: Returns the device's active plan with the largest room, or the free tier.
-      security: [ { deviceToken: [] } ]
+      security: [{ deviceToken: [] }]
       responses:
         '200':
           description: The entitlement.
@@ -130,14 +130,14 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /purchases:
     post:
-      tags: [ entitlement ]
+      tags: [entitlement]
       operationId: submitPurchase
       summary: Verifies a store receipt and assigns its purchase to the device.
       description: >-
         One purchase is one entitlement: submitting it again changes nothing, and submitting it from another
         device moves it there. Fails with invalid_receipt, purchase_ended (expired or refunded) or
         store_not_connected.
-      security: [ { deviceToken: [] } ]
+      security: [{ deviceToken: [] }]
       requestBody:
         required: true
         content:
@@ -152,7 +152,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /powder/{resortId}:
     get:
-      tags: [ powder ]
+      tags: [powder]
       operationId: getPowderMap
       summary: Estimate where snow collected at a resort
       description: An estimate of snow that has already fallen; not a forecast or an avalanche rating. Needs no
@@ -161,7 +161,7 @@ paths:
         - name: resortId
           in: path
           required: true
-          description: "`niseko-united`, `rusutsu` or `kiroro`. Any other value gets 404 `powder_not_covered`."
+          description: '`niseko-united`, `rusutsu` or `kiroro`. Any other value gets 404 `powder_not_covered`.'
           schema: { type: string }
         - name: window
           in: query
@@ -179,7 +179,7 @@ paths:
           $ref: '#/components/responses/Error'
   /resorts/{id}:
     get:
-      tags: [ resort ]
+      tags: [resort]
       operationId: getResort
       summary: Lift status, waits, snow, weather and notices of one resort
       description: Needs no credential. Supports gzip and `If-None-Match`.
@@ -201,7 +201,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /wait:
     post:
-      tags: [ waittime ]
+      tags: [waittime]
       operationId: createWaitPing
       summary: Submit an anonymous position for lift wait estimation
       description: >-
@@ -219,10 +219,10 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /sign-in-lockout:
     get:
-      tags: [ broadcast ]
+      tags: [broadcast]
       operationId: getSignInLockout
       summary: Returns the state of the device's lockout, which guide and MC sign-in share.
-      security: [ { deviceToken: [] } ]
+      security: [{ deviceToken: [] }]
       responses:
         '200':
           description: The lockout state.
@@ -232,11 +232,11 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /guide/session:
     post:
-      tags: [ guide ]
+      tags: [guide]
       operationId: createGuideSession
       summary: Exchanges a mailed sign-in token for a session bound to the device.
       description: Fails with invalid_sign_in_token, sign_in_locked or rate_limited.
-      security: [ { deviceToken: [] } ]
+      security: [{ deviceToken: [] }]
       requestBody:
         required: true
         content:
@@ -250,10 +250,10 @@ paths:
               schema: { $ref: '#/components/schemas/GuideSession' }
         default: { $ref: '#/components/responses/Error' }
     get:
-      tags: [ guide ]
+      tags: [guide]
       operationId: getGuideAccount
       summary: Returns the signed-in guide.
-      security: [ { guideToken: [] } ]
+      security: [{ guideToken: [] }]
       responses:
         '200':
           description: The guide's account.
@@ -262,20 +262,20 @@ paths:
               schema: { $ref: '#/components/schemas/GuideAccount' }
         default: { $ref: '#/components/responses/Error' }
     delete:
-      tags: [ guide ]
+      tags: [guide]
       operationId: deleteGuideSession
       summary: Signs the guide out on this device.
-      security: [ { guideToken: [] } ]
+      security: [{ guideToken: [] }]
       responses:
         '204':
           description: The session token is no longer valid.
         default: { $ref: '#/components/responses/Error' }
   /guide/rooms:
     post:
-      tags: [ guide ]
+      tags: [guide]
       operationId: createGuideRoom
       summary: Creates an unmetered room with the company's limit, hosted by the session's device.
-      security: [ { guideToken: [] } ]
+      security: [{ guideToken: [] }]
       responses:
         '201':
           description: The new room.
@@ -285,13 +285,13 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /rooms/{code}/photo:
     put:
-      tags: [ guide ]
+      tags: [guide]
       operationId: uploadFacePhoto
       summary: Sets or replaces the face photo of a customer in a guide's room.
       description: >-
         The body is a JPEG or PNG of at most 5 MiB and 25 megapixels. Fails with invalid_photo,
         photo_too_large, member_not_found, company_mismatch or photo_storage_unavailable.
-      security: [ { deviceToken: [] } ]
+      security: [{ deviceToken: [] }]
       x-max-body-bytes: 5242880
       parameters:
         - { name: code, in: path, required: true, schema: { type: string, pattern: '^[0-9A-Z]{6}$' } }
@@ -310,10 +310,10 @@ paths:
           description: The photo is stored. The guide and the customer receive it as Member.photoUrl.
         default: { $ref: '#/components/responses/Error' }
     delete:
-      tags: [ guide ]
+      tags: [guide]
       operationId: deleteFacePhoto
       summary: Withdraws the device's face photo in a room.
-      security: [ { deviceToken: [] } ]
+      security: [{ deviceToken: [] }]
       parameters:
         - { name: code, in: path, required: true, schema: { type: string, pattern: '^[0-9A-Z]{6}$' } }
       responses:
@@ -322,11 +322,11 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /photos/{id}:
     get:
-      tags: [ guide ]
+      tags: [guide]
       operationId: getFacePhoto
       summary: Returns a customer's face photo to the guide of that customer's room.
       description: Member.photoUrl is this path. Any other guide gets photo_not_found.
-      security: [ { guideToken: [] } ]
+      security: [{ guideToken: [] }]
       parameters:
         - { name: id, in: path, required: true, schema: { type: string, format: uuid } }
       responses:
@@ -340,10 +340,10 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /venues:
     get:
-      tags: [ broadcast ]
+      tags: [broadcast]
       operationId: listVenues
       summary: Lists the venues at which an MC can sign in.
-      security: [ { deviceToken: [] } ]
+      security: [{ deviceToken: [] }]
       responses:
         '200':
           description: Every venue, by name.
@@ -355,11 +355,11 @@ paths:
     parameters:
       - { name: id, in: path, required: true, schema: { type: string, format: uuid } }
     post:
-      tags: [ broadcast ]
+      tags: [broadcast]
       operationId: createMcSession
       summary: Exchanges the venue's passcode for a session.
       description: Fails with venue_not_found, invalid_passcode, sign_in_locked or rate_limited.
-      security: [ { deviceToken: [] } ]
+      security: [{ deviceToken: [] }]
       requestBody:
         required: true
         content:
@@ -373,10 +373,10 @@ paths:
               schema: { $ref: '#/components/schemas/McSession' }
         default: { $ref: '#/components/responses/Error' }
     delete:
-      tags: [ broadcast ]
+      tags: [broadcast]
       operationId: deleteMcSession
       summary: Signs the MC out. A live broadcast continues.
-      security: [ { mcToken: [] } ]
+      security: [{ mcToken: [] }]
       responses:
         '204':
           description: The session token is no longer valid.
@@ -385,11 +385,11 @@ paths:
     parameters:
       - { name: id, in: path, required: true, schema: { type: string, format: uuid } }
     post:
-      tags: [ broadcast ]
+      tags: [broadcast]
       operationId: startBroadcast
       summary: Starts the venue's broadcast, which ends after 30 minutes.
       description: Fails with invalid_broadcast_text, broadcast_already_live or venue_mismatch.
-      security: [ { mcToken: [] } ]
+      security: [{ mcToken: [] }]
       requestBody:
         required: true
         content:
@@ -403,11 +403,11 @@ paths:
               schema: { $ref: '#/components/schemas/LiveBroadcasts' }
         default: { $ref: '#/components/responses/Error' }
     patch:
-      tags: [ broadcast ]
+      tags: [broadcast]
       operationId: editBroadcast
       summary: Replaces the text of the venue's live broadcast. Its id and end time stay the same.
       description: Fails with invalid_broadcast_text, broadcast_not_live or venue_mismatch.
-      security: [ { mcToken: [] } ]
+      security: [{ mcToken: [] }]
       requestBody:
         required: true
         content:
@@ -421,10 +421,10 @@ paths:
               schema: { $ref: '#/components/schemas/LiveBroadcasts' }
         default: { $ref: '#/components/responses/Error' }
     delete:
-      tags: [ broadcast ]
+      tags: [broadcast]
       operationId: stopBroadcast
       summary: Stops the venue's broadcast, if one is live.
-      security: [ { mcToken: [] } ]
+      security: [{ mcToken: [] }]
       responses:
         '200':
           description: The resort's live broadcasts after the change.
@@ -434,7 +434,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /resorts/{id}/broadcasts:
     get:
-      tags: [ broadcast ]
+      tags: [broadcast]
       operationId: listLiveBroadcasts
       summary: Lists the live broadcasts of a resort's venues. Needs no credential.
       security: []
@@ -483,7 +483,7 @@ components:
   schemas:
     Error:
       type: object
-      required: [ code, message ]
+      required: [code, message]
       properties:
         code:
           type: string
@@ -498,19 +498,19 @@ components:
           description: Seconds until a rate limit or a lockout ends. Also sent as the Retry-After header.
     Readiness:
       type: object
-      required: [ postgresReachable, redisReachable ]
+      required: [postgresReachable, redisReachable]
       properties:
         postgresReachable: { type: boolean }
         redisReachable: { type: boolean }
     DeviceRegistration:
       type: object
-      required: [ deviceId, deviceToken ]
+      required: [deviceId, deviceToken]
       properties:
         deviceId: { type: string, format: uuid }
         deviceToken: { type: string }
     CreatedRoom:
       type: object
-      required: [ code, planTier, maxMembers, inviteUrl ]
+      required: [code, planTier, maxMembers, inviteUrl]
       properties:
         code: { type: string }
         planTier: { $ref: '#/components/schemas/PlanTier' }
@@ -520,14 +520,14 @@ components:
           description: PUBLIC_URL/r/code, for the QR code and the share sheet.
     OwnRoute:
       type: object
-      required: [ points ]
+      required: [points]
       properties:
         points:
           type: array
           items: { $ref: '#/components/schemas/Position' }
     Entitlement:
       type: object
-      required: [ tier, maxMembers ]
+      required: [tier, maxMembers]
       properties:
         tier: { $ref: '#/components/schemas/PlanTier' }
         maxMembers: { type: integer }
@@ -537,18 +537,18 @@ components:
           format: date-time
     PurchaseSubmission:
       type: object
-      required: [ receipt ]
+      required: [receipt]
       properties:
         receipt: { type: string, minLength: 1, maxLength: 32768 }
     PowderWindow:
       type: integer
       description: Length in hours of the period that ends at `observedAt`.
-      enum: [ 12, 24, 48 ]
+      enum: [12, 24, 48]
     PowderMap:
       type: object
-      required: [ type, resortId, window, missingHourCount, features ]
+      required: [type, resortId, window, missingHourCount, features]
       properties:
-        type: { type: string, enum: [ FeatureCollection ] }
+        type: { type: string, enum: [FeatureCollection] }
         resortId: { type: string }
         window: { $ref: '#/components/schemas/PowderWindow' }
         observedAt:
@@ -564,16 +564,16 @@ components:
           items: { $ref: '#/components/schemas/PowderCell' }
     PowderCell:
       type: object
-      required: [ type, geometry, properties ]
+      required: [type, geometry, properties]
       properties:
-        type: { type: string, enum: [ Feature ] }
+        type: { type: string, enum: [Feature] }
         geometry: { $ref: '#/components/schemas/PowderPolygon' }
         properties: { $ref: '#/components/schemas/PowderCellProperties' }
     PowderPolygon:
       type: object
-      required: [ type, coordinates ]
+      required: [type, coordinates]
       properties:
-        type: { type: string, enum: [ Polygon ] }
+        type: { type: string, enum: [Polygon] }
         coordinates:
           type: array
           description: One ring of `[lng, lat]`, counterclockwise from the south-west corner.
@@ -584,12 +584,12 @@ components:
               items: { type: number, format: double }
     PowderCellProperties:
       type: object
-      required: [ snowCm ]
+      required: [snowCm]
       properties:
         snowCm: { type: number, format: double, minimum: 0 }
     WaitPing:
       type: object
-      required: [ dailyToken, lat, lng, at ]
+      required: [dailyToken, lat, lng, at]
       properties:
         dailyToken:
           type: string
@@ -601,19 +601,7 @@ components:
     ResortStatus:
       type: object
       required:
-        [
-          id,
-          name,
-          centerLat,
-          centerLng,
-          radiusKm,
-          powderTrial,
-          lifts,
-          report,
-          sourceReports,
-          notices,
-          updatedAt
-        ]
+        [id, name, centerLat, centerLng, radiusKm, powderTrial, lifts, report, sourceReports, notices, updatedAt]
       properties:
         id: { type: string }
         name: { type: string }
@@ -641,10 +629,10 @@ components:
           description: The latest `updatedAt` of the lifts, or of the report when no lift has been read.
     LiftStatus:
       type: string
-      enum: [ open, closed, hold, unknown ]
+      enum: [open, closed, hold, unknown]
     Lift:
       type: object
-      required: [ id, resortId, name, status, waitMin, updatedAt, stale ]
+      required: [id, resortId, name, status, waitMin, updatedAt, stale]
       properties:
         id: { type: string }
         resortId: { type: string }
@@ -688,7 +676,7 @@ components:
           snowQuality,
           notices,
           updatedAt,
-          stale
+          stale,
         ]
       properties:
         resortId: { type: string }
@@ -699,7 +687,7 @@ components:
             type: number,
             format: double,
             nullable: true,
-            description: 'At the summit, or at the only measuring point.'
+            description: 'At the summit, or at the only measuring point.',
           }
         baseDepthCm: { type: number, format: double, nullable: true }
         tempC:
@@ -707,18 +695,18 @@ components:
             type: number,
             format: double,
             nullable: true,
-            description: 'At the summit, or at the only measuring point.'
+            description: 'At the summit, or at the only measuring point.',
           }
         baseTempC: { type: number, format: double, nullable: true }
         windMps: { type: number, format: double, nullable: true }
         conditions:
           type: string
-          description: '`clear`, `cloudy`, `snow`, `blizzard`, `sleet`, `rain` or `fog`; otherwise the source''s own
-            words, or empty.'
+          description: "`clear`, `cloudy`, `snow`, `blizzard`, `sleet`, `rain` or `fog`; otherwise the source's own
+            words, or empty."
         snowQuality:
           type: string
-          description: '`powder`, `fresh`, `packed`, `wet`, `granular` or `spring`; otherwise the source''s own words,
-            or empty.'
+          description: "`powder`, `fresh`, `packed`, `wet`, `granular` or `spring`; otherwise the source's own words,
+            or empty."
         notices:
           type: array
           items: { type: string }
@@ -732,14 +720,14 @@ components:
           description: The source is failing, or has not renewed its report.
     ReportSource:
       type: object
-      required: [ name, nameJa, isStation ]
+      required: [name, nameJa, isStation]
       properties:
         name: { type: string }
         nameJa: { type: string }
         isStation: { type: boolean, description: 'A JMA AMeDAS station in the valley, not the resort.' }
     ResortNotice:
       type: object
-      required: [ id, text, firstSeenAt ]
+      required: [id, text, firstSeenAt]
       properties:
         id: { type: string, description: Stable while the text is unchanged. }
         text: { type: string }
@@ -750,7 +738,7 @@ components:
         Index of the text frames that a client sends on the room socket. A frame is `{"type", "payload"}`;
         each property here is a `type` and its schema is the `payload`. docs/protocol.md has the rules.
       type: object
-      required: [ join, mute, ptt, status, muteAll, loc, locBatch, rec, removeMember, leave ]
+      required: [join, mute, ptt, status, muteAll, loc, locBatch, rec, removeMember, leave]
       properties:
         join: { $ref: '#/components/schemas/JoinPayload' }
         mute: { $ref: '#/components/schemas/MutePayload' }
@@ -765,18 +753,7 @@ components:
     ServerMessages:
       description: Index of the text frames that the server sends on the room socket, in the form of ClientMessages.
       type: object
-      required:
-        [
-          joinAccepted,
-          requestRejected,
-          roomUpdated,
-          memberUpdated,
-          memberRemoved,
-          muteAll,
-          loc,
-          locAck,
-          rec
-        ]
+      required: [joinAccepted, requestRejected, roomUpdated, memberUpdated, memberRemoved, muteAll, loc, locAck, rec]
       properties:
         joinAccepted: { $ref: '#/components/schemas/JoinAcceptedPayload' }
         requestRejected: { $ref: '#/components/schemas/RequestRejectedPayload' }
@@ -789,24 +766,24 @@ components:
         rec: { $ref: '#/components/schemas/MemberRecPayload' }
     PlanTier:
       type: string
-      enum: [ free, day24, month2, month5 ]
+      enum: [free, day24, month2, month5]
     MuteState:
       type: string
-      enum: [ open, muted, ptt ]
+      enum: [open, muted, ptt]
     VoiceProfile:
       description: Bitrate profile, named after the quality badge.
       type: string
-      enum: [ good, fair, poor ]
+      enum: [good, fair, poor]
     MemberConnection:
       description: '`reconnecting` keeps the slot for 60 s; `outOfContact` is still listed but holds no slot.'
       type: string
-      enum: [ connected, reconnecting, outOfContact ]
+      enum: [connected, reconnecting, outOfContact]
     DevicePlatform:
       type: string
-      enum: [ ios, android ]
+      enum: [ios, android]
     RecordingEventType:
       type: string
-      enum: [ start, stop ]
+      enum: [start, stop]
     RejectionReason:
       type: string
       enum:
@@ -826,10 +803,10 @@ components:
         - member_not_found
     MemberRemovalReason:
       type: string
-      enum: [ left, removedByHost ]
+      enum: [left, removedByHost]
     Position:
       type: object
-      required: [ lat, lng, accuracyM, at ]
+      required: [lat, lng, accuracyM, at]
       properties:
         lat: { type: number, format: double, minimum: -90, maximum: 90 }
         lng: { type: number, format: double, minimum: -180, maximum: 180 }
@@ -838,12 +815,12 @@ components:
           {
             type: string,
             format: date-time,
-            description: Time of the fix on the server's clock with millisecond precision.
+            description: Time of the fix on the server's clock with millisecond precision.,
           }
     MemberStatus:
       description: State that a member declares about itself. Each `status` message replaces all of it.
       type: object
-      required: [ onHold, outOfMinutes, listenOnly, directMode, requestedProfile ]
+      required: [onHold, outOfMinutes, listenOnly, directMode, requestedProfile]
       properties:
         onHold: { type: boolean, description: Another app holds the audio session. }
         outOfMinutes: { type: boolean }
@@ -854,7 +831,7 @@ components:
     DirectIdentity:
       description: Absent on a phone that does not support Direct Mode. The server relays it without interpreting it.
       type: object
-      required: [ platform, publicKey ]
+      required: [platform, publicKey]
       properties:
         platform: { $ref: '#/components/schemas/DevicePlatform' }
         publicKey: { type: string, maxLength: 128 }
@@ -862,19 +839,19 @@ components:
       description: Room secret for Direct Mode. It survives a server restart and is replaced when the host removes a
         member.
       type: object
-      required: [ version, key ]
+      required: [version, key]
       properties:
         version: { type: integer, description: Starts at 1 and increases with each rotation. }
         key: { type: string, description: 32 random bytes in standard Base64. }
     RoomGuideCompany:
       type: object
-      required: [ id, name ]
+      required: [id, name]
       properties:
         id: { type: string }
         name: { type: string }
     MuteAllEvent:
       type: object
-      required: [ id, memberId, displayName ]
+      required: [id, memberId, displayName]
       properties:
         id: { type: string }
         memberId: { type: string }
@@ -882,7 +859,7 @@ components:
     RoomInfo:
       description: The room as one recipient sees it.
       type: object
-      required: [ id, code, planTier, maxMembers, metered, directMode, directKey ]
+      required: [id, code, planTier, maxMembers, metered, directMode, directKey]
       properties:
         id: { type: string }
         code: { type: string }
@@ -891,7 +868,7 @@ components:
         metered:
           {
             type: boolean,
-            description: The recipient spends free minutes. False in a paid or guide room and for a paid member.
+            description: The recipient spends free minutes. False in a paid or guide room and for a paid member.,
           }
         directMode: { type: boolean, description: At most three members are listed and one of them has Direct Mode on. }
         directKey: { $ref: '#/components/schemas/DirectKey' }
@@ -911,7 +888,7 @@ components:
           pttHeld,
           earphones,
           recording,
-          status
+          status,
         ]
       properties:
         id: { type: string, description: Member id. A device that rejoins after its slot expired gets a new one. }
@@ -936,7 +913,7 @@ components:
         photoUrl: { type: string, description: Path of the face photo. Only the room's guide can fetch it. }
     JoinPayload:
       type: object
-      required: [ code, deviceId, deviceToken, displayName, joinSequence ]
+      required: [code, deviceId, deviceToken, displayName, joinSequence]
       properties:
         code: { type: string }
         deviceId: { type: string }
@@ -955,13 +932,13 @@ components:
             if none.
     MutePayload:
       type: object
-      required: [ state ]
+      required: [state]
       properties:
         state: { $ref: '#/components/schemas/MuteState' }
         earphones: { type: boolean, description: Unchanged when absent. }
     PttPayload:
       type: object
-      required: [ held ]
+      required: [held]
       properties:
         held: { type: boolean }
     MuteAllPayload:
@@ -971,11 +948,11 @@ components:
           {
             type: string,
             maxLength: 64,
-            description: Identifies one All across transports. The server generates it when absent.
+            description: Identifies one All across transports. The server generates it when absent.,
           }
     LocBatchPayload:
       type: object
-      required: [ points ]
+      required: [points]
       properties:
         code: { type: string, description: Room in which the points were taken when it is not the socket's room. }
         points:
@@ -985,19 +962,19 @@ components:
           items: { $ref: '#/components/schemas/Position' }
     RecPayload:
       type: object
-      required: [ type ]
+      required: [type]
       properties:
         type: { $ref: '#/components/schemas/RecordingEventType' }
     RemoveMemberPayload:
       type: object
-      required: [ memberId ]
+      required: [memberId]
       properties:
         memberId: { type: string }
     LeavePayload:
       type: object
     JoinAcceptedPayload:
       type: object
-      required: [ memberId, members, room, positions, serverTimeMs ]
+      required: [memberId, members, room, positions, serverTimeMs]
       properties:
         memberId: { type: string }
         members:
@@ -1013,7 +990,7 @@ components:
         lastMuteAll: { $ref: '#/components/schemas/MuteAllEvent' }
     RequestRejectedPayload:
       type: object
-      required: [ reason, message ]
+      required: [reason, message]
       properties:
         reason: { $ref: '#/components/schemas/RejectionReason' }
         message: { type: string, description: Diagnostic text for logs; never shown to users. }
@@ -1021,14 +998,14 @@ components:
         maxMembers: { type: integer, description: Set with `room_full`. }
     MemberRemovedPayload:
       type: object
-      required: [ memberId, participantId, reason ]
+      required: [memberId, participantId, reason]
       properties:
         memberId: { type: string }
         participantId: { type: string }
         reason: { $ref: '#/components/schemas/MemberRemovalReason' }
     MemberLocPayload:
       type: object
-      required: [ memberId, lat, lng, accuracyM, at ]
+      required: [memberId, lat, lng, accuracyM, at]
       properties:
         memberId: { type: string }
         lat: { type: number, format: double }
@@ -1037,7 +1014,7 @@ components:
         at: { type: string, format: date-time }
     LocAckPayload:
       type: object
-      required: [ atMs ]
+      required: [atMs]
       properties:
         atMs:
           description: The `at` of each point that may leave the outbox, as Unix time in milliseconds.
@@ -1045,19 +1022,19 @@ components:
           items: { type: integer, format: int64 }
     MemberRecPayload:
       type: object
-      required: [ memberId, type ]
+      required: [memberId, type]
       properties:
         memberId: { type: string }
         type: { $ref: '#/components/schemas/RecordingEventType' }
     SignInLockout:
       type: object
-      required: [ remainingAttempts, retryAfterS ]
+      required: [remainingAttempts, retryAfterS]
       properties:
         remainingAttempts: { type: integer, description: Failures left until the lockout; 0 during it. }
         retryAfterS: { type: integer, description: Seconds until the lockout ends; 0 outside it. }
     GuideSignIn:
       type: object
-      required: [ signInToken ]
+      required: [signInToken]
       properties:
         signInToken:
           type: string
@@ -1066,7 +1043,7 @@ components:
           description: As typed. Case, width, spaces and hyphens are ignored.
     GuideAccount:
       type: object
-      required: [ id, email, companyId, companyName, maxMembers ]
+      required: [id, email, companyId, companyName, maxMembers]
       properties:
         id: { type: string, format: uuid }
         email: { type: string }
@@ -1075,43 +1052,43 @@ components:
         maxMembers: { type: integer, description: "Size of the guide's rooms, the guide included." }
     GuideSession:
       type: object
-      required: [ sessionToken, account ]
+      required: [sessionToken, account]
       properties:
         sessionToken: { type: string, description: A JWT that is valid for 30 days. }
         account: { $ref: '#/components/schemas/GuideAccount' }
     Venue:
       type: object
-      required: [ id, resortId, name ]
+      required: [id, resortId, name]
       properties:
         id: { type: string, format: uuid }
         resortId: { type: string }
         name: { type: string }
     VenueList:
       type: object
-      required: [ venues ]
+      required: [venues]
       properties:
         venues:
           type: array
           items: { $ref: '#/components/schemas/Venue' }
     McSignIn:
       type: object
-      required: [ passcode ]
+      required: [passcode]
       properties:
         passcode: { type: string, minLength: 1, maxLength: 256 }
     McSession:
       type: object
-      required: [ sessionToken, venue ]
+      required: [sessionToken, venue]
       properties:
         sessionToken: { type: string, description: A JWT that is valid for 12 hours. }
         venue: { $ref: '#/components/schemas/Venue' }
     BroadcastText:
       type: object
-      required: [ text ]
+      required: [text]
       properties:
         text: { type: string, description: 1 to 500 grapheme clusters on one line. }
     Broadcast:
       type: object
-      required: [ id, venueId, venueName, text, live, startedAt, endsAt ]
+      required: [id, venueId, venueName, text, live, startedAt, endsAt]
       properties:
         id: { type: string, format: uuid }
         venueId: { type: string, format: uuid }
@@ -1122,7 +1099,7 @@ components:
         endsAt: { type: string, format: date-time }
     LiveBroadcasts:
       type: object
-      required: [ broadcasts, serverTime ]
+      required: [broadcasts, serverTime]
       properties:
         broadcasts:
           type: array
@@ -1134,7 +1111,7 @@ components:
           description: Orders two lists, and lets a client with a wrong clock expire a broadcast on time.
     ResortEvent:
       type: object
-      required: [ type, payload ]
+      required: [type, payload]
       properties:
-        type: { type: string, enum: [ broadcasts ] }
+        type: { type: string, enum: [broadcasts] }
         payload: { $ref: '#/components/schemas/LiveBroadcasts' }
