@@ -24,7 +24,7 @@ CREATE UNIQUE INDEX guides_active_email ON guides (company_id, email) WHERE revo
 
 CREATE TABLE guide_sessions (
     id uuid PRIMARY KEY,
-    guide_id uuid NOT NULL REFERENCES guides,
+    guide_id uuid NOT NULL REFERENCES guides ON DELETE CASCADE,
     device_id uuid NOT NULL,
     created_at timestamptz NOT NULL
 );
@@ -52,13 +52,13 @@ CREATE TABLE venues (
 
 CREATE TABLE mc_sessions (
     id uuid PRIMARY KEY,
-    venue_id uuid NOT NULL REFERENCES venues,
+    venue_id uuid NOT NULL REFERENCES venues ON DELETE CASCADE,
     created_at timestamptz NOT NULL
 );
 
 CREATE TABLE broadcasts (
     id uuid PRIMARY KEY,
-    venue_id uuid NOT NULL UNIQUE REFERENCES venues,
+    venue_id uuid NOT NULL UNIQUE REFERENCES venues ON DELETE CASCADE,
     text text NOT NULL,
     started_at timestamptz NOT NULL,
     ends_at timestamptz NOT NULL

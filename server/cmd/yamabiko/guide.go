@@ -21,6 +21,12 @@ func newGuideCommands() []*cobra.Command {
 			RunE:  runWithApp(listCompanies),
 		},
 		{
+			Use:   "delete-company COMPANY_ID",
+			Short: "Delete a company whose guides are all revoked",
+			Args:  cobra.ExactArgs(1),
+			RunE:  runWithID(deleteCompany),
+		},
+		{
 			Use:   "issue-guide COMPANY_ID EMAIL",
 			Short: "Add a guide, mail a sign-in code and print the guide's ID; run it again to replace the code",
 			Args:  cobra.ExactArgs(2),
@@ -69,6 +75,14 @@ func listCompanies(cmd *cobra.Command, a *app.App, _ []string) error {
 		rows = append(rows, []string{company.ID.String(), strconv.Itoa(company.MaxMembers), company.Name})
 	}
 	return printTable(cmd, rows...)
+}
+
+func deleteCompany(cmd *cobra.Command, a *app.App, companyID uuid.UUID, _ []string) error {
+	if err := a.Staff.Accounts.DeleteCompany(cmd.Context(), companyID); err != nil {
+		return err
+	}
+	cmd.Printf("Deleted company %s\n", companyID)
+	return nil
 }
 
 func issueGuide(cmd *cobra.Command, a *app.App, companyID uuid.UUID, args []string) error {

@@ -43,6 +43,9 @@ func TestOperatorIssuesListsAndRevokesAGuide(t *testing.T) {
 
 	runStaffCommand(t, "", "revoke-guide", guideID)
 	assert.Contains(t, runStaffCommand(t, "", "list-guides", companyID), "revoked")
+
+	runStaffCommand(t, "", "delete-company", companyID)
+	assert.NotContains(t, runStaffCommand(t, "", "list-companies"), companyID)
 }
 
 func TestOperatorCreatesAVenueAndSetsItsPasscode(t *testing.T) {
@@ -52,4 +55,13 @@ func TestOperatorCreatesAVenueAndSetsItsPasscode(t *testing.T) {
 	runStaffCommand(t, "long passcode\n", "set-passcode", venueID)
 
 	assert.Regexp(t, venueID+` +kiroro +true +Center Stage`, runStaffCommand(t, "", "list-venues"))
+}
+
+func TestOperatorDeletesAVenue(t *testing.T) {
+	setUpStaffEnvironment(t)
+	venueID := runStaffCommand(t, "", "create-venue", "kiroro", "Center Stage")
+
+	runStaffCommand(t, "", "delete-venue", venueID)
+
+	assert.NotContains(t, runStaffCommand(t, "", "list-venues"), venueID)
 }

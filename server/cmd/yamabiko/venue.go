@@ -28,6 +28,12 @@ func newVenueCommands() []*cobra.Command {
 			RunE:  runWithApp(listVenues),
 		},
 		{
+			Use:   "delete-venue VENUE_ID",
+			Short: "Delete a venue, end its broadcast and sign out its MCs",
+			Args:  cobra.ExactArgs(1),
+			RunE:  runWithID(deleteVenue),
+		},
+		{
 			Use:   "set-passcode VENUE_ID",
 			Short: "Read the venue's new passcode from standard input, and sign out its MCs",
 			Args:  cobra.ExactArgs(1),
@@ -55,6 +61,14 @@ func listVenues(cmd *cobra.Command, a *app.App, _ []string) error {
 		rows = append(rows, []string{venue.ID.String(), venue.ResortID, hasPasscode, venue.Name})
 	}
 	return printTable(cmd, rows...)
+}
+
+func deleteVenue(cmd *cobra.Command, a *app.App, venueID uuid.UUID, _ []string) error {
+	if err := a.Staff.Venues.DeleteVenue(cmd.Context(), venueID); err != nil {
+		return err
+	}
+	cmd.Printf("Deleted venue %s\n", venueID)
+	return nil
 }
 
 // setPasscode takes no passcode argument, which the shell history and the process list would expose.

@@ -71,6 +71,7 @@ func (a *App) wireGuideMode(guard *lockout.Guard) {
 		DB: a.DB, Clock: a.Clock, Jobs: a.Jobs, Hub: hub, Photos: photos, Mail: a.Options.Staff.Mail,
 	}
 	guide.InvitationTask.Handle(a.Jobs, a.Staff.Accounts.SendInvitation)
+	a.Jobs.Schedule("guide:purge-revoked", time.Hour, a.Staff.Accounts.DeleteRevokedGuides)
 }
 
 func (a *App) wireBroadcast(guard *lockout.Guard) {

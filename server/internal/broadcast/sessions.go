@@ -8,6 +8,8 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"yamabiko/server/internal/api/broadcastapi"
 	"yamabiko/server/internal/apierror"
@@ -84,8 +86,8 @@ func (s *Service) CreateMcSession(
 		return nil, err
 	}
 	session := mcSession{ID: uuid.New(), VenueID: venue.ID}
-	if err := s.DB.WithContext(ctx).Omit("Venue").Create(&session).Error; err != nil {
-		return nil, fmt.Errorf("store MC session: %w", err)
+	if err := s.storeSession(ctx, session, venue.PasscodeHash); err != nil {
+		return nil, err
 	}
 	sessionToken, err := s.Signer.SignToken(tokenAudience, session.ID, SessionLifetime)
 	return broadcastapi.CreateMcSession201JSONResponse{SessionToken: sessionToken, Venue: describeVenue(venue)}, err
@@ -100,6 +102,22 @@ func (s *Service) DeleteMcSession(
 		return nil, err
 	}
 	return broadcastapi.DeleteMcSession204Response{}, s.DB.WithContext(ctx).Delete(&mcSession{ID: session.ID}).Error
+}
+
+// storeSession fails unless verifiedHash is still the venue's. The row lock orders it with SetPasscode, so a sign-in
+// that overlaps a passcode change leaves no session.
+func (s *Service) storeSession(ctx context.Context, session mcSession, verifiedHash []byte) error {
+	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		query := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthShare}).
+			Where("id = ? AND passcode_hash = ?", session.VenueID, verifiedHash)
+		if err := database.TakeRow(query, &Venue{}, errInvalidPasscode); err != nil {
+			return err
+		}
+		if err := tx.Omit("Venue").Create(&session).Error; err != nil {
+			return fmt.Errorf("store MC session: %w", err)
+		}
+		return nil
+	})
 }
 
 func (s *Service) authenticate(ctx context.Context, bearerToken string) (context.Context, error) {

@@ -11,6 +11,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"yamabiko/server/internal/api"
 	"yamabiko/server/internal/app"
@@ -130,6 +131,49 @@ func TestSessionEnds(t *testing.T) {
 			v.sendChange(http.MethodPost, sessionToken, "Hello").RequireError(http.StatusUnauthorized, "invalid_session")
 		})
 	}
+}
+
+func TestSignInThatOverlapsAPasscodeChangeIsRefused(t *testing.T) {
+	v := startVenue(t)
+	operator := v.StartNode()
+	// The failure count is deleted between the passcode's verification and the session's insert.
+	require.NoError(t, v.DB.Callback().Delete().After("gorm:delete").Register("change_passcode", func(*gorm.DB) {
+		assert.NoError(t, operator.Staff.Venues.SetPasscode(t.Context(), v.ID, "another passcode"))
+	}))
+
+	v.sendSignIn(v.RegisterDevice(), passcode).RequireError(http.StatusUnauthorized, "invalid_passcode")
+}
+
+func TestPurgesDeleteOnlyExpiredRows(t *testing.T) {
+	v := startVenue(t)
+	for range 2 {
+		v.Clock.Advance(25 * time.Hour)
+		v.signIn()
+		v.failSignIns(v.RegisterDevice(), 1)
+	}
+	v.startBroadcast(v.signIn(), "Hello")
+	v.Clock.Advance(broadcast.Duration + time.Second)
+
+	require.NoError(t, v.Jobs.RunScheduledTask(t.Context(), "broadcast:purge"))
+	require.NoError(t, v.Jobs.RunScheduledTask(t.Context(), "lockout:purge"))
+
+	for table, expectedRowCount := range map[string]int64{"mc_sessions": 2, "sign_in_failures": 1, "broadcasts": 0} {
+		var rowCount int64
+		require.NoError(t, v.DB.Table(table).Count(&rowCount).Error)
+		assert.Equal(t, expectedRowCount, rowCount, table)
+	}
+}
+
+func TestDeletingAVenueEndsItsSessionsAndItsBroadcast(t *testing.T) {
+	v := startVenue(t)
+	sessionToken := v.signIn()
+	v.startBroadcast(sessionToken, "Hello")
+
+	require.NoError(t, v.Staff.Venues.DeleteVenue(t.Context(), v.ID))
+
+	v.sendChange(http.MethodPost, sessionToken, "Hello").RequireError(http.StatusUnauthorized, "invalid_session")
+	v.Clock.Advance(broadcast.HeartbeatInterval)
+	assert.Empty(t, v.pollBroadcasts())
 }
 
 func TestVenueWithoutAPasscodeIsUnlistedAndAdmitsNobody(t *testing.T) {

@@ -68,6 +68,15 @@ func (v *Venues) ListVenues(ctx context.Context) (venues []Venue, err error) {
 	return venues, err
 }
 
+// DeleteVenue deletes the venue with its sessions and its broadcast, which listeners lose at their next heartbeat.
+func (v *Venues) DeleteVenue(ctx context.Context, venueID uuid.UUID) error {
+	result := v.DB.WithContext(ctx).Where("id = ?", venueID).Delete(&Venue{})
+	if result.Error == nil && result.RowsAffected == 0 {
+		return errVenueNotFound
+	}
+	return result.Error
+}
+
 // SetPasscode replaces the venue's passcode and signs out its MCs.
 func (v *Venues) SetPasscode(ctx context.Context, venueID uuid.UUID, passcode string) error {
 	normalized := normalizePasscode(passcode)

@@ -24,6 +24,8 @@ const DefaultMaxMembers = 12
 const (
 	maxCompanyNameLength = 40
 	minRoomSize          = 2
+
+	revokedGuideRetention = 30 * 24 * time.Hour
 )
 
 // Company employs guides.
@@ -81,6 +83,23 @@ func (a *Accounts) ListCompanies(ctx context.Context) (companies []Company, err 
 	return companies, err
 }
 
+// DeleteCompany deletes a company and its guides, all of whom must be revoked.
+func (a *Accounts) DeleteCompany(ctx context.Context, companyID uuid.UUID) error {
+	return a.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := tx.Where("company_id = ? AND revoked_at IS NOT NULL", companyID).Delete(&Guide{}).Error; err != nil {
+			return fmt.Errorf("delete revoked guides: %w", err)
+		}
+		result := tx.Where("id = ?", companyID).Delete(&Company{})
+		if errors.Is(result.Error, gorm.ErrForeignKeyViolated) {
+			return fmt.Errorf("company %s has guides who are not revoked", companyID)
+		}
+		if result.Error == nil && result.RowsAffected == 0 {
+			return fmt.Errorf("no company has ID %s", companyID)
+		}
+		return result.Error
+	})
+}
+
 // IssueGuide creates the company's guide with the address, unless an active one exists, and queues the mail
 // with a new sign-in token.
 func (a *Accounts) IssueGuide(ctx context.Context, companyID uuid.UUID, email string) (Guide, error) {
@@ -128,6 +147,11 @@ func (a *Accounts) RevokeGuide(ctx context.Context, guideID uuid.UUID) error {
 		return err
 	}
 	return a.Photos.withdrawPhotos(ctx, "guide_id = ?", guideID)
+}
+
+// DeleteRevokedGuides deletes the guides who were revoked at least revokedGuideRetention ago.
+func (a *Accounts) DeleteRevokedGuides(ctx context.Context) error {
+	return a.DB.WithContext(ctx).Where("revoked_at <= ?", a.Clock.Now().Add(-revokedGuideRetention)).Delete(&Guide{}).Error
 }
 
 func selectActiveGuides(ctx context.Context, db *gorm.DB) *gorm.DB {

@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
@@ -65,8 +66,30 @@ func TestInvitationFailsForRetryAndKeepsTheOldTokenWhileMailIsDown(t *testing.T)
 	issued, invitation := d.inviteGuide(d.createCompany("Test Tours").ID, guideEmail)
 	d.mail.IsDown.Store(true)
 
-	require.ErrorContains(t, d.Staff.Accounts.SendInvitation(t.Context(), issued.ID), "mail sink is down")
+	require.ErrorContains(t, d.Staff.Accounts.SendInvitation(t.Context(), issued.ID), "SMTP status 451")
 
+	assert.Equal(t, http.StatusCreated, d.sendSignIn(d.RegisterDevice(), invitation.SignInToken).Status)
+}
+
+func TestInvitationErrorOmitsTheGuidesAddress(t *testing.T) {
+	d := startDeployment(t)
+	issued, _ := d.inviteGuide(d.createCompany("Test Tours").ID, guideEmail)
+	d.mail.IsDown.Store(true)
+
+	err := d.Staff.Accounts.SendInvitation(t.Context(), issued.ID)
+
+	require.Error(t, err)
+	assert.NotContains(t, err.Error(), guideEmail)
+}
+
+func TestDeliveredTokenSignsInWhenTheMailServerClosesBeforeQuit(t *testing.T) {
+	d := startDeployment(t)
+	issued, _ := d.inviteGuide(d.createCompany("Test Tours").ID, guideEmail)
+	d.mail.ClosesBeforeQuit.Store(true)
+
+	require.NoError(t, d.Staff.Accounts.SendInvitation(t.Context(), issued.ID))
+
+	invitation := <-d.invitations
 	assert.Equal(t, http.StatusCreated, d.sendSignIn(d.RegisterDevice(), invitation.SignInToken).Status)
 }
 
@@ -146,4 +169,52 @@ func TestRevocationOnAnotherNodeEndsTheGuidesAccessAtOnce(t *testing.T) {
 	assert.Equal(t, websocket.CloseServiceRestart, r.guideSocket.WaitForClose())
 	r.SendJoin(r.code, r.guide.device).RequireRejection(api.RejectionReasonRemovedFromRoom)
 	assert.Zero(t, r.countObjects())
+}
+
+func TestPurgeDeletesOnlyExpiredSessions(t *testing.T) {
+	d := startDeployment(t)
+	company := d.createCompany("Test Tours")
+	d.signInNewGuide(company.ID)
+	d.Clock.Advance(guide.SessionLifetime + time.Second)
+	sessionToken := d.signInNewGuide(company.ID).SessionToken
+
+	require.NoError(t, d.Jobs.RunScheduledTask(t.Context(), "guide:purge-sessions"))
+
+	var sessionCount int64
+	require.NoError(t, d.DB.Table("guide_sessions").Count(&sessionCount).Error)
+	assert.EqualValues(t, 1, sessionCount)
+	assert.Equal(t, http.StatusOK, d.getAccount(sessionToken).Status)
+}
+
+func TestGuideIsDeletedThirtyDaysAfterRevocation(t *testing.T) {
+	d := startDeployment(t)
+	accounts, ctx := d.Staff.Accounts, t.Context()
+	company := d.createCompany("Test Tours")
+	d.inviteGuide(company.ID, guideEmail)
+	require.NoError(t, accounts.RevokeGuide(ctx, d.signInNewGuide(company.ID).Account.ID))
+	countGuidesAfter := func(delay time.Duration) int {
+		d.Clock.Advance(delay)
+		require.NoError(t, d.Jobs.RunScheduledTask(ctx, "guide:purge-revoked"))
+		guides, err := accounts.ListGuides(ctx, company.ID)
+		require.NoError(t, err)
+		return len(guides)
+	}
+
+	assert.Equal(t, 2, countGuidesAfter(29*24*time.Hour))
+	assert.Equal(t, 1, countGuidesAfter(25*time.Hour))
+}
+
+func TestCompanyCanBeDeletedOnlyOnceItsGuidesAreRevoked(t *testing.T) {
+	d := startDeployment(t)
+	accounts, ctx := d.Staff.Accounts, t.Context()
+	company := d.createCompany("Test Tours")
+	guideID := d.signInNewGuide(company.ID).Account.ID
+	require.ErrorContains(t, accounts.DeleteCompany(ctx, company.ID), "not revoked")
+	require.NoError(t, accounts.RevokeGuide(ctx, guideID))
+
+	require.NoError(t, accounts.DeleteCompany(ctx, company.ID))
+
+	companies, err := accounts.ListCompanies(ctx)
+	require.NoError(t, err)
+	assert.Empty(t, companies)
 }

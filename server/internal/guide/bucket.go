@@ -6,11 +6,13 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"strings"
 	"time"
 
 	"github.com/aws/aws-sdk-go-v2/aws"
 	"github.com/aws/aws-sdk-go-v2/credentials"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
+	"github.com/aws/smithy-go"
 )
 
 // storageTimeout bounds one operation, retries included, well inside a request's own timeout.
@@ -33,6 +35,9 @@ type StorageSettings struct {
 func (s StorageSettings) Validate() error {
 	if s.Bucket != "" && (s.AccessKeyID == "" || s.SecretAccessKey == "") {
 		return errors.New("S3_BUCKET requires S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY")
+	}
+	if s.Endpoint != "" && !strings.HasPrefix(s.Endpoint, "https://") && !strings.HasPrefix(s.Endpoint, "http://") {
+		return fmt.Errorf("S3_ENDPOINT must be an http or https URL, got %q", s.Endpoint)
 	}
 	return nil
 }
@@ -86,10 +91,13 @@ func (b *Bucket) getObject(ctx context.Context, key string) (jpeg []byte, err er
 	return jpeg, err
 }
 
-// deleteObject succeeds for a key that does not exist.
+// deleteObject succeeds for a key that does not exist, which some S3-compatible services report as an error.
 func (b *Bucket) deleteObject(ctx context.Context, key string) error {
 	return b.runOperation(ctx, key, func(ctx context.Context) error {
 		_, err := b.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: &b.name, Key: &key})
+		if isMissingKey(err) {
+			return nil
+		}
 		return err
 	})
 }
@@ -104,4 +112,10 @@ func (b *Bucket) runOperation(ctx context.Context, key string, operation func(co
 		return fmt.Errorf("object %s: %w", key, err)
 	}
 	return nil
+}
+
+// isMissingKey compares the error code, because the SDK returns types.NoSuchKey for GetObject but not for DeleteObject.
+func isMissingKey(err error) bool {
+	apiError, ok := errors.AsType[smithy.APIError](err)
+	return ok && apiError.ErrorCode() == "NoSuchKey"
 }

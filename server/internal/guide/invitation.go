@@ -112,5 +112,14 @@ func (a *Accounts) sendMail(ctx context.Context, recipient, body string) error {
 	if err != nil {
 		return err
 	}
-	return client.DialAndSendWithContext(ctx, message)
+	err = client.DialAndSendWithContext(ctx, message)
+	if message.IsDelivered() {
+		// err is from RSET or QUIT. A retry would leave the guide with a mail whose token was never stored.
+		return nil
+	}
+	if refusal, ok := errors.AsType[*mail.SendError](err); ok {
+		// The text of a SendError holds the recipient's address, which must not be logged.
+		return fmt.Errorf("%s: SMTP status %d", refusal.Reason, refusal.ErrorCode())
+	}
+	return err
 }

@@ -3,14 +3,12 @@ package guide
 import (
 	"bytes"
 	"context"
-	"errors"
 	"fmt"
 	"io"
 	"log/slog"
 	"net/http"
 	"time"
 
-	"github.com/aws/aws-sdk-go-v2/service/s3/types"
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
@@ -125,7 +123,7 @@ func (p *Photos) GetFacePhoto(
 		return nil, err
 	}
 	jpeg, err := p.Bucket.getObject(ctx, photo.getObjectKey())
-	if _, isMissing := errors.AsType[*types.NoSuchKey](err); isMissing {
+	if isMissingKey(err) {
 		return nil, errPhotoNotFound
 	}
 	if err != nil {

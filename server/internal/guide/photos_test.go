@@ -213,3 +213,13 @@ func TestUploadIsRefusedWithoutABucket(t *testing.T) {
 
 	r.SendRequest(r.buildUpload(encodeJPEG(t, 8, 8))).RequireError(http.StatusServiceUnavailable, "photo_storage_unavailable")
 }
+
+func TestADeviceUploads20TimesAnHour(t *testing.T) {
+	r := startTour(t)
+	upload := r.buildUpload([]byte("not an image"))
+	for range 20 {
+		r.SendRequest(upload).RequireError(http.StatusBadRequest, "invalid_photo")
+	}
+
+	r.SendRequest(upload).RequireError(http.StatusTooManyRequests, "rate_limited")
+}

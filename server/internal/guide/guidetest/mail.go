@@ -29,6 +29,8 @@ type MailSink struct {
 	Settings guide.MailSettings
 	// IsDown makes the server refuse every mail with a temporary failure.
 	IsDown atomic.Bool
+	// ClosesBeforeQuit makes the server close the connection once it has accepted a mail.
+	ClosesBeforeQuit atomic.Bool
 
 	receive  func(Invitation)
 	listener net.Listener
@@ -46,8 +48,8 @@ func StartMailSink(receive func(Invitation)) (*MailSink, error) {
 		TLS:  "none",
 		From: "Yamabiko <guides@yamabiko.test>",
 	}}
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return &mailSession{sink: sink}, nil
+	server := smtp.NewServer(smtp.BackendFunc(func(conn *smtp.Conn) (smtp.Session, error) {
+		return &mailSession{sink: sink, conn: conn.Conn()}, nil
 	}))
 	go func() {
 		if err := server.Serve(listener); !errors.Is(err, net.ErrClosed) {
@@ -65,17 +67,18 @@ func (s *MailSink) Close() {
 // mailSession implements smtp.Session.
 type mailSession struct {
 	sink      *MailSink
+	conn      net.Conn
 	recipient string
 }
 
 func (s *mailSession) Mail(string, *smtp.MailOptions) error {
-	if s.sink.IsDown.Load() {
-		return &smtp.SMTPError{Code: 451, Message: "mail sink is down"}
-	}
 	return nil
 }
 
 func (s *mailSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if s.sink.IsDown.Load() {
+		return &smtp.SMTPError{Code: 451, Message: "mail sink is down"}
+	}
 	s.recipient = recipient
 	return nil
 }
@@ -93,6 +96,11 @@ func (s *mailSession) Data(reader io.Reader) error {
 	return nil
 }
 
-func (s *mailSession) Reset() {}
+// Reset runs after the reply to DATA.
+func (s *mailSession) Reset() {
+	if s.recipient != "" && s.sink.ClosesBeforeQuit.Load() {
+		s.conn.Close()
+	}
+}
 
 func (s *mailSession) Logout() error { return nil }
