@@ -14,8 +14,9 @@ const MAX_ATTEMPT_COUNT = 3;
 /**
  * Speaks `text`, in its own language, once nobody is talking, and meters the time that it takes.
  * Resolves when it has been spoken or dropped: announcements are off, no minutes are left, or it waited too long.
+ * A function is called when its turn comes, and returns the current text, or null to drop the announcement.
  */
-export type AnnounceText = (text: string) => Promise<void>;
+export type AnnounceText = (text: string | (() => string | null)) => Promise<void>;
 
 export function createAnnouncer(
   { services, speaker, call, plans }: RuntimeWith<'call' | 'plans'>,
@@ -84,17 +85,19 @@ export function createAnnouncer(
     return !isInterrupted;
   }
 
-  async function speakBefore(deadlineMs: number, text: string): Promise<void> {
+  async function speakBefore(deadlineMs: number, getText: () => string | null): Promise<void> {
     for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT && isAllowed(); attemptCount += 1) {
       await waitForSilence();
-      if (!isAllowed() || services.clock.getMonotonicTimeMs() > deadlineMs) return;
+      const text = getText();
+      if (text === null || !isAllowed() || services.clock.getMonotonicTimeMs() > deadlineMs) return;
       if (await speakMetered(splitByLanguage(text))) return;
     }
   }
 
   return (text) => {
     const deadlineMs = services.clock.getMonotonicTimeMs() + MAX_DELAY_MS;
-    return enqueueTask(() => speakBefore(deadlineMs, text)).catch((error: unknown) =>
+    const getText = typeof text === 'string' ? () => text : text;
+    return enqueueTask(() => speakBefore(deadlineMs, getText)).catch((error: unknown) =>
       services.logError('speaking an announcement', error),
     );
   };

@@ -75,6 +75,20 @@ it('speaks a broadcast once, through an edit and a relaunch', async () => {
   ]);
 });
 
+it.each([
+  ['stopped', null, []],
+  ['edited', 'Corrected', ['Announcement from Main Stage. Corrected']],
+])('follows a broadcast that is %s while it waits to be spoken', async (_change, nextText, expectedTexts) => {
+  const { clock, services, notifier, runtime } = await startPhone({ areAnnouncementsOn: true });
+  void runtime.resorts.announceText('Earlier');
+  notifier.fireNotification(RESORT_ID, buildAlert('Mistaken'));
+
+  notifier.fireNotification(RESORT_ID, buildAlert(nextText, 1000));
+  await clock.advanceTime(10_000);
+
+  expect(services.speech.utterances.map(({ text }) => text)).toEqual(['Earlier', ...expectedTexts]);
+});
+
 it('speaks nothing with announcements off', async () => {
   const { clock, services, notifier } = await startPhone();
 

@@ -21,11 +21,17 @@ export async function createBroadcastFeed(runtime: RuntimeWith<'call' | 'resorts
   let watchedResortId: ResortId | null = null;
   let stopWatching: Unsubscribe | undefined;
 
-  function announceBroadcast({ id, venueName, text }: Broadcast): void {
+  /** Returns null once the broadcast has ended, which can happen while its announcement waits for silence. */
+  function getSpokenText(broadcastId: string): string | null {
+    const live = feed.getState().broadcasts?.find(({ id }) => id === broadcastId);
+    return live ? `${i18n.t('staff:broadcast.spokenIntro', { venue: live.venueName })} ${live.text}` : null;
+  }
+
+  function announceBroadcast({ id }: Broadcast): void {
     const { ids } = announced.getState();
     if (!resorts.preferences.getState().areAnnouncementsOn || ids.includes(id)) return;
     announced.setState({ ids: [...ids, id].slice(-MAX_ANNOUNCED_ID_COUNT) });
-    void resorts.announceText(`${i18n.t('staff:broadcast.spokenIntro', { venue: venueName })} ${text}`);
+    void resorts.announceText(() => getSpokenText(id));
   }
 
   function updateWatch(): void {

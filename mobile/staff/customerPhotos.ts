@@ -26,7 +26,7 @@ export function createCustomerPhotos({ services, call }: RuntimeWith<'call'>, gu
   const photos: CustomerPhotos = createStore(() => ({}));
   // The shared clients read every response as text.
   const binaryClient = createClient<paths>({ baseUrl: services.network.apiUrl, fetch: services.network.fetch });
-  /** Downloading, waiting for a retry, or gone from the server. */
+  /** Downloading, or waiting for a retry. */
   const requestedUrls = new Set<string>();
 
   function listSharedUrls(): string[] {
@@ -57,8 +57,9 @@ export function createCustomerPhotos({ services, call }: RuntimeWith<'call'>, gu
       photos.setState({ [photoUrl]: encodeJpegUri(jpeg) });
       allowDownload();
     } catch (error) {
-      if (hasErrorCode(error, 'photo_not_found')) return;
-      if (!hasErrorCode(error, UNREACHABLE_CODE)) services.logError('downloading a face photo', error);
+      // The room can list a photo before its node has saved the link that the download is checked against.
+      const isTransient = hasErrorCode(error, UNREACHABLE_CODE) || hasErrorCode(error, 'photo_not_found');
+      if (!isTransient) services.logError('downloading a face photo', error);
       call.scheduler.setTimeout(allowDownload, RETRY_DELAY_MS);
     }
   }

@@ -35,8 +35,11 @@ it('downloads a shared photo with the guide’s session', async () => {
   expect(staff.customerPhotos.getState()).toEqual({ [PHOTO_URL]: encodeJpegUri(FAKE_JPEG) });
 });
 
-it('retries a download that failed', async () => {
-  const responses = [Response.error(), new Response(FAKE_JPEG)];
+it.each([
+  ['got no response', Response.error()],
+  ['did not find a listed photo', Response.json({ code: 'photo_not_found', message: '' }, { status: 404 })],
+])('retries a download that %s', async (_failure, failedResponse) => {
+  const responses = [failedResponse, new Response(FAKE_JPEG)];
   const { clock, staff } = await startTour(() => responses.shift() as Response);
   expect(staff.customerPhotos.getState()).toEqual({});
 
