@@ -58,7 +58,7 @@ export const location = {
     title: 'Delete my data',
     sheetTitle: 'Delete your data?',
     explanation:
-      'This deletes your routes, last positions, face photos and room history from our server. Your plan and your videos stay. It can’t be undone.',
+      'This deletes your routes, last positions and face photos from our server. Your plan and your videos stay. It can’t be undone.',
     leavesCall: 'You will leave your call.',
     confirm: 'Delete',
     done: 'Your data was deleted',
