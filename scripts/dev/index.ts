@@ -3,12 +3,12 @@ import { networkInterfaces } from 'node:os';
 
 import { buildDevServer, waitUntilHealthy } from '../lib/devServer';
 import { findExecutable, REPOSITORY_ROOT } from '../lib/paths';
+import { readAvailablePorts } from './ports';
 
-const apiPort = process.env.PORT ?? '8080';
-const browserPort = process.env.BROWSER_PORT ?? '8081';
-const phonePort = process.env.PHONE_PORT ?? '8082';
-
-function findLanAddress(): string {
+/** Returns the address at which a phone reaches the server. */
+function findServerAddress(): string {
+  const listenHost = process.env.LISTEN_HOST;
+  if (listenHost && listenHost !== '0.0.0.0') return listenHost;
   const addresses = Object.values(networkInterfaces()).flat();
   return addresses.find((address) => address?.family === 'IPv4' && !address.internal)?.address ?? 'localhost';
 }
@@ -25,7 +25,7 @@ function startChild(command: string, args: string[], env: Record<string, string>
   return child;
 }
 
-function startBundler(...args: string[]): void {
+function startBundler(apiPort: string, args: string[]): void {
   startChild(process.execPath, [require.resolve('expo/bin/cli'), 'start', ...args], {
     EXPO_PUBLIC_API_PORT: apiPort,
     EXPO_OFFLINE: '1',
@@ -36,24 +36,26 @@ function startBundler(...args: string[]): void {
 }
 
 async function main(): Promise<void> {
-  if (!findExecutable('go')) {
-    console.error('Go was not found: install Go 1.26 and add its bin directory to PATH.');
-    process.exit(1);
-  }
+  if (!findExecutable('go')) throw new Error('Go was not found: install Go 1.26 and add its bin directory to PATH.');
+  const { PORT: apiPort, BROWSER_PORT: browserPort, PHONE_PORT: phonePort } = await readAvailablePorts(process.env);
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(0));
 
-  const lanAddress = findLanAddress();
-  const server = startChild(buildDevServer(), [], { PORT: apiPort, PUBLIC_URL: `http://${lanAddress}:${apiPort}` });
-  if (!(await waitUntilHealthy(server, `http://127.0.0.1:${apiPort}`))) return;
+  console.log('Compiling the server…');
+  const serverAddress = findServerAddress();
+  const server = startChild(buildDevServer(), [], { PORT: apiPort, PUBLIC_URL: `http://${serverAddress}:${apiPort}` });
+  if (!(await waitUntilHealthy(server, `http://${process.env.LISTEN_HOST || '127.0.0.1'}:${apiPort}`))) return;
 
-  startBundler('dev/browser', '--web', '--port', browserPort);
-  startBundler('dev/phone', '--dev-client', '--port', phonePort);
+  startBundler(apiPort, ['dev/browser', '--web', '--port', browserPort]);
+  startBundler(apiPort, ['dev/phone', '--dev-client', '--port', phonePort]);
   console.log(`
 Yamabiko is starting.
   Browser  http://localhost:${browserPort} (each tab is a phone of its own)
-  Phone    enter http://${lanAddress}:${phonePort} in a development build (docs/phones.md)
-  Server   http://${lanAddress}:${apiPort}
+  Phone    enter http://${serverAddress}:${phonePort} in a development build (docs/phones.md)
+  Server   http://${serverAddress}:${apiPort}
 `);
 }
 
-void main();
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});
