@@ -35,6 +35,16 @@ registerProcessor('block-exchange', class extends AudioWorkletProcessor {
   }
 });`;
 
+/** Resolves to undefined when the computer has no microphone or refuses it, so that the call runs with silent capture. */
+async function openComputerMicrophone(): Promise<MediaStream | undefined> {
+  try {
+    return await navigator.mediaDevices.getUserMedia({ audio: true });
+  } catch (error) {
+    console.warn('getUserMedia failed, so capture is silent. Select "Test voice as microphone" in the panel.', error);
+    return undefined;
+  }
+}
+
 /** `FakeAudioDevice` paced by Web Audio, and connected to the computer's microphone and speakers. */
 export class BrowserAudioDevice extends FakeAudioDevice {
   private source: MicrophoneSource = 'silence';
@@ -65,7 +75,7 @@ export class BrowserAudioDevice extends FakeAudioDevice {
     const unsubscribe = this.subscribeToPlayback((block) => worklet.port.postMessage(block));
 
     const usesComputerMicrophone = options.isCaptureEnabled && this.source === 'computer';
-    const stream = usesComputerMicrophone ? await navigator.mediaDevices.getUserMedia({ audio: true }) : undefined;
+    const stream = usesComputerMicrophone ? await openComputerMicrophone() : undefined;
     if (stream) context.createMediaStreamSource(stream).connect(worklet);
 
     this.closeGraph = () => {

@@ -110,6 +110,7 @@ export async function createBrowserCore(setup: BrowserSetup) {
       onChange: (isChecked) => setFontScale(isChecked ? 2 : 1),
     },
     { kind: 'button', label: 'Show a QR code…', onPress: () => showQrCode(prompt('Text of the QR code') ?? '') },
+    { kind: 'button', label: 'Open a link…', onPress: () => links.receiveUrl(prompt('Invite link') ?? '') },
     { kind: 'output', label: 'Shared', getText: () => services.links.sharedTexts.at(-1) ?? '' },
   ];
 

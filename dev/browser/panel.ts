@@ -17,7 +17,8 @@ export function showPhoneFrame(): void {
       iframe { width: 390px; height: min(844px, 96vh); border: 0; border-radius: 32px; }
       #${PANEL_ID} { width: 280px; max-height: 96vh; overflow-y: auto; display: grid; gap: 8px; }
       h2 { margin: 12px 0 0; font-size: 12px; letter-spacing: 1px; text-transform: uppercase; color: #b4bfce; }
-      label { display: flex; gap: 12px; justify-content: space-between; overflow-wrap: anywhere; }
+      label { display: flex; gap: 12px; justify-content: space-between; white-space: nowrap; }
+      output { white-space: normal; overflow-wrap: anywhere; text-align: right; }
     </style>
     <iframe title="Phone" src="/" allow="microphone; camera; autoplay"></iframe>
     <aside id="${PANEL_ID}"></aside>`;
