@@ -5,9 +5,10 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '@/theme';
@@ -43,6 +44,8 @@ function SheetHandle() {
 /** A modal bottom sheet as tall as its content. Keep text fields out of it. */
 export function Sheet({ visible, onClose, title, children, pinned }: SheetProps) {
   const { t } = useTranslation('common');
+  // Undefined for a sheet that belongs to no screen.
+  const navigation = use(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   // BottomSheetModal never opens again after `dismiss` is called while it is closed.
   const isPresentedRef = useRef(false);
@@ -58,8 +61,11 @@ export function Sheet({ visible, onClose, title, children, pinned }: SheetProps)
     else modalRef.current?.dismiss();
   }, [visible]);
 
+  // Sheets render above the navigator, so this one would cover the next screen.
+  useEffect(() => (visible ? navigation?.addListener('blur', onClose) : undefined), [visible, navigation, onClose]);
+
   useEffect(() => {
-    if (!visible) return;
+    if (!visible || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
