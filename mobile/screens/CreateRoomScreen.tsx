@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { OutOfMinutesBanner } from '@/components/plans/OutOfMinutesBanner';
 import { RoomSizeHint } from '@/components/plans/RoomSizeHint';
 import { describeCallError } from '@/components/room/describeCallError';
 import { RoomInvite, RoomInviteSkeleton } from '@/components/room/RoomInvite';
@@ -21,6 +22,7 @@ function CreatedRoom() {
   const navigation = useNavigation();
   const shareInvite = useShareInvite();
   const room = useCallState((state) => state.room);
+  const isOutOfMinutes = useCallState((state) => state.suspensions.includes('outOfMinutes'));
   const newestGuestName = useCallState((state) => state.members.filter((member) => !member.isSelf).at(-1)?.displayName);
 
   useEffect(() => {
@@ -48,6 +50,7 @@ function CreatedRoom() {
         </>
       }
     >
+      {isOutOfMinutes && <OutOfMinutesBanner />}
       <RoomInvite code={room.code} />
       <View aria-live="polite" style={styles.hints}>
         {newestGuestName ? (

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildInviteLink } from '@/lib/roomCode';
 import type { Settings } from '@/stores/settings';
 
+import { createUsageStorage } from '../../dev/fakes/plans';
 import { TestWorld, type TestPhone } from '../../dev/fakes/testCall';
 import { advanceApp, pressButton, renderRuntime } from '../../dev/jest/renderApp';
 
@@ -66,6 +67,16 @@ describe('Onboarding', () => {
 });
 
 describe('Create room', () => {
+  it('tells a host with no minutes left before they invite anyone', async () => {
+    phone = await world.addPhone({ name: 'Guest', storage: await createUsageStorage(0) });
+    await launchApp();
+
+    await pressAndWait('Create room');
+
+    expect(screen.getByText('Your room')).toBeOnTheScreen();
+    expect(screen.getByText('Out of free minutes')).toBeOnTheScreen();
+  });
+
   it('opens the share sheet with the new room’s link', async () => {
     await launchApp();
 

@@ -12,7 +12,7 @@ function ActiveCallBar({ ownMember }: { ownMember: CallMember }) {
   const { t } = useTranslation('call');
   const navigation = useNavigation();
   const isReconnecting = useCallState((state) => state.connection === 'reconnecting');
-  const { icon, label } = useMemberStatus(ownMember);
+  const { icon, label, isPresent } = useMemberStatus(ownMember);
   const statusLabel = isReconnecting ? t('notice.reconnecting') : label;
 
   return (
@@ -20,7 +20,7 @@ function ActiveCallBar({ ownMember }: { ownMember: CallMember }) {
       aria-label={`${t('returnToCall')}, ${statusLabel}`}
       pressedScale={0.98}
       onPress={() => navigation.navigate('Call')}
-      style={[styles.bar, isReconnecting && styles.reconnecting]}
+      style={[styles.bar, (isReconnecting || !isPresent) && styles.interrupted]}
     >
       <Icon name="chevron-up" size={20} color="onAccent" />
       <Text weight="bold" color="onAccent" maxScale={1.2} numberOfLines={1} style={styles.title}>
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.success,
   },
-  reconnecting: { backgroundColor: colors.warning },
+  interrupted: { backgroundColor: colors.warning },
   title: { flex: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });
