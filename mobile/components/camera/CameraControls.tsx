@@ -64,7 +64,7 @@ export function CameraControls({ camera }: { camera: VideoCamera | null }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, marginHorizontal: -spacing.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs, marginHorizontal: -spacing.md },
   side: { flex: 1, alignItems: 'center', paddingTop: spacing.md },
   hint: {
     alignSelf: 'center',

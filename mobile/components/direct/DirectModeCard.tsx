@@ -2,11 +2,13 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, ListRow, Switch, useToast } from '@/components/ui';
+import { Card, ListRow, Switch, useIsCompactHeight, useToast } from '@/components/ui';
 import { type DirectModeView, useDirectMode } from '@/hooks/useDirectMode';
-import { getToneColorName, spacing } from '@/theme';
+import { getToneColorName, spacing, touchTargets } from '@/theme';
 
 import { summarizeDirectMode } from './summarizeDirectMode';
+
+const MAX_TEXT_SCALE = 1.4;
 
 /** On a small phone the card can be scrolled out of view when a fourth member joins. */
 function useTurnedOffToast({ isActive, unavailableReason }: DirectModeView): void {
@@ -26,6 +28,8 @@ export function DirectModeCard() {
   const { t } = useTranslation('direct');
   const view = useDirectMode();
   const { status, tone, name } = summarizeDirectMode(view);
+  // On a short screen the talk button needs the height of the introductory subtitle.
+  const isSubtitleHidden = useIsCompactHeight() && status === 'off';
   useTurnedOffToast(view);
 
   return (
@@ -35,7 +39,8 @@ export function DirectModeCard() {
           icon="wifi"
           iconColor={getToneColorName(tone)}
           title={t('title')}
-          subtitle={t(`status.${status}`, { name })}
+          subtitle={isSubtitleHidden ? undefined : t(`status.${status}`, { name })}
+          maxScale={MAX_TEXT_SCALE}
           trailing={false}
           divider={false}
           onPress={() => view.setSheetVisible(true)}
@@ -55,5 +60,5 @@ export function DirectModeCard() {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 0 },
   summary: { flex: 1 },
-  row: { paddingVertical: spacing.sm },
+  row: { minHeight: touchTargets.minimum, paddingVertical: spacing.sm },
 });

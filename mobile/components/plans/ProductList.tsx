@@ -2,7 +2,16 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, ErrorState, RadioRow, Section, Skeleton, Text } from '@/components/ui';
+import {
+  Card,
+  ErrorState,
+  RadioRow,
+  Section,
+  Skeleton,
+  Text,
+  useIsCompactHeight,
+  useIsLargeText,
+} from '@/components/ui';
 import type { Product, ProductId } from '@/services/plans';
 import { radii, spacing } from '@/theme';
 
@@ -16,6 +25,8 @@ interface ProductListProps {
 
 export function ProductList({ products, selectedId, onSelect }: ProductListProps) {
   const { t } = useTranslation('plans');
+  const isCompact = useIsCompactHeight();
+  const isPriceBelowTitle = useIsLargeText() && isCompact;
 
   if (products.isError && !products.isFetching) {
     return (
@@ -29,14 +40,16 @@ export function ProductList({ products, selectedId, onSelect }: ProductListProps
         {products.data?.map(({ id, localizedPrice }) => (
           <Card key={id} selected={id === selectedId} style={styles.card}>
             <RadioRow
-              title={t(`tier.${id}`)}
+              title={isPriceBelowTitle ? `${t(`tier.${id}`)}\n${localizedPrice}` : t(`tier.${id}`)}
               subtitle={t(`tierDetail.${id}`)}
               selected={id === selectedId}
               divider={false}
               trailing={
-                <Text variant="bodyLarge" weight="bold" maxScale={1.3}>
-                  {localizedPrice}
-                </Text>
+                !isPriceBelowTitle && (
+                  <Text variant="bodyLarge" weight="bold" maxScale={1.3}>
+                    {localizedPrice}
+                  </Text>
+                )
               }
               style={styles.row}
               onPress={() => onSelect(id)}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { SpringPressable, Text } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
-import { touchTargets } from '@/theme';
+import { spacing, touchTargets } from '@/theme';
 
 export function RoomSizeHint({ maxMembers }: { maxMembers: number }) {
   const { t } = useTranslation('plans');
@@ -21,13 +21,21 @@ export function RoomSizeHint({ maxMembers }: { maxMembers: number }) {
   return (
     <SpringPressable onPress={() => navigation.navigate('Plans')} style={styles.link}>
       <Text color="textSecondary" align="center">
-        {t('roomSize.free')}{' '}
-        <Text weight="semibold" color="primary">
-          {t('seePlans')}
-        </Text>
+        {t('roomSize.free')}
+      </Text>
+      <Text weight="semibold" color="primary">
+        {t('seePlans')}
       </Text>
     </SpringPressable>
   );
 }
 
-const styles = StyleSheet.create({ link: { minHeight: touchTargets.minimum } });
+const styles = StyleSheet.create({
+  link: {
+    minHeight: touchTargets.minimum,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
+});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { applyOpacity, getToneColor, getToneColorName, radii, spacing, type Tone } from '@/theme';
 
 import { Button } from './Button';
-import { useIsCompactHeight } from './contexts';
+import { useIsCompactHeight, useIsLargeText } from './contexts';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -25,18 +25,22 @@ export interface EmptyStateProps {
 /** Fills the free space with an explanation and the next step. */
 export function EmptyState({ icon, title, message, tone = 'primary', action, children }: EmptyStateProps) {
   const isCompact = useIsCompactHeight();
+  // With large text on a short screen, the icon would push the action out of view.
+  const isIconHidden = useIsLargeText() && isCompact;
 
   return (
     <View style={styles.state}>
-      <View
-        style={[
-          styles.iconCircle,
-          isCompact && styles.compactIconCircle,
-          { backgroundColor: applyOpacity(getToneColor(tone), 0.14) },
-        ]}
-      >
-        <Icon name={icon} size={isCompact ? 26 : 34} color={getToneColorName(tone)} />
-      </View>
+      {!isIconHidden && (
+        <View
+          style={[
+            styles.iconCircle,
+            isCompact && styles.compactIconCircle,
+            { backgroundColor: applyOpacity(getToneColor(tone), 0.14) },
+          ]}
+        >
+          <Icon name={icon} size={isCompact ? 26 : 34} color={getToneColorName(tone)} />
+        </View>
+      )}
       <Text role="heading" variant={isCompact ? 'subheadline' : 'headline'} align="center">
         {title}
       </Text>

@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Text, useTypography } from './Text';
 
 interface FieldErrorProps {
   message: string;
@@ -13,13 +13,17 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message, hint }: FieldErrorProps) {
+  const { lineHeight } = useTypography({});
+
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
   return (
     <View role="alert" style={styles.error}>
-      <Icon name="alert-circle" size={20} color="error" />
+      <View style={[styles.icon, { height: lineHeight }]}>
+        <Icon name="alert-circle" size={20} color="error" />
+      </View>
       <View style={styles.text}>
         <Text weight="semibold" color="error">
           {message}
@@ -36,5 +40,6 @@ export function FieldError({ message, hint }: FieldErrorProps) {
 
 const styles = StyleSheet.create({
   error: { flexDirection: 'row', gap: spacing.sm },
+  icon: { justifyContent: 'center' },
   text: { flex: 1, gap: spacing.xxs },
 });

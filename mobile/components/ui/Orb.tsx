@@ -15,6 +15,8 @@ const GLOW_SIZE_RATIO = 2.2;
 /** A small orb sits in a tight space, whose edge would cut through a wide glow. */
 const SMALL_GLOW_SIZE_RATIO = 1.6;
 const SMALL_ORB_MAX_SIZE = 176;
+/** The longest label fits an orb of this size at a text scale of 1. */
+const UNSCALED_LABEL_ORB_SIZE = 124;
 
 interface RingProps {
   /** 1 is the innermost ring. */
@@ -75,7 +77,7 @@ export function Orb({ size, icon, label, tone = 'primary', ringCount = 2, level 
           variant={isSmall ? 'body' : 'subheadline'}
           weight="extrabold"
           align="center"
-          maxScale={isSmall ? 1 : 1.2}
+          maxScale={isSmall ? Math.max(1, size / UNSCALED_LABEL_ORB_SIZE) : 1.2}
           selectable={false}
           style={{ maxWidth: size * 0.84 }}
         >

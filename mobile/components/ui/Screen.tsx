@@ -13,6 +13,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/theme';
 
+import { ScrollHint, useScrollHint } from './ScrollHint';
+
 interface ScreenProps {
   children: ReactNode;
   header?: ReactNode;
@@ -44,6 +46,7 @@ export function Screen({
 }: ScreenProps) {
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const { scrollViewProps, isHintVisible } = useScrollHint();
   const content = [styles.content, { paddingBottom: footer ? spacing.sm : bottomInset }, contentStyle];
 
   return (
@@ -52,15 +55,19 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={[styles.body, { paddingTop: Math.max(top, spacing.sm) }]}>
         {header}
         {scroll ? (
-          <ScrollView
-            contentContainerStyle={content}
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={refreshControl !== undefined}
-            indicatorStyle="white"
-            refreshControl={refreshControl}
-          >
-            {children}
-          </ScrollView>
+          <View style={styles.body}>
+            <ScrollView
+              contentContainerStyle={content}
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={refreshControl !== undefined}
+              indicatorStyle="white"
+              refreshControl={refreshControl}
+              {...scrollViewProps}
+            >
+              {children}
+            </ScrollView>
+            {footer && isHintVisible && <ScrollHint />}
+          </View>
         ) : (
           <View style={[styles.body, content]}>{children}</View>
         )}

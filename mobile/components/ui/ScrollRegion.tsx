@@ -1,13 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { applyOpacity, colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
-import { Icon } from './Icon';
-
-const FADE_COLORS = [applyOpacity(colors.background, 0), colors.background] as const;
-const BOTTOM_PADDING = spacing.md;
+import { ScrollHint, useScrollHint } from './ScrollHint';
 
 interface ScrollRegionProps {
   /** Takes all the free height. Otherwise it is as tall as its content, and shrinks first when space is short. */
@@ -17,10 +13,7 @@ interface ScrollRegionProps {
 
 /** Scrolls above controls that stay in place. A chevron shows that more is below. */
 export function ScrollRegion({ fill, children }: ScrollRegionProps) {
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const [isScrolled, setIsScrolled] = useState(false);
-  const hasHiddenContent = contentHeight - viewportHeight > BOTTOM_PADDING;
+  const { scrollViewProps, isHintVisible } = useScrollHint();
 
   return (
     <View style={[styles.region, fill && styles.filled]}>
@@ -28,18 +21,11 @@ export function ScrollRegion({ fill, children }: ScrollRegionProps) {
         alwaysBounceVertical={false}
         indicatorStyle="white"
         contentContainerStyle={styles.content}
-        scrollEventThrottle={100}
-        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > BOTTOM_PADDING)}
-        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        {...scrollViewProps}
       >
         {children}
       </ScrollView>
-      {hasHiddenContent && !isScrolled && (
-        <LinearGradient colors={FADE_COLORS} locations={[0, 0.6]} style={styles.fade}>
-          <Icon name="chevron-down" size={16} color="textSecondary" />
-        </LinearGradient>
-      )}
+      {isHintVisible && <ScrollHint />}
     </View>
   );
 }
@@ -52,16 +38,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.xs,
-    paddingBottom: BOTTOM_PADDING,
-  },
-  fade: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: spacing.xl,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    pointerEvents: 'none',
+    paddingBottom: spacing.md,
   },
 });

@@ -9,7 +9,7 @@ export const start = {
   name: {
     question: 'What’s your name?',
     label: 'Your name',
-    placeholder: 'First name or nickname',
+    placeholder: 'Name or nickname',
     hint: 'Only people in your room see it.',
     empty: 'Enter a name so friends know it’s you',
     tooLong: 'Use {{maxLength}} characters or fewer',

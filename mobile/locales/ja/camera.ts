@@ -9,7 +9,7 @@ export const camera: typeof en = {
   recordingTime: '録画中、{{time}}',
   talking: '{{name}}が話し中',
   talkingWithOthers: '{{name}}ほか{{otherCount}}人が話し中',
-  ownVoiceRecorded: 'ミュート中も、動画にはあなたの声が入ります。',
+  ownVoiceRecorded: 'ミュート中も声は動画に入ります',
   permission: {
     title: 'カメラを許可してください',
     message: '滑りを撮影するにはカメラの許可が必要です。通話はそのまま続きます。',

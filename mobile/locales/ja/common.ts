@@ -11,7 +11,7 @@ export const common: typeof en = {
   save: '保存',
   you: '自分',
   error: { title: 'うまくいきませんでした', message: '問題が発生しました。少し待ってからもう一度お試しください。' },
-  offline: { title: '接続できません', message: '電波の届く場所で、もう一度お試しください。' },
+  offline: { title: '接続できません', message: '電波の届く場所でお試しください。' },
   ok: 'OK',
   tabs: { Home: 'ホーム', Resorts: 'スキー場', Settings: '設定' },
   crash: {

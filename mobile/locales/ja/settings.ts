@@ -78,7 +78,7 @@ export const settings: typeof en = {
     },
   },
   about: {
-    title: 'このアプリについて',
+    title: 'アプリ情報',
     meaning: '山彦 ― 山にこだまする声',
     version: 'バージョン {{version}}',
     dataSources: 'データの出典',

@@ -15,7 +15,7 @@ export const start: typeof en = {
   name: {
     question: 'お名前は？',
     label: '名前',
-    placeholder: '名前やニックネーム',
+    placeholder: 'ニックネーム',
     hint: '同じルームの人にだけ表示されます。',
     empty: '仲間にわかる名前を入力してください',
     tooLong: '{{maxLength}}文字以内で入力してください',
@@ -61,7 +61,7 @@ export const start: typeof en = {
         'ホストが{{planMemberCount}}人用プランを購入すると、すぐに参加できます。プランは全員に適用されます。',
     },
     removed_from_room: {
-      message: 'ホストがあなたをルームから外しました',
+      message: 'ルームから外されました',
       hint: '新しいルームを作るか、別のルームに参加できます。',
     },
     invalid_display_name: { message: 'この名前は使えません', hint: '短く、ふつうの文字で入力してください。' },
