@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MemberAvatar } from '@/components/call/MemberAvatar';
-import { Badge, Button, ListRow, Text, useIsLargeText } from '@/components/ui';
+import { Badge, Button, ListRow, Text, useIsCompactHeight, useIsLargeText } from '@/components/ui';
 import type { DirectMember } from '@/hooks/useDirectMode';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import { spacing } from '@/theme';
@@ -23,7 +23,8 @@ const BADGES = {
 export function DirectMemberRow({ member, linkState, isPaired, pairingCode }: DirectMember) {
   const { t } = useTranslation('direct');
   const { controller } = useRuntime().direct;
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactHeight();
+  const isBadgeBelowName = useIsLargeText() || isCompact;
   const badgeStyle = BADGES[linkState];
   const badge = badgeStyle && (
     <Badge label={t(`badge.${badgeStyle.key}`)} icon={badgeStyle.icon} tone={badgeStyle.tone} />
@@ -42,7 +43,7 @@ export function DirectMemberRow({ member, linkState, isPaired, pairingCode }: Di
         leading={<MemberAvatar member={member} size={AVATAR_SIZE} />}
         title={member.displayName}
         subtitle={getSubtitle()}
-        trailing={!isLargeText && badge}
+        trailing={!isBadgeBelowName && badge}
         divider={false}
       />
       <View style={styles.details}>
@@ -60,7 +61,7 @@ export function DirectMemberRow({ member, linkState, isPaired, pairingCode }: Di
             style={styles.pairButton}
           />
         )}
-        {isLargeText && badge}
+        {isBadgeBelowName && badge}
       </View>
     </View>
   );

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ProgressBar, Stat, Text } from '@/components/ui';
+import { Button, ProgressBar, Stat, Text, useIsCompactHeight } from '@/components/ui';
 import { useEntitlement } from '@/hooks/data/useEntitlement';
 import { useAllowance } from '@/hooks/usePlans';
 import { formatDayAndTime } from '@/lib/format';
@@ -15,6 +15,7 @@ export function CurrentPlan({ onAdOutcome }: { onAdOutcome(outcome: AdOutcome): 
   const { t, i18n } = useTranslation('plans');
   const { plans, services } = useRuntime();
   const plan = useEntitlement();
+  const isCompact = useIsCompactHeight();
   const { remainingMin, totalMin, remainingAdCount, isMetered } = useAllowance();
   const ad = useMutation({ mutationFn: plans.watchAd, onSuccess: (outcome) => onAdOutcome(outcome) });
 
@@ -41,6 +42,7 @@ export function CurrentPlan({ onAdOutcome }: { onAdOutcome(outcome: AdOutcome): 
       {services.ads && (
         <Button
           variant="secondary"
+          size={isCompact ? 'small' : 'regular'}
           icon="play-circle-outline"
           label={remainingAdCount > 0 ? t('watchAd', { count: remainingAdCount }) : t('noAdsLeft')}
           disabled={remainingAdCount === 0}
