@@ -27,6 +27,7 @@ function ConsoleCard() {
             ? t('console.outOfContactCount', { count: outOfContactCount })
             : t('console.customerCount', { count: customerCount })
         }
+        maxScale={1.4}
         divider={false}
         style={{ paddingVertical: spacing.sm }}
         onPress={() => navigation.navigate('GuideConsole')}
@@ -48,6 +49,7 @@ function CustomerCard() {
         iconColor={hasPhoto ? 'success' : 'primary'}
         title={t('photo.guidedBy', { company })}
         subtitle={t(hasPhoto ? 'photo.shared' : 'photo.notShared')}
+        maxScale={1.4}
         divider={false}
         style={{ paddingVertical: spacing.sm }}
         onPress={() => facePhoto.prompt.setState({ answeredRoomId: null })}

@@ -35,8 +35,8 @@ export const staff: typeof en = {
     photosTitle: 'マップに顔写真',
     photosDetail: 'お客様の写真は、あなただけに表示されます。',
     nameHint: 'お客様に表示される名前です。',
-    leavesCall: 'ガイド通話を始めると、今の通話から退出します',
-    startCall: 'ガイド通話を始める',
+    leavesCall: 'ガイド通話を開始と、今の通話から退出します',
+    startCall: 'ガイド通話を開始',
     openConsole: 'ガイド画面を開く',
   },
   console: {
