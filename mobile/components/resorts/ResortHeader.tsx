@@ -11,6 +11,9 @@ import { spacing } from '@/theme';
 
 import { ResortPickerSheet } from './ResortPickerSheet';
 
+/** Keeps the longest Japanese name on one line at a width of 320 points. */
+const NAME_MAX_SCALE = 1.15;
+
 /** The selected resort's name, which opens the picker. */
 export function ResortHeader({ variant }: { variant: 'title' | 'headline' }) {
   const { t, i18n } = useTranslation('resorts');
@@ -33,7 +36,7 @@ export function ResortHeader({ variant }: { variant: 'title' | 'headline' }) {
           <Text variant="label">{label}</Text>
         </View>
         <View style={styles.line}>
-          <Text variant={nameVariant} style={styles.name}>
+          <Text variant={nameVariant} maxScale={NAME_MAX_SCALE} style={styles.name}>
             {name}
           </Text>
           <Icon name="chevron-down" size={20} color="textSecondary" />

@@ -15,7 +15,9 @@ export function ResortSummary({ resort, status }: { resort: Resort; status: Reso
   const { t, i18n } = useTranslation('resorts');
   const formatTime = useResortTime();
   const listen = useListen(`summary:${resort.id}`, describeResort(resort, status, i18n));
-  const gapStyle = { columnGap: useIsCompactHeight() ? spacing.md : spacing.xl };
+  const isCompact = useIsCompactHeight();
+  const secondaryVariant = isCompact ? 'headline' : 'title';
+  const gapStyle = { columnGap: isCompact ? spacing.md : spacing.xl };
   const { report, lifts } = status;
   const counts = countOpenLifts(lifts);
   const time = report.updatedAt && formatTime(report.updatedAt);
@@ -35,9 +37,13 @@ export function ResortSummary({ resort, status }: { resort: Resort; status: Reso
             {...(report.snowCm === null ? { color: 'textSecondary' } : { color: 'primary', unit: 'cm' })}
           />
           <View style={[styles.secondaryFigures, gapStyle]}>
-            <Stat variant="title" label={t('summary.temperature')} value={formatMeasurement(report.tempC, '°')} />
             <Stat
-              variant="title"
+              variant={secondaryVariant}
+              label={t('summary.temperature')}
+              value={formatMeasurement(report.tempC, '°')}
+            />
+            <Stat
+              variant={secondaryVariant}
               label={t('summary.open')}
               value={formatMeasurement(counts?.openCount ?? null)}
               unit={`/${counts?.liftCount ?? lifts.length}`}
