@@ -51,6 +51,7 @@ export function DirectModeSheet() {
           disabled={unavailableReason !== null}
           onValueChange={changeSwitch}
           divider={false}
+          maxScale={1.4}
         />
       </Card>
       {problem && (

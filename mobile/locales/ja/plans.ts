@@ -21,7 +21,7 @@ export const plans: typeof en = {
   roomSize: { free: '無料ルームは2人までです。', paid: 'このルームは{{count}}人までです。' },
   restore: '復元',
   restoreLabel: '購入を復元',
-  watchAd: '広告で+15分・あと{{count}}回',
+  watchAd: '広告で+15分 残{{count}}回',
   noAdsLeft: '今日の広告は終了しました',
   pricesError: '価格を読み込めません',
   pricesErrorMessage: 'ストアにつながりません。電波を確認して、もう一度お試しください。',
