@@ -106,7 +106,7 @@ func TestCallsContinueWhileStorageAndMailAreDown(t *testing.T) {
 	require.NoError(t, png.Encode(&photo, image.NewGray(image.Rect(0, 0, 64, 64))))
 
 	_, err = loadtest.SendRequest[any](t.Context(), c.endpoint, http.MethodPut,
-		"/rooms/"+code+"/photo?companyId="+company.ID.String(), customer.DeviceToken, &photo)
+		"/rooms/"+code+"/photo?companyId="+company.ID.String(), customer.DeviceToken, photo.Bytes())
 
 	assert.ErrorContains(t, err, "photo_storage_unavailable")
 	c.requireCallsContinue()
