@@ -36,7 +36,7 @@ it('downloads a shared photo with the guide’s session', async () => {
 });
 
 it.each([
-  ['got no response', Response.error()],
+  ['received no response', Response.error()],
   ['did not find a listed photo', Response.json({ code: 'photo_not_found', message: '' }, { status: 404 })],
 ])('retries a download that %s', async (_failure, failedResponse) => {
   const responses = [failedResponse, new Response(FAKE_JPEG)];

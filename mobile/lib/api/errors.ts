@@ -1,4 +1,4 @@
-/** `code` of a request that got no response from the server. */
+/** `code` of a request that received no response from the server. */
 export const UNREACHABLE_CODE = 'unreachable';
 
 export class ApiError extends Error {

@@ -23,7 +23,7 @@ type ResortServices struct {
 func (a *App) wireResort() error {
 	tokensPerHour := a.Options.Resort.WaitTokensPerAddressPerHour
 	if tokensPerHour < 1 {
-		return fmt.Errorf("WAIT_TOKENS_PER_ADDRESS_PER_HOUR must be at least 1, got %d", tokensPerHour)
+		return fmt.Errorf("WAIT_TOKENS_PER_ADDRESS_PER_HOUR must be at least 1, received %d", tokensPerHour)
 	}
 	waits := waittime.NewService(a.DB, a.Limiter, tokensPerHour, a.Clock)
 	waits.RegisterRoutes(a.Router)

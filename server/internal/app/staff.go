@@ -29,10 +29,10 @@ type StaffServices struct {
 func (o StaffOptions) validate() error {
 	errs := []error{o.Storage.Validate(), o.Mail.Validate()}
 	if count := o.SignInFailuresPerAddressPerHour; count < 1 {
-		errs = append(errs, fmt.Errorf("SIGN_IN_FAILURES_PER_ADDRESS_PER_HOUR must be at least 1, got %d", count))
+		errs = append(errs, fmt.Errorf("SIGN_IN_FAILURES_PER_ADDRESS_PER_HOUR must be at least 1, received %d", count))
 	}
 	if o.MaxEventSockets < 1 {
-		errs = append(errs, fmt.Errorf("MAX_EVENT_SOCKETS must be at least 1, got %d", o.MaxEventSockets))
+		errs = append(errs, fmt.Errorf("MAX_EVENT_SOCKETS must be at least 1, received %d", o.MaxEventSockets))
 	}
 	return errors.Join(errs...)
 }

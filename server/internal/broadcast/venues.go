@@ -81,7 +81,7 @@ func (v *Venues) DeleteVenue(ctx context.Context, venueID uuid.UUID) error {
 func (v *Venues) SetPasscode(ctx context.Context, venueID uuid.UUID, passcode string) error {
 	normalized := normalizePasscode(passcode)
 	if length := utf8.RuneCount(normalized); length < minPasscodeLength || len(normalized) > maxPasscodeBytes {
-		return fmt.Errorf("passcode must have at least %d characters and at most %d bytes, got %d characters in %d bytes",
+		return fmt.Errorf("passcode must have at least %d characters and at most %d bytes, received %d characters in %d bytes",
 			minPasscodeLength, maxPasscodeBytes, length, len(normalized))
 	}
 	hash, err := bcrypt.GenerateFromPassword(normalized, v.PasscodeCost)

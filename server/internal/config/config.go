@@ -37,7 +37,7 @@ type Config struct {
 func (c Config) Validate() error {
 	var errs []error
 	if c.Port < 0 || c.Port > 65535 {
-		errs = append(errs, fmt.Errorf("PORT must be between 0 and 65535, got %d", c.Port))
+		errs = append(errs, fmt.Errorf("PORT must be between 0 and 65535, received %d", c.Port))
 	}
 	if (c.TLSCertFile == "") != (c.TLSKeyFile == "") {
 		errs = append(errs, errors.New("TLS_CERT_FILE and TLS_KEY_FILE must be set together"))
@@ -46,7 +46,7 @@ func (c Config) Validate() error {
 		errs = append(errs, fmt.Errorf("TOKEN_SECRET must have at least %d characters", minTokenSecretLength))
 	}
 	if c.PublicURL.Host == "" || (c.PublicURL.Scheme != "http" && c.PublicURL.Scheme != "https") {
-		errs = append(errs, fmt.Errorf("PUBLIC_URL must be an http or https URL, got %q", c.PublicURL.String()))
+		errs = append(errs, fmt.Errorf("PUBLIC_URL must be an http or https URL, received %q", c.PublicURL.String()))
 	}
 	for name, value := range map[string]int{
 		"DATABASE_MAX_CONNECTIONS":            c.DatabaseMaxConnections,
@@ -54,7 +54,7 @@ func (c Config) Validate() error {
 		"FAILED_JOINS_PER_ADDRESS_PER_MINUTE": c.FailedJoinsPerAddressPerMinute,
 	} {
 		if value < 1 {
-			errs = append(errs, fmt.Errorf("%s must be at least 1, got %d", name, value))
+			errs = append(errs, fmt.Errorf("%s must be at least 1, received %d", name, value))
 		}
 	}
 	return errors.Join(errs...)

@@ -66,7 +66,7 @@ func (a *Accounts) CreateCompany(ctx context.Context, name string, maxMembers in
 		return Company{}, fmt.Errorf("company name %w", err)
 	}
 	if maxMembers < minRoomSize || maxMembers > realtime.MaxListedMembers {
-		return Company{}, fmt.Errorf("member limit must be between %d and %d, got %d",
+		return Company{}, fmt.Errorf("member limit must be between %d and %d, received %d",
 			minRoomSize, realtime.MaxListedMembers, maxMembers)
 	}
 	company := Company{ID: uuid.New(), Name: name, MaxMembers: maxMembers}

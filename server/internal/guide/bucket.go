@@ -37,7 +37,7 @@ func (s StorageSettings) Validate() error {
 		return errors.New("S3_BUCKET requires S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY")
 	}
 	if s.Endpoint != "" && !strings.HasPrefix(s.Endpoint, "https://") && !strings.HasPrefix(s.Endpoint, "http://") {
-		return fmt.Errorf("S3_ENDPOINT must be an http or https URL, got %q", s.Endpoint)
+		return fmt.Errorf("S3_ENDPOINT must be an http or https URL, received %q", s.Endpoint)
 	}
 	return nil
 }

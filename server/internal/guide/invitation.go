@@ -58,7 +58,7 @@ func (s MailSettings) Validate() error {
 		return nil
 	}
 	if tlsOptions[s.TLS] == nil {
-		return fmt.Errorf("SMTP_TLS must be starttls, implicit or none, got %q", s.TLS)
+		return fmt.Errorf("SMTP_TLS must be starttls, implicit or none, received %q", s.TLS)
 	}
 	if err := mail.NewMsg().From(s.From); err != nil {
 		return fmt.Errorf("SMTP_FROM must be a mail address: %w", err)

@@ -23,7 +23,7 @@ func ParseLine(text string, maxLength int) (string, error) {
 	}
 	length := uniseg.GraphemeClusterCount(text)
 	if length < 1 || length > maxLength || len(text) > maxLength*maxBytesPerCharacter {
-		return "", fmt.Errorf("must have 1 to %d characters, got %d in %d bytes", maxLength, length, len(text))
+		return "", fmt.Errorf("must have 1 to %d characters, received %d in %d bytes", maxLength, length, len(text))
 	}
 	return text, nil
 }

@@ -39,7 +39,7 @@ func CreateScenariosForAllLifts(totalSkierCount int, lunchRatio float64, random 
 	return scenarios
 }
 
-// MeasureMeanErrorMin returns the mean absolute error over the scenarios that got an estimate,
+// MeasureMeanErrorMin returns the mean absolute error over the scenarios that received an estimate,
 // or NaN when none did.
 func MeasureMeanErrorMin(scenarios []Scenario, waitMinByLiftID map[string]int) float64 {
 	var errorSumMin, estimateCount float64
