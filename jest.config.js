@@ -1,6 +1,6 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/mobile/$1' };
 const roots = ['<rootDir>/mobile', '<rootDir>/dev', '<rootDir>/scripts'];
-const esmPackages = '@noble|@scure|d3-|internmap|fast-check|pure-rand';
+const esmPackages = '@noble|@scure|d3-|internmap';
 const reactNativePackages = '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@gorhom';
 
 module.exports = {
