@@ -21,6 +21,7 @@ export function createPowderMap(
   getSnowCm: (column: number, row: number) => number | null,
   fields: Partial<PowderMap> = {},
 ): PowderMap {
+  const { resortId = 'niseko-united', window = 24 } = fields;
   const features: PowderMap['features'] = [];
   for (let row = 0; row < SIDE_CELL_COUNT; row++) {
     for (let column = 0; column < SIDE_CELL_COUNT; column++) {
@@ -33,8 +34,12 @@ export function createPowderMap(
         getCorner(column, row + 1),
         getCorner(column, row),
       ];
-      features.push({ type: 'Feature', geometry: { type: 'Polygon', coordinates: [ring] }, properties: { snowCm } });
+      features.push({
+        type: 'Feature',
+        geometry: { type: 'Polygon', coordinates: [ring] },
+        properties: { resortId, window, snowCm },
+      });
     }
   }
-  return { type: 'FeatureCollection', resortId: 'niseko-united', window: 24, missingHourCount: 0, features, ...fields };
+  return { type: 'FeatureCollection', resortId, window, missingHourCount: 0, features, ...fields };
 }

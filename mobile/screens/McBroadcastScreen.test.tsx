@@ -14,7 +14,7 @@ async function openMcBroadcast({ retryAfterS = 0 } = {}) {
   const { network } = services;
   network.handleRoute('GET /venues', () => Response.json({ venues: [TEST_VENUE] }));
   network.handleRoute('GET /sign-in-lockout', () => Response.json({ remainingAttempts: 0, retryAfterS }));
-  network.handleRoute(`POST /venues/${TEST_VENUE.id}/session`, () => Response.json({ sessionToken: 'token' }));
+  network.handleRoute(`POST /venues/${TEST_VENUE.id}/session`, () => Response.json({ token: 'token' }));
   await renderApp(services);
   await fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
   await pressButton('Staff features');

@@ -38,7 +38,7 @@ export function StaffScreen() {
   const { t } = useTranslation('staff');
   const navigation = useNavigation();
   const { guide, mc } = useRuntime().staff;
-  const companyName = useStore(guide.store, (state) => state.session?.account.companyName);
+  const companyName = useStore(guide.store, (state) => state.session?.companyName);
   const venueName = useStore(mc.store, (state) => state.session?.venue.name);
 
   return (

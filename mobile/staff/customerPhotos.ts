@@ -6,7 +6,7 @@ import { hasErrorCode, UNREACHABLE_CODE, unwrapResponse } from '@/lib/api/errors
 import type { paths } from '@/lib/api/schema.gen';
 import type { RuntimeWith } from '@/runtime/types';
 
-import type { GuideAccount } from './guideAccount';
+import type { GuideClient } from './guideClient';
 
 const DOWNLOAD_TIMEOUT_MS = 30_000;
 const RETRY_DELAY_MS = 10_000;
@@ -22,7 +22,7 @@ export function encodeJpegUri(jpeg: Uint8Array): string {
  * Downloads each customer's photo as soon as it is shared, so that the guide has it after signal is lost.
  * Photos stay in memory only, and are dropped when the customer leaves or withdraws, or the guide signs out.
  */
-export function createCustomerPhotos({ services, call }: RuntimeWith<'call'>, guide: GuideAccount): CustomerPhotos {
+export function createCustomerPhotos({ services, call }: RuntimeWith<'call'>, guide: GuideClient): CustomerPhotos {
   const photos: CustomerPhotos = createStore(() => ({}));
   // The shared clients read every response as text.
   const binaryClient = createClient<paths>({ baseUrl: services.network.apiUrl, fetch: services.network.fetch });

@@ -8,6 +8,7 @@ import { groupCustomers } from './roster';
 const PHOTO_URL = '/photos/1';
 const ACCOUNT = {
   id: 'guide',
+  token: 'session-token',
   email: 'guide@example.test',
   companyId: 'company',
   companyName: 'Tours',
@@ -20,7 +21,7 @@ async function startTour(respond: (request: Request) => Response = () => new Res
   const [guide, customer] = phones;
   const { staff } = guide.runtime;
   guide.services.network.handleRoute(`GET ${PHOTO_URL}`, respond);
-  staff.guide.saveSession({ sessionToken: 'session-token', account: ACCOUNT });
+  staff.guide.saveSession(ACCOUNT);
   const room = server.getRoom(code);
   room.updateMember([...room.participants.values()][1], { photoUrl: PHOTO_URL });
   await clock.advanceTime(500);

@@ -22,7 +22,7 @@ export interface StaffSession<Session> {
   signOut(): void;
 }
 
-export async function createStaffSession<Session extends { sessionToken: string }>(
+export async function createStaffSession<Session extends { token: string }>(
   { secureStorage, logError }: SystemServices,
   storageKey: string,
   deleteSession: SessionRequest<Session, unknown>,
@@ -34,9 +34,9 @@ export async function createStaffSession<Session extends { sessionToken: string 
     const { session } = store.getState();
     if (!session) throw new Error(`${storageKey} is signed out`);
     try {
-      return await request({ Authorization: `Bearer ${session.sessionToken}` }, session);
+      return await request({ Authorization: `Bearer ${session.token}` }, session);
     } catch (error) {
-      const isCurrent = store.getState().session?.sessionToken === session.sessionToken;
+      const isCurrent = store.getState().session?.token === session.token;
       if (isCurrent && hasErrorCode(error, 'invalid_session')) store.setState({ session: null, wasRefused: true });
       throw error;
     }

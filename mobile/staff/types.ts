@@ -4,6 +4,6 @@ import type { ResortId } from '@/lib/resortCatalog';
 type Schemas = components['schemas'];
 
 export type Broadcast = Schemas['Broadcast'];
-export type GuideSession = Schemas['GuideSession'];
+export type GuideAccount = Schemas['GuideAccount'];
 export type Venue = Schemas['Venue'] & { resortId: ResortId };
 export type McSession = Schemas['McSession'] & { venue: Venue };

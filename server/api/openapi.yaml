@@ -244,22 +244,22 @@ paths:
             schema: { $ref: '#/components/schemas/GuideSignIn' }
       responses:
         '201':
-          description: The new session.
+          description: The guide's account, with the new session's token.
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/GuideSession' }
+              schema: { $ref: '#/components/schemas/GuideAccount' }
         default: { $ref: '#/components/responses/Error' }
     get:
       tags: [guide]
-      operationId: getGuideAccount
+      operationId: getGuideProfile
       summary: Returns the signed-in guide.
       security: [{ guideToken: [] }]
       responses:
         '200':
-          description: The guide's account.
+          description: The guide's profile.
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/GuideAccount' }
+              schema: { $ref: '#/components/schemas/GuideProfile' }
         default: { $ref: '#/components/responses/Error' }
     delete:
       tags: [guide]
@@ -469,11 +469,11 @@ components:
     guideToken:
       type: http
       scheme: bearer
-      description: The sessionToken from createGuideSession. An invalid, expired or revoked one gets 401 invalid_session.
+      description: The token from createGuideSession. An invalid, expired or revoked one gets 401 invalid_session.
     mcToken:
       type: http
       scheme: bearer
-      description: The sessionToken from createMcSession. An invalid or expired one gets 401 invalid_session.
+      description: The token from createMcSession. An invalid or expired one gets 401 invalid_session.
   responses:
     Error:
       description: The request failed.
@@ -564,6 +564,7 @@ components:
           items: { $ref: '#/components/schemas/PowderCell' }
     PowderCell:
       type: object
+      description: A GeoJSON feature, so the cell's polygon is its `geometry`.
       required: [type, geometry, properties]
       properties:
         type: { type: string, enum: [Feature] }
@@ -584,8 +585,10 @@ components:
               items: { type: number, format: double }
     PowderCellProperties:
       type: object
-      required: [snowCm]
+      required: [resortId, window, snowCm]
       properties:
+        resortId: { type: string }
+        window: { $ref: '#/components/schemas/PowderWindow' }
         snowCm: { type: number, format: double, minimum: 0 }
     WaitPing:
       type: object
@@ -1041,7 +1044,7 @@ components:
           minLength: 1
           maxLength: 256
           description: As typed. Case, width, spaces and hyphens are ignored.
-    GuideAccount:
+    GuideProfile:
       type: object
       required: [id, email, companyId, companyName, maxMembers]
       properties:
@@ -1050,12 +1053,13 @@ components:
         companyId: { type: string, format: uuid }
         companyName: { type: string }
         maxMembers: { type: integer, description: "Size of the guide's rooms, the guide included." }
-    GuideSession:
-      type: object
-      required: [sessionToken, account]
-      properties:
-        sessionToken: { type: string, description: A JWT that is valid for 30 days. }
-        account: { $ref: '#/components/schemas/GuideAccount' }
+    GuideAccount:
+      allOf:
+        - $ref: '#/components/schemas/GuideProfile'
+        - type: object
+          required: [token]
+          properties:
+            token: { type: string, description: A JWT that is valid for 30 days. }
     Venue:
       type: object
       required: [id, resortId, name]
@@ -1077,9 +1081,9 @@ components:
         passcode: { type: string, minLength: 1, maxLength: 256 }
     McSession:
       type: object
-      required: [sessionToken, venue]
+      required: [token, venue]
       properties:
-        sessionToken: { type: string, description: A JWT that is valid for 12 hours. }
+        token: { type: string, description: A JWT that is valid for 12 hours. }
         venue: { $ref: '#/components/schemas/Venue' }
     BroadcastText:
       type: object

@@ -89,7 +89,7 @@ func TestBroadcastReachesListenersOnBothNodes(t *testing.T) {
 	}
 
 	_, err = loadtest.SendRequest[api.LiveBroadcasts](ctx, c.endpoint, http.MethodPost, venuePath+"/broadcast",
-		session.SessionToken, []byte(`{"text":"`+text+`"}`))
+		session.Token, []byte(`{"text":"`+text+`"}`))
 	require.NoError(t, err)
 
 	for _, socket := range sockets {

@@ -10,11 +10,11 @@ import { useDisplayNameField } from '@/hooks/useDisplayNameField';
 import { useRoomEntry } from '@/hooks/useRoomEntry';
 import { useGuideRole, useStaffErrorText } from '@/hooks/useStaff';
 import { useRuntime } from '@/runtime/RuntimeContext';
-import type { GuideSession } from '@/staff/types';
+import type { GuideAccount } from '@/staff/types';
 
 import { SignOutButton } from './SignOutButton';
 
-export function GuideHome({ session }: { session: GuideSession }) {
+export function GuideHome({ account }: { account: GuideAccount }) {
   const { t } = useTranslation('staff');
   const translateStart = useTranslation('start').t;
   const navigation = useNavigation();
@@ -26,9 +26,9 @@ export function GuideHome({ session }: { session: GuideSession }) {
   const creation = useMutation({ mutationFn: staff.guide.createRoom });
   const creationErrorText = useStaffErrorText(creation.error);
   // Without signal, the account saved at sign-in is shown.
-  const { data: account = session.account } = useQuery({
-    queryKey: ['guideAccount', session.account.id],
-    queryFn: staff.guide.fetchAccount,
+  const { data: profile = account } = useQuery({
+    queryKey: ['guideProfile', account.id],
+    queryFn: staff.guide.fetchProfile,
   });
 
   /** The console sits above Call, which closes both when the call ends. */
@@ -70,17 +70,17 @@ export function GuideHome({ session }: { session: GuideSession }) {
     >
       <View>
         <Text role="heading" variant="title" maxScale={1.3}>
-          {account.companyName}
+          {profile.companyName}
         </Text>
         <Text color="textSecondary" maxScale={1.3}>
-          {account.email}
+          {profile.email}
         </Text>
       </View>
       {isInCall && !isGuiding && <Banner icon="call" title={t('guide.leavesCall')} />}
       <View>
         <ListRow
           icon="people-outline"
-          title={t('guide.sizeTitle', { maxMembers: account.maxMembers })}
+          title={t('guide.sizeTitle', { maxMembers: profile.maxMembers })}
           subtitle={t('guide.sizeDetail')}
         />
         <ListRow

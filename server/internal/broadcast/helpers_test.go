@@ -67,7 +67,7 @@ func (v *testVenue) failSignIns(device api.DeviceRegistration, count int) {
 // signIn returns a session token.
 func (v *testVenue) signIn() string {
 	v.t.Helper()
-	return apptest.DecodeResponse[api.McSession](v.sendSignIn(v.RegisterDevice(), passcode), http.StatusCreated).SessionToken
+	return apptest.DecodeResponse[api.McSession](v.sendSignIn(v.RegisterDevice(), passcode), http.StatusCreated).Token
 }
 
 func (v *testVenue) sendChange(method, sessionToken, text string) apptest.Response {

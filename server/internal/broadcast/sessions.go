@@ -90,7 +90,7 @@ func (s *Service) CreateMcSession(
 		return nil, err
 	}
 	sessionToken, err := s.Signer.SignToken(tokenAudience, session.ID, SessionLifetime)
-	return broadcastapi.CreateMcSession201JSONResponse{SessionToken: sessionToken, Venue: describeVenue(venue)}, err
+	return broadcastapi.CreateMcSession201JSONResponse{Token: sessionToken, Venue: describeVenue(venue)}, err
 }
 
 // DeleteMcSession implements DELETE /venues/{id}/session.

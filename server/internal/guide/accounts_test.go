@@ -34,8 +34,8 @@ func TestMailedTokenSignsInHoweverItIsTyped(t *testing.T) {
 		width.Widen.String(strings.ReplaceAll(mailed, "-", "ー")),
 		strings.NewReplacer("O", "0", "I", "1").Replace(mailed),
 	} {
-		session := apptest.DecodeResponse[api.GuideSession](d.sendSignIn(d.RegisterDevice(), typed), http.StatusCreated)
-		assert.Equal(t, "ニセコ <Tours>", session.Account.CompanyName)
+		session := apptest.DecodeResponse[api.GuideAccount](d.sendSignIn(d.RegisterDevice(), typed), http.StatusCreated)
+		assert.Equal(t, "ニセコ <Tours>", session.CompanyName)
 	}
 }
 
@@ -133,21 +133,21 @@ func TestFiveWrongTokensLockOutTheRightOne(t *testing.T) {
 
 func TestSessionExpires(t *testing.T) {
 	d := startDeployment(t)
-	sessionToken := d.signInNewGuide(d.createCompany("Test Tours").ID).SessionToken
-	require.Equal(t, http.StatusOK, d.getAccount(sessionToken).Status)
+	sessionToken := d.signInNewGuide(d.createCompany("Test Tours").ID).Token
+	require.Equal(t, http.StatusOK, d.getProfile(sessionToken).Status)
 
 	d.Clock.Advance(guide.SessionLifetime)
 
-	d.getAccount(sessionToken).RequireError(http.StatusUnauthorized, "invalid_session")
+	d.getProfile(sessionToken).RequireError(http.StatusUnauthorized, "invalid_session")
 }
 
 func TestSignOutEndsTheSession(t *testing.T) {
 	d := startDeployment(t)
-	sessionToken := d.signInNewGuide(d.createCompany("Test Tours").ID).SessionToken
+	sessionToken := d.signInNewGuide(d.createCompany("Test Tours").ID).Token
 
 	d.SendRequest(apptest.Request{Method: http.MethodDelete, Path: "/guide/session", Token: sessionToken})
 
-	d.getAccount(sessionToken).RequireError(http.StatusUnauthorized, "invalid_session")
+	d.getProfile(sessionToken).RequireError(http.StatusUnauthorized, "invalid_session")
 }
 
 func TestCustomerLearnsTheCompanyOfAnUnmeteredRoomForTwelve(t *testing.T) {
@@ -162,9 +162,9 @@ func TestRevocationOnAnotherNodeEndsTheGuidesAccessAtOnce(t *testing.T) {
 	r := startTour(t)
 	photoURL := r.uploadPhoto(encodeJPEG(t, 8, 8))
 
-	require.NoError(t, r.StartNode().Staff.Accounts.RevokeGuide(t.Context(), r.guide.Account.ID))
+	require.NoError(t, r.StartNode().Staff.Accounts.RevokeGuide(t.Context(), r.guide.ID))
 
-	r.fetchPhoto(photoURL, r.guide.SessionToken).RequireError(http.StatusUnauthorized, "invalid_session")
+	r.fetchPhoto(photoURL, r.guide.Token).RequireError(http.StatusUnauthorized, "invalid_session")
 	r.sendSignIn(r.guide.device, r.guide.signInToken).RequireError(http.StatusUnauthorized, "invalid_sign_in_token")
 	assert.Equal(t, websocket.CloseServiceRestart, r.guideSocket.WaitForClose())
 	r.SendJoin(r.code, r.guide.device).RequireRejection(api.RejectionReasonRemovedFromRoom)
@@ -176,14 +176,14 @@ func TestPurgeDeletesOnlyExpiredSessions(t *testing.T) {
 	company := d.createCompany("Test Tours")
 	d.signInNewGuide(company.ID)
 	d.Clock.Advance(guide.SessionLifetime + time.Second)
-	sessionToken := d.signInNewGuide(company.ID).SessionToken
+	sessionToken := d.signInNewGuide(company.ID).Token
 
 	require.NoError(t, d.Jobs.RunScheduledTask(t.Context(), "guide:purge-sessions"))
 
 	var sessionCount int64
 	require.NoError(t, d.DB.Table("guide_sessions").Count(&sessionCount).Error)
 	assert.EqualValues(t, 1, sessionCount)
-	assert.Equal(t, http.StatusOK, d.getAccount(sessionToken).Status)
+	assert.Equal(t, http.StatusOK, d.getProfile(sessionToken).Status)
 }
 
 func TestGuideIsDeletedThirtyDaysAfterRevocation(t *testing.T) {
@@ -191,7 +191,7 @@ func TestGuideIsDeletedThirtyDaysAfterRevocation(t *testing.T) {
 	accounts, ctx := d.Staff.Accounts, t.Context()
 	company := d.createCompany("Test Tours")
 	d.inviteGuide(company.ID, guideEmail)
-	require.NoError(t, accounts.RevokeGuide(ctx, d.signInNewGuide(company.ID).Account.ID))
+	require.NoError(t, accounts.RevokeGuide(ctx, d.signInNewGuide(company.ID).ID))
 	countGuidesAfter := func(delay time.Duration) int {
 		d.Clock.Advance(delay)
 		require.NoError(t, d.Jobs.RunScheduledTask(ctx, "guide:purge-revoked"))
@@ -208,7 +208,7 @@ func TestCompanyCanBeDeletedOnlyOnceItsGuidesAreRevoked(t *testing.T) {
 	d := startDeployment(t)
 	accounts, ctx := d.Staff.Accounts, t.Context()
 	company := d.createCompany("Test Tours")
-	guideID := d.signInNewGuide(company.ID).Account.ID
+	guideID := d.signInNewGuide(company.ID).ID
 	require.ErrorContains(t, accounts.DeleteCompany(ctx, company.ID), "not revoked")
 	require.NoError(t, accounts.RevokeGuide(ctx, guideID))
 

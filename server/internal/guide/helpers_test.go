@@ -29,7 +29,7 @@ type deployment struct {
 }
 
 type signedInGuide struct {
-	api.GuideSession
+	api.GuideAccount
 	device      api.DeviceRegistration
 	signInToken string
 }
@@ -89,11 +89,11 @@ func (d *deployment) sendSignIn(device api.DeviceRegistration, signInToken strin
 func (d *deployment) signInNewGuide(companyID uuid.UUID) signedInGuide {
 	_, invitation := d.inviteGuide(companyID, uuid.NewString()+"@example.test")
 	device := d.RegisterDevice()
-	session := apptest.DecodeResponse[api.GuideSession](d.sendSignIn(device, invitation.SignInToken), http.StatusCreated)
-	return signedInGuide{GuideSession: session, device: device, signInToken: invitation.SignInToken}
+	session := apptest.DecodeResponse[api.GuideAccount](d.sendSignIn(device, invitation.SignInToken), http.StatusCreated)
+	return signedInGuide{GuideAccount: session, device: device, signInToken: invitation.SignInToken}
 }
 
-func (d *deployment) getAccount(sessionToken string) apptest.Response {
+func (d *deployment) getProfile(sessionToken string) apptest.Response {
 	return d.SendRequest(apptest.Request{Path: "/guide/session", Token: sessionToken})
 }
 
@@ -117,7 +117,7 @@ func startTour(t *testing.T, configure ...func(*app.Options)) *tour {
 	t.Helper()
 	d := startDeployment(t, configure...)
 	host := d.signInNewGuide(d.createCompany("Test Tours").ID)
-	response := d.SendRequest(apptest.Request{Method: http.MethodPost, Path: "/guide/rooms", Token: host.SessionToken})
+	response := d.SendRequest(apptest.Request{Method: http.MethodPost, Path: "/guide/rooms", Token: host.Token})
 	code := apptest.DecodeResponse[api.CreatedRoom](response, http.StatusCreated).Code
 	return &tour{
 		deployment:  d,
@@ -131,7 +131,7 @@ func startTour(t *testing.T, configure ...func(*app.Options)) *tour {
 func (r *tour) buildUpload(photo []byte) apptest.Request {
 	return apptest.Request{
 		Method: http.MethodPut,
-		Path:   "/rooms/" + r.code + "/photo?companyId=" + r.guide.Account.CompanyID.String(),
+		Path:   "/rooms/" + r.code + "/photo?companyId=" + r.guide.CompanyID.String(),
 		Token:  r.customer.Device.DeviceToken,
 		Body:   photo,
 		Header: http.Header{"Content-Type": {"application/octet-stream"}},

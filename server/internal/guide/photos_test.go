@@ -42,7 +42,7 @@ func declareSize(photo []byte, width, height uint16) []byte {
 func TestGuideGetsAnUprightDownsizedPhotoWithoutMetadata(t *testing.T) {
 	r := startTour(t)
 
-	response := r.fetchPhoto(r.uploadPhoto(addExif(encodeJPEG(t, 640, 320))), r.guide.SessionToken)
+	response := r.fetchPhoto(r.uploadPhoto(addExif(encodeJPEG(t, 640, 320))), r.guide.Token)
 
 	require.Equal(t, http.StatusOK, response.Status)
 	assert.Equal(t, "no-store", response.Header.Get("Cache-Control"))
@@ -66,9 +66,9 @@ func TestOnlyTheRoomsGuideGetsThePhoto(t *testing.T) {
 	}
 	for name, companyID := range map[string]uuid.UUID{
 		"another company's guide":           r.createCompany("Other Tours").ID,
-		"another guide of the same company": r.guide.Account.CompanyID,
+		"another guide of the same company": r.guide.CompanyID,
 	} {
-		assert.Equal(t, http.StatusNotFound, r.fetchPhoto(photoURL, r.signInNewGuide(companyID).SessionToken).Status, name)
+		assert.Equal(t, http.StatusNotFound, r.fetchPhoto(photoURL, r.signInNewGuide(companyID).Token).Status, name)
 	}
 }
 
@@ -78,7 +78,7 @@ func TestPhotoUploadedToAnotherNodeReachesTheGuide(t *testing.T) {
 
 	require.Equal(t, http.StatusNoContent, r.StartNode().SendRequest(r.buildUpload(encodeJPEG(t, 8, 8))).Status)
 
-	assert.Equal(t, http.StatusOK, r.fetchPhoto(r.waitForPhotoURL(), r.guide.SessionToken).Status)
+	assert.Equal(t, http.StatusOK, r.fetchPhoto(r.waitForPhotoURL(), r.guide.Token).Status)
 }
 
 func TestInvalidUploadIsRefusedAndKeepsTheEarlierPhoto(t *testing.T) {
@@ -99,7 +99,7 @@ func TestInvalidUploadIsRefusedAndKeepsTheEarlierPhoto(t *testing.T) {
 		r.SendRequest(r.buildUpload(upload.body)).RequireError(upload.expectedStatus, upload.expectedCode)
 	}
 
-	assert.Equal(t, http.StatusOK, r.fetchPhoto(photoURL, r.guide.SessionToken).Status)
+	assert.Equal(t, http.StatusOK, r.fetchPhoto(photoURL, r.guide.Token).Status)
 }
 
 func TestPhotoLimitIsFiveMebibytes(t *testing.T) {
@@ -129,7 +129,7 @@ func TestUploadRequiresMembership(t *testing.T) {
 func TestUploadRequiresConsentForTheRoomsCompany(t *testing.T) {
 	r := startTour(t)
 	upload := r.buildUpload(encodeJPEG(t, 8, 8))
-	upload.Path = strings.Replace(upload.Path, r.guide.Account.CompanyID.String(), uuid.NewString(), 1)
+	upload.Path = strings.Replace(upload.Path, r.guide.CompanyID.String(), uuid.NewString(), 1)
 
 	r.SendRequest(upload).RequireError(http.StatusConflict, "company_mismatch")
 }
@@ -140,8 +140,8 @@ func TestNewPhotoReplacesTheEarlierOne(t *testing.T) {
 
 	newURL := r.uploadPhoto(encodeJPEG(t, 8, 8))
 
-	r.fetchPhoto(earlierURL, r.guide.SessionToken).RequireError(http.StatusNotFound, "photo_not_found")
-	assert.Equal(t, http.StatusOK, r.fetchPhoto(newURL, r.guide.SessionToken).Status)
+	r.fetchPhoto(earlierURL, r.guide.Token).RequireError(http.StatusNotFound, "photo_not_found")
+	assert.Equal(t, http.StatusOK, r.fetchPhoto(newURL, r.guide.Token).Status)
 	assert.Equal(t, 1, r.countObjects())
 }
 
@@ -162,7 +162,7 @@ func TestPhotoIsDeleted(t *testing.T) {
 			endConsent(r)
 
 			r.waitForEmptyBucket()
-			r.fetchPhoto(photoURL, r.guide.SessionToken).RequireError(http.StatusNotFound, "photo_not_found")
+			r.fetchPhoto(photoURL, r.guide.Token).RequireError(http.StatusNotFound, "photo_not_found")
 		})
 	}
 }
@@ -188,7 +188,7 @@ func TestPhotoWithdrawnWhileStorageIsDownIsUnreadableAtOnceAndDeletedLater(t *te
 
 	r.storage.IsDown.Store(false)
 	require.Equal(t, 1, r.countObjects())
-	r.fetchPhoto(photoURL, r.guide.SessionToken).RequireError(http.StatusNotFound, "photo_not_found")
+	r.fetchPhoto(photoURL, r.guide.Token).RequireError(http.StatusNotFound, "photo_not_found")
 	require.NoError(t, r.purgePhotosAfter(guide.PurgeInterval))
 	assert.Zero(t, r.countObjects())
 	var rowCount int64
@@ -205,7 +205,7 @@ func TestUploadWhileStorageIsDownIsRefusedAndKeepsTheEarlierPhoto(t *testing.T) 
 
 	r.storage.IsDown.Store(false)
 	require.NoError(t, r.purgePhotosAfter(guide.PurgeInterval))
-	assert.Equal(t, http.StatusOK, r.fetchPhoto(photoURL, r.guide.SessionToken).Status)
+	assert.Equal(t, http.StatusOK, r.fetchPhoto(photoURL, r.guide.Token).Status)
 }
 
 func TestUploadIsRefusedWithoutABucket(t *testing.T) {

@@ -84,14 +84,17 @@ func (s *Sessions) CreateGuideSession(
 		return nil, fmt.Errorf("store guide session: %w", err)
 	}
 	sessionToken, err := s.Signer.SignToken(tokenAudience, session.ID, SessionLifetime)
-	return guideapi.CreateGuideSession201JSONResponse{SessionToken: sessionToken, Account: describeAccount(found)}, err
+	return guideapi.CreateGuideSession201JSONResponse{
+		ID: found.ID, Email: found.Email, Token: sessionToken,
+		CompanyID: found.Company.ID, CompanyName: found.Company.Name, MaxMembers: found.Company.MaxMembers,
+	}, err
 }
 
-// GetGuideAccount implements GET /guide/session.
-func (s *Sessions) GetGuideAccount(
-	ctx context.Context, _ guideapi.GetGuideAccountRequestObject,
-) (guideapi.GetGuideAccountResponseObject, error) {
-	return guideapi.GetGuideAccount200JSONResponse(describeAccount(getCaller(ctx).guide)), nil
+// GetGuideProfile implements GET /guide/session.
+func (s *Sessions) GetGuideProfile(
+	ctx context.Context, _ guideapi.GetGuideProfileRequestObject,
+) (guideapi.GetGuideProfileResponseObject, error) {
+	return guideapi.GetGuideProfile200JSONResponse(describeProfile(getCaller(ctx).guide)), nil
 }
 
 // DeleteGuideSession implements DELETE /guide/session.
@@ -157,8 +160,8 @@ func getCaller(ctx context.Context) caller {
 	return ctx.Value(callerKey{}).(caller)
 }
 
-func describeAccount(account Guide) guideapi.GuideAccount {
-	return guideapi.GuideAccount{
+func describeProfile(account Guide) guideapi.GuideProfile {
+	return guideapi.GuideProfile{
 		ID:          account.ID,
 		Email:       account.Email,
 		CompanyID:   account.Company.ID,

@@ -102,7 +102,9 @@ func (refresher *Refresher) estimateArea(ctx context.Context, area Area, input m
 	for windowHours, estimate := range estimateWindows(input) {
 		cells := make([]powderapi.PowderCell, len(estimate.snowCm))
 		for index, snowCm := range estimate.snowCm {
-			cells[index] = createCellFeature(input.cells[index].bound, snowCm)
+			cells[index] = createCellFeature(input.cells[index].bound, powderapi.PowderCellProperties{
+				ResortID: area.ResortID, Window: powderapi.PowderWindow(windowHours), SnowCm: math.Round(snowCm*10) / 10,
+			})
 		}
 		rows = append(rows, storedEstimate{
 			ResortID: area.ResortID, WindowHours: windowHours, ObservedAt: input.endHour,
@@ -152,7 +154,7 @@ func combineReports(reports []resort.Report, endHour time.Time) *SnowReport {
 	return &usable[(len(usable)-1)/2]
 }
 
-func createCellFeature(bound orb.Bound, snowCm float64) powderapi.PowderCell {
+func createCellFeature(bound orb.Bound, properties powderapi.PowderCellProperties) powderapi.PowderCell {
 	var ring [][]float64
 	for _, corner := range bound.ToRing() {
 		ring = append(ring, []float64{corner.Lon(), corner.Lat()})
@@ -160,6 +162,6 @@ func createCellFeature(bound orb.Bound, snowCm float64) powderapi.PowderCell {
 	return powderapi.PowderCell{
 		Type:       powderapi.PowderCellTypeFeature,
 		Geometry:   powderapi.PowderPolygon{Type: powderapi.PowderPolygonTypePolygon, Coordinates: [][][]float64{ring}},
-		Properties: powderapi.PowderCellProperties{SnowCm: math.Round(snowCm*10) / 10},
+		Properties: properties,
 	}
 }

@@ -9,14 +9,14 @@ import type { McSession, Venue } from './types';
 
 const BROADCAST_PATH = '/venues/{id}/broadcast';
 
-export type McAccount = Awaited<ReturnType<typeof createMcAccount>>;
+export type McClient = Awaited<ReturnType<typeof createMcClient>>;
 
 type VenueRequestOptions = {
   headers: { Authorization: string };
   params: { path: { id: string } };
 };
 
-export async function createMcAccount({ services, api: { anonymousClient, deviceClient } }: CoreRuntime) {
+export async function createMcClient({ services, api: { anonymousClient, deviceClient } }: CoreRuntime) {
   const session = await createStaffSession<McSession>(services, 'mcSession', (headers, { venue }) =>
     unwrapResponse(anonymousClient.DELETE('/venues/{id}/session', { headers, params: { path: { id: venue.id } } })),
   );
@@ -33,10 +33,10 @@ export async function createMcAccount({ services, api: { anonymousClient, device
     /** Outlives the screen and the session, so that neither going back nor an expiry loses typed text. */
     draft: createStore(() => ({ text: '' })),
     async signIn(venue: Venue, passcode: string): Promise<void> {
-      const { sessionToken } = await unwrapResponse(
+      const { token } = await unwrapResponse(
         deviceClient.POST('/venues/{id}/session', { params: { path: { id: venue.id } }, body: { passcode } }),
       );
-      session.saveSession({ sessionToken, venue });
+      session.saveSession({ token, venue });
     },
     startBroadcast: (text: string) =>
       changeBroadcast((options) =>

@@ -2,12 +2,12 @@ import { unwrapResponse } from '@/lib/api/errors';
 import type { CoreRuntime } from '@/runtime/core';
 
 import { createStaffSession } from './staffSession';
-import type { GuideSession } from './types';
+import type { GuideAccount } from './types';
 
-export type GuideAccount = Awaited<ReturnType<typeof createGuideAccount>>;
+export type GuideClient = Awaited<ReturnType<typeof createGuideClient>>;
 
-export async function createGuideAccount({ services, api: { anonymousClient, deviceClient } }: CoreRuntime) {
-  const session = await createStaffSession<GuideSession>(services, 'guideSession', (headers) =>
+export async function createGuideClient({ services, api: { anonymousClient, deviceClient } }: CoreRuntime) {
+  const session = await createStaffSession<GuideAccount>(services, 'guideSession', (headers) =>
     unwrapResponse(anonymousClient.DELETE('/guide/session', { headers })),
   );
 
@@ -17,7 +17,7 @@ export async function createGuideAccount({ services, api: { anonymousClient, dev
       session.saveSession(await unwrapResponse(deviceClient.POST('/guide/session', { body: { signInToken } })));
     },
     /** Rejects, and signs out, when the guide has been revoked. */
-    fetchAccount: () =>
+    fetchProfile: () =>
       session.sendRequest((headers) => unwrapResponse(anonymousClient.GET('/guide/session', { headers }))),
     createRoom: () =>
       session.sendRequest((headers) => unwrapResponse(anonymousClient.POST('/guide/rooms', { headers }))),
