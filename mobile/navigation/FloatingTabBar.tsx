@@ -1,9 +1,9 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
-import { use } from 'react';
+import { type RefObject, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { ReturnToCallBar } from '@/components/call/ReturnToCallBar';
 import { Icon, type IconName, SlidingIndicator, SpringPressable, Text } from '@/components/ui';
@@ -17,21 +17,27 @@ const TAB_ICONS: Record<keyof TabRouteParams, { selected: IconName; unselected: 
   Settings: { selected: 'settings', unselected: 'settings-outline' },
 };
 
-export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps) {
+/** Before Android 12 a blur is too slow to redraw while scrolling, so `dimezisBlurViewSdk31Plus` draws none. */
+const IS_BLUR_SUPPORTED = Platform.OS !== 'android' || Platform.Version >= 31;
+
+interface FloatingTabBarProps extends BottomTabBarProps {
+  /** The focused screen's `BlurTargetView`. Android blurs only that view; iOS blurs whatever is behind the bar. */
+  blurTarget?: RefObject<View | null>;
+}
+
+export function FloatingTabBar({ state, navigation, insets, blurTarget }: FloatingTabBarProps) {
   const { t } = useTranslation('common');
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   return (
     <View style={styles.container} onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}>
-      <LinearGradient
-        colors={[applyOpacity(colors.background, 0), colors.background]}
-        locations={[0, 0.6]}
-        style={styles.fade}
-      />
+      <LinearGradient colors={[applyOpacity(colors.background, 0), colors.background]} style={styles.fade} />
       <ReturnToCallBar />
       <BlurView
         tint="dark"
-        intensity={40}
+        intensity={60}
+        blurMethod={blurTarget ? 'dimezisBlurViewSdk31Plus' : 'none'}
+        blurTarget={blurTarget}
         style={[styles.blur, { marginBottom: Math.max(insets.bottom - spacing.xs, spacing.sm) }]}
       >
         <View style={styles.pill}>
@@ -79,13 +85,13 @@ const styles = StyleSheet.create({
   },
   fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   blur: { overflow: 'hidden', borderRadius: radii.pill },
-  // Nearly opaque, so that the labels keep their contrast on Android, where nothing is blurred.
   pill: {
     padding: 6,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: applyOpacity(colors.surfaceRaised, 0.85),
+    // Without a blur, text behind the bar would show through its labels.
+    backgroundColor: applyOpacity(colors.surfaceRaised, IS_BLUR_SUPPORTED ? 0.65 : 0.96),
   },
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, minHeight: 52, alignItems: 'center', justifyContent: 'center', gap: 1 },
