@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useCallback } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 
-import { PressFeedbackContext, SystemFontContext, ToastProvider } from '@/components/ui';
+import { IsJapaneseContext, PressFeedbackContext, ToastProvider } from '@/components/ui';
 import { RuntimeContext } from '@/runtime/RuntimeContext';
 import type { Runtime } from '@/runtime/types';
 
@@ -14,11 +14,11 @@ export function AppProviders({ runtime, children }: { runtime: Runtime; children
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>
         <I18nextProvider i18n={runtime.i18n}>
-          <SystemFontContext value={i18n.language === 'ja'}>
+          <IsJapaneseContext value={i18n.language === 'ja'}>
             <PressFeedbackContext value={playPressFeedback}>
               <ToastProvider>{children}</ToastProvider>
             </PressFeedbackContext>
-          </SystemFontContext>
+          </IsJapaneseContext>
         </I18nextProvider>
       </QueryClientProvider>
     </RuntimeContext>

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { getToneColorName, spacing, type Tone, touchTargets } from '@/theme';
 
 import { Card } from './Card';
+import { useIsLargeText } from './contexts';
 import type { Action } from './EmptyState';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -20,6 +21,7 @@ interface BannerProps {
 /** An inline notice. The message follows the title on one line where both fit. */
 export function Banner({ icon, title, message, tone = 'warning', action, style }: BannerProps) {
   const colorName = getToneColorName(tone);
+  const isLargeText = useIsLargeText();
 
   return (
     <Card tone={tone} role={action ? 'button' : 'status'} onPress={action?.onPress} style={[styles.banner, style]}>
@@ -39,7 +41,7 @@ export function Banner({ icon, title, message, tone = 'warning', action, style }
           </Text>
         )}
       </View>
-      {action && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      {action && !isLargeText && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Card>
   );
 }

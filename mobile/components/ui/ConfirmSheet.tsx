@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 
 import { Button } from './Button';
+import { useIsCompactHeight } from './contexts';
 import { FieldError } from './FieldError';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -35,10 +36,11 @@ export function ConfirmSheet({
   onClose,
 }: ConfirmSheetProps) {
   const { t } = useTranslation('common');
+  const isCompact = useIsCompactHeight();
 
   return (
     <Sheet visible={visible} title={title} onClose={onClose}>
-      <Text variant="bodyLarge" color="textSecondary" style={styles.message}>
+      <Text variant={isCompact ? 'body' : 'bodyLarge'} color="textSecondary" maxScale={1.6} style={styles.message}>
         {message}
       </Text>
       {error && <FieldError message={error} />}

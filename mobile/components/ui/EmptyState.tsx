@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { applyOpacity, getToneColor, getToneColorName, radii, spacing, type Tone } from '@/theme';
 
 import { Button } from './Button';
-import { useIsCompactHeight, useIsLargeText } from './contexts';
+import { useIsCompactHeight, useIsSpaceLimited } from './contexts';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -25,12 +25,11 @@ export interface EmptyStateProps {
 /** Fills the free space with an explanation and the next step. */
 export function EmptyState({ icon, title, message, tone = 'primary', action, children }: EmptyStateProps) {
   const isCompact = useIsCompactHeight();
-  // With large text on a short screen, the icon would push the action out of view.
-  const isIconHidden = useIsLargeText() && isCompact;
+  const isSpaceLimited = useIsSpaceLimited();
 
   return (
     <View style={styles.state}>
-      {!isIconHidden && (
+      {!isSpaceLimited && (
         <View
           style={[
             styles.iconCircle,
@@ -41,11 +40,11 @@ export function EmptyState({ icon, title, message, tone = 'primary', action, chi
           <Icon name={icon} size={isCompact ? 26 : 34} color={getToneColorName(tone)} />
         </View>
       )}
-      <Text role="heading" variant={isCompact ? 'subheadline' : 'headline'} align="center">
+      <Text role="heading" variant={isCompact ? 'subheadline' : 'headline'} align="center" maxScale={1.45}>
         {title}
       </Text>
       {message && (
-        <Text color="textSecondary" align="center" style={styles.message}>
+        <Text color="textSecondary" align="center" maxScale={isCompact ? 1.6 : undefined} style={styles.message}>
           {message}
         </Text>
       )}
@@ -65,7 +64,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radii.pill,
   },
-  compactIconCircle: { width: 52, height: 52, marginBottom: 0 },
+  compactIconCircle: { width: 52, height: 52, marginBottom: spacing.xs },
   message: { maxWidth: 320 },
-  action: { minWidth: 200, marginTop: spacing.md },
+  action: { minWidth: 200, marginTop: spacing.md, paddingHorizontal: spacing.xl },
 });

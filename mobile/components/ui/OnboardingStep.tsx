@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
 
 import { Button, type ButtonProps } from './Button';
-import { useIsCompactHeight } from './contexts';
+import { useIsCompactHeight, useIsLargeText, useIsSpaceLimited } from './contexts';
 import type { Action } from './EmptyState';
 import type { IconName } from './Icon';
 import { Orb } from './Orb';
@@ -25,13 +25,17 @@ interface OnboardingStepProps {
 /** The body of one onboarding page: a request that can be accepted or skipped. Both buttons stay in view. */
 export function OnboardingStep({ icon, title, message, accept, skip, children }: OnboardingStepProps) {
   const isCompact = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
+  const isSpaceLimited = useIsSpaceLimited();
 
   return (
     <>
       <ScrollRegion fill>
-        <OrbStage minSize={96} maxSize={190}>
-          {(size) => <Orb size={size} icon={icon} />}
-        </OrbStage>
+        {!isSpaceLimited && (
+          <OrbStage minSize={96} maxSize={isCompact || isLargeText ? 140 : 190}>
+            {(size) => <Orb size={size} icon={icon} />}
+          </OrbStage>
+        )}
         <Text role="heading" variant={isCompact ? 'headline' : 'title'}>
           {title}
         </Text>

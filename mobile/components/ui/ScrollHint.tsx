@@ -28,7 +28,7 @@ export function useScrollHint() {
 /** A fade and a chevron over the bottom edge of the parent view. */
 export function ScrollHint() {
   return (
-    <LinearGradient colors={FADE_COLORS} locations={[0, 0.6]} style={styles.fade}>
+    <LinearGradient colors={FADE_COLORS} locations={[0, 0.55]} style={styles.fade}>
       <Icon name="chevron-down" size={16} color="textSecondary" />
     </LinearGradient>
   );
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    height: spacing.xl,
+    height: spacing.xxl,
     alignItems: 'center',
     justifyContent: 'flex-end',
     pointerEvents: 'none',

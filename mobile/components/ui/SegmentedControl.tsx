@@ -38,7 +38,7 @@ export function SegmentedControl<Value extends string | number>({
               weight="bold"
               color={index === selectedIndex ? 'onAccent' : 'textSecondary'}
               align="center"
-              maxScale={1.4}
+              maxScale={1.3}
             >
               {option.label}
             </Text>
@@ -52,5 +52,5 @@ export function SegmentedControl<Value extends string | number>({
 const styles = StyleSheet.create({
   track: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.control },
   segments: { flexDirection: 'row' },
-  segment: { flex: 1, minHeight: touchTargets.minimum, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  segment: { flex: 1, minHeight: touchTargets.minimum, justifyContent: 'center', paddingHorizontal: spacing.xs },
 });

@@ -98,7 +98,7 @@ export function Sheet({ visible, onClose, title, children, pinned }: SheetProps)
       <BottomSheetScrollView role="dialog" aria-modal aria-label={title} stickyHeaderIndices={[0]}>
         <View>
           <View style={styles.header}>
-            <Text role="heading" variant={isCompact ? 'subheadline' : 'headline'} maxScale={1.25} style={styles.title}>
+            <Text role="heading" variant={isCompact ? 'subheadline' : 'headline'} maxScale={1.35} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label={t('close')} onPress={onClose} />
@@ -135,7 +135,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     backgroundColor: colors.surface,
   },
-
   title: { flex: 1 },
   pinned: { paddingHorizontal: spacing.screen, paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.divider },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen },

@@ -1,9 +1,10 @@
 import { use } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
+import { containsJapanese, joinPhraseCharacters } from '@/lib/japanesePhrases';
 import { type ColorName, colors, type FontWeight, fontWeights, type TextVariant, textVariants } from '@/theme';
 
-import { SystemFontContext, useFontScale } from './contexts';
+import { IsJapaneseContext, useFontScale } from './contexts';
 
 interface TypographyOptions {
   variant?: TextVariant;
@@ -14,18 +15,28 @@ interface TypographyOptions {
   numeric?: boolean;
   /** Digits of equal width with a slashed zero, for running timers and room codes. */
   tabular?: boolean;
+  /** The text to set, whose script chooses the font. Without it, the app's language does. */
+  content?: string;
 }
 
-export interface TextProps extends NativeTextProps, TypographyOptions {
+export interface TextProps extends NativeTextProps, Omit<TypographyOptions, 'content'> {
   color?: ColorName;
   align?: TextStyle['textAlign'];
 }
 
 /** Applies the user's text size itself, so the element must set `allowFontScaling={false}`. */
-export function useTypography({ variant = 'body', weight, maxScale, numeric, tabular }: TypographyOptions): TextStyle {
+export function useTypography({
+  variant = 'body',
+  weight,
+  maxScale,
+  numeric,
+  tabular,
+  content,
+}: TypographyOptions): TextStyle {
   const base = textVariants[variant];
   const scale = Math.min(useFontScale(), base.maxScale, maxScale ?? Infinity);
-  const usesSystemFont = use(SystemFontContext) && !numeric;
+  const isAppJapanese = use(IsJapaneseContext);
+  const usesSystemFont = !numeric && (content === undefined ? isAppJapanese : containsJapanese(content));
   const font = fontWeights[weight ?? base.weight];
 
   return {
@@ -38,14 +49,25 @@ export function useTypography({ variant = 'body', weight, maxScale, numeric, tab
 }
 
 export function Text({ variant, weight, maxScale, numeric, tabular, color, align, style, ...textProps }: TextProps) {
-  const typography = useTypography({ variant, weight, maxScale, numeric, tabular });
+  const content = typeof textProps.children === 'string' ? textProps.children : undefined;
+  const typography = useTypography({ variant, weight, maxScale, numeric, tabular, content });
   const colorName = color ?? (variant === 'label' ? 'textSecondary' : 'text');
+  // Word joiners must reach neither the clipboard nor a screen reader, whose voice could pause at them.
+  const wrapsByPhrase = use(IsJapaneseContext) && content !== undefined && !textProps.selectable;
 
   return (
     <NativeText
       allowFontScaling={false}
-      style={[typography, { color: colors[colorName], textAlign: align }, style]}
+      aria-label={wrapsByPhrase ? content : undefined}
+      style={[styles.text, typography, { color: colors[colorName], textAlign: align }, style]}
       {...textProps}
-    />
+    >
+      {wrapsByPhrase ? joinPhraseCharacters(content) : textProps.children}
+    </NativeText>
   );
 }
+
+const styles = StyleSheet.create({
+  // A word or phrase that is wider than its parent breaks instead of overflowing.
+  text: { minWidth: 0, maxWidth: '100%' },
+});

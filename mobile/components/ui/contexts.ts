@@ -4,8 +4,8 @@ import { useWindowDimensions } from 'react-native';
 /** Overrides the system text size for a subtree. */
 export const FontScaleContext = createContext<number | null>(null);
 
-/** True for a language whose script Mona Sans does not cover. */
-export const SystemFontContext = createContext(false);
+/** Japanese text uses the system font, since Mona Sans does not cover it, and wraps by phrase. */
+export const IsJapaneseContext = createContext(false);
 
 /** Plays the haptic tap of a press. */
 export const PressFeedbackContext = createContext<(() => void) | null>(null);
@@ -25,4 +25,11 @@ export function useIsLargeText(): boolean {
 
 export function useIsCompactHeight(): boolean {
   return useWindowDimensions().height < COMPACT_MAX_HEIGHT;
+}
+
+/** True for large text on a short screen, where decoration would push the main action out of view. */
+export function useIsSpaceLimited(): boolean {
+  const isLargeText = useIsLargeText();
+  const isCompactHeight = useIsCompactHeight();
+  return isLargeText && isCompactHeight;
 }

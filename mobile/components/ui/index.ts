@@ -8,11 +8,12 @@ export { Chip } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
 export {
   FontScaleContext,
+  IsJapaneseContext,
   PressFeedbackContext,
-  SystemFontContext,
   useFontScale,
   useIsCompactHeight,
   useIsLargeText,
+  useIsSpaceLimited,
 } from './contexts';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
