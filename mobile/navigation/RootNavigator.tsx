@@ -7,7 +7,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { CallEndedSheet } from '@/components/call/CallEndedSheet';
 import { OutOfMinutesSheet } from '@/components/plans/OutOfMinutesSheet';
 import { useSettings } from '@/hooks/useSettings';
-import { AboutScreen } from '@/screens/AboutScreen';
 import { CallScreen } from '@/screens/CallScreen';
 import { CreateRoomScreen } from '@/screens/CreateRoomScreen';
 import { DisplayNameScreen } from '@/screens/DisplayNameScreen';
@@ -16,6 +15,7 @@ import { OnboardingScreen } from '@/screens/OnboardingScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
 import { colors } from '@/theme';
 
+import { aboutScreens } from './aboutRoutes';
 import { cameraScreens } from './cameraRoutes';
 import { locationScreens } from './locationRoutes';
 import { plansScreens } from './plansRoutes';
@@ -37,7 +37,7 @@ const screens: ScreenMap<Omit<RootRouteParams, 'Onboarding'>> = {
   Call: CallScreen,
   DisplayName: DisplayNameScreen,
   Privacy: PrivacyScreen,
-  About: AboutScreen,
+  ...aboutScreens,
   ...cameraScreens,
   ...locationScreens,
   ...plansScreens,

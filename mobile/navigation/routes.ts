@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { AboutRouteParams } from './aboutRoutes';
 import type { CameraRouteParams } from './cameraRoutes';
 import type { LocationRouteParams } from './locationRoutes';
 import type { PlansRouteParams } from './plansRoutes';
@@ -21,10 +22,10 @@ type CoreRouteParams = {
   Call: undefined;
   DisplayName: undefined;
   Privacy: undefined;
-  About: undefined;
 };
 
 export type RootRouteParams = CoreRouteParams &
+  AboutRouteParams &
   CameraRouteParams &
   LocationRouteParams &
   PlansRouteParams &

@@ -1,29 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, ListRow, Screen, ScreenHeader, Section, Text } from '@/components/ui';
-import { useSystemActions } from '@/hooks/useSystemActions';
-import { buildLicenseUrl, BUNDLED_COMPONENTS, DATA_SOURCES, LIBRARIES_BY_LICENSE } from '@/lib/credits';
+import { LinkRow } from '@/components/about/LinkRow';
+import { ListRow, Screen, ScreenHeader, Section, Text } from '@/components/ui';
+import { DATA_SOURCES, PROPRIETARY_SDKS } from '@/lib/credits';
 import { spacing } from '@/theme';
-
-function CreditRow({ title, subtitle, url }: { title: string; subtitle: string; url: string }) {
-  const { openUrl } = useSystemActions();
-
-  return (
-    <ListRow
-      role="link"
-      title={title}
-      subtitle={subtitle}
-      trailing={<Icon name="open-outline" size={18} color="textSecondary" />}
-      onPress={() => openUrl(url)}
-    />
-  );
-}
 
 export function AboutScreen() {
   const { t } = useTranslation('settings');
+  const navigation = useNavigation();
   const version = Constants.expoConfig?.version;
 
   return (
@@ -45,15 +33,17 @@ export function AboutScreen() {
       <Section title={t('about.dataSources')}>
         <Text color="textSecondary">{t('about.disclaimer')}</Text>
         {DATA_SOURCES.map(({ id, url }) => (
-          <CreditRow key={id} title={t(`about.sources.${id}.name`)} subtitle={t(`about.sources.${id}.use`)} url={url} />
+          <LinkRow key={id} title={t(`about.sources.${id}.name`)} subtitle={t(`about.sources.${id}.use`)} url={url} />
         ))}
       </Section>
-      <Section title={t('about.licenses')}>
-        {BUNDLED_COMPONENTS.map(({ id, name, url }) => (
-          <CreditRow key={id} title={name} subtitle={t(`about.components.${id}`)} url={url} />
-        ))}
-        {Object.entries(LIBRARIES_BY_LICENSE).map(([license, names]) => (
-          <CreditRow key={license} title={license} subtitle={names.join(', ')} url={buildLicenseUrl(license)} />
+      <Section title={t('about.software')}>
+        <ListRow
+          title={t('about.licenses.name')}
+          subtitle={t('about.licenses.use')}
+          onPress={() => navigation.navigate('Licenses')}
+        />
+        {PROPRIETARY_SDKS.map(({ id, url }) => (
+          <LinkRow key={id} title={t(`about.sdks.${id}.name`)} subtitle={t(`about.sdks.${id}.use`)} url={url} />
         ))}
       </Section>
     </Screen>

@@ -90,12 +90,21 @@ export const settings = {
       },
       gsi: { name: 'Geospatial Information Authority of Japan (GSI)', use: 'Elevation tiles, processed by Yamabiko' },
     },
-    components: {
-      ffmpeg: 'Adds sound to videos, through FFmpegKit. GNU LGPL 3.0; the source is at ffmpeg.org',
-      libopus: 'Voice codec. © Xiph.Org Foundation and contributors, BSD 3-Clause',
-      monaSans: 'Typeface. SIL Open Font License 1.1',
-      ionicons: 'Icons. MIT',
+    software: 'Software',
+    licenses: { name: 'Open-source licences', use: 'Includes FFmpeg, under the GNU LGPL' },
+    sdks: {
+      googleMaps: { name: 'Google Maps', use: 'The map in calls, under Google’s terms' },
+      googlePlayServices: {
+        name: 'Google Play services',
+        use: 'Nearby Connections, location and QR scanning on Android, under Google’s terms',
+      },
     },
-    licenses: 'Open-source licences',
+  },
+  licenses: {
+    title: 'Licences',
+    introduction: 'Yamabiko is built with this open-source software. Thank you to everyone who made it.',
+    groups: { components: 'Libraries and fonts', packages: 'Packages' },
+    textTitle: 'Licence',
+    source: 'Source code',
   },
 };

@@ -89,12 +89,21 @@ export const settings: typeof en = {
       jma: { name: '気象庁', use: 'アメダスの観測値を加工して作成。気象庁の予報ではありません' },
       gsi: { name: '国土地理院', use: '標高タイルを加工して作成' },
     },
-    components: {
-      ffmpeg: '動画への音声合成（FFmpegKit経由）。GNU LGPL 3.0。ソースは ffmpeg.org',
-      libopus: '音声コーデック。© Xiph.Org Foundation and contributors、BSD 3-Clause',
-      monaSans: '書体。SIL Open Font License 1.1',
-      ionicons: 'アイコン。MIT',
+    software: 'ソフトウェア',
+    licenses: { name: 'オープンソースライセンス', use: 'FFmpeg（GNU LGPL）などを使用' },
+    sdks: {
+      googleMaps: { name: 'Google マップ', use: '通話中の地図。Google の規約が適用されます' },
+      googlePlayServices: {
+        name: 'Google Play 開発者サービス',
+        use: 'Androidでの近距離通信、位置情報、QRコードの読み取り。Google の規約が適用されます',
+      },
     },
-    licenses: 'オープンソースライセンス',
+  },
+  licenses: {
+    title: 'ライセンス',
+    introduction: 'Yamabikoは以下のオープンソースソフトウェアを使用しています。ライセンスは英語の原文で表示します。',
+    groups: { components: 'ライブラリとフォント', packages: 'パッケージ' },
+    textTitle: 'ライセンス',
+    source: 'ソースコード',
   },
 };
