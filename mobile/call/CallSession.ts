@@ -79,7 +79,8 @@ export class CallSession {
   }
 
   leaveRoom(): void {
-    this.sendPeerMessage({ type: 'leave', payload: {} });
+    // Until the join is accepted, the direct links are those of another room.
+    if (this.room) this.sendPeerMessage({ type: 'leave', payload: {} });
     this.link.leaveRoom();
   }
 

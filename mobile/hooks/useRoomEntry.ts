@@ -10,13 +10,7 @@ export function useRoomEntry() {
   const { call } = useRuntime();
   const [state, setState] = useState<EntryState>({ status: 'idle' });
 
-  useEffect(
-    () => () => {
-      const { phase, leaveCall } = call.store.getState();
-      if (phase === 'joining') leaveCall();
-    },
-    [call],
-  );
+  useEffect(() => call.store.getState().cancelJoin, [call]);
 
   /** `attempt` is the result of `createRoom` or `joinRoom`. */
   async function trackAttempt(attempt: Promise<boolean>): Promise<boolean> {

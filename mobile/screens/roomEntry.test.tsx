@@ -164,6 +164,17 @@ describe('Join room', () => {
     expect(phone.call.phase).toBe('idle');
   });
 
+  it('keeps the current call when the code is wrong and the user goes back', async () => {
+    await world.joinRoom(phone, code);
+    await launchApp();
+    await submitCode('000000');
+    expect(screen.getByText('Room not found')).toBeOnTheScreen();
+
+    await pressAndWait('Back');
+
+    expect(screen.getByRole('button', { name: 'Open call' })).toBeOnTheScreen();
+  });
+
   it('rejoins the last room from Home', async () => {
     await world.joinRoom(phone, code);
     phone.call.leaveCall();

@@ -40,17 +40,21 @@ export interface CallRequest {
   snapshot?: RoomSnapshot;
 }
 
-/** One call, from the request to its end. `audio` and `session` are set as it starts. */
-interface Call {
+/** One stay in a room, from the request to its end. `code` and `session` are set as it starts. */
+interface Membership {
   code?: string;
-  audio?: CallAudio;
   session?: CallSession;
   settleJoin(hasJoined: boolean): void;
 }
 
 /** Starts and ends calls, and keeps the audio and the room in step with the store. */
 export class CallController {
-  private call: Call | null = null;
+  /** Runs from the first join to the end of the call, also across a switch to another room. */
+  audio: CallAudio | undefined;
+
+  private activeMembership: Membership | null = null;
+  /** Awaits the server's answer. It replaces `activeMembership` only when accepted, so a failed join ends no call. */
+  private pendingMembership: Membership | null = null;
   /** Sessions that may still be delivering their leave, by room code. */
   private readonly leavingSessions = new Map<string, CallSession>();
   /** The state for which cues were last played. */
@@ -62,11 +66,7 @@ export class CallController {
   ) {}
 
   get session(): CallSession | undefined {
-    return this.call?.session;
-  }
-
-  get audio(): CallAudio | undefined {
-    return this.call?.audio;
+    return (this.activeMembership ?? this.pendingMembership)?.session;
   }
 
   getState(): CallData {
@@ -110,43 +110,27 @@ export class CallController {
     if (hapticKind) this.dependencies.services.haptics.playHaptic(hapticKind);
   }
 
-  /** Resolves to true once the call is active. */
+  /** Resolves to true once the call is active in the requested room. */
   startCall(request: CallRequest): Promise<boolean> {
-    this.endCall(null);
+    this.cancelJoin();
     return new Promise((settleJoin) => {
-      const call: Call = { settleJoin };
-      this.call = call;
-      this.updateState({ phase: 'joining', error: null });
-      this.connectCall(call, request).catch((error: unknown) => {
+      const membership: Membership = { settleJoin };
+      this.pendingMembership = membership;
+      this.updateState({ phase: this.activeMembership ? 'active' : 'joining', error: null });
+      this.openSession(membership, request).catch((error: unknown) => {
         this.dependencies.services.logError('starting a call', error);
-        if (this.call === call) this.endCall(toCallError(error));
+        this.endMembership(membership, toCallError(error));
       });
     });
   }
 
-  /** A null `error` is the user's Leave. */
-  endCall(error: CallError | null): void {
-    const { call } = this;
-    if (!call) return;
-    const { history, serverClock } = this.dependencies;
-    this.call = null;
-    call.audio?.close();
-    if (error === null && call.code && call.session) {
-      call.session.leaveRoom();
-      this.leavingSessions.set(call.code, call.session);
-    }
-    serverClock.stopTracking();
+  cancelJoin(): void {
+    if (this.pendingMembership) this.endMembership(this.pendingMembership, null);
+  }
 
-    const isRoomGone = error?.reason === 'room_not_found' || error?.reason === 'removed_from_room';
-    if (call.code && isRoomGone) history.forgetRoom(call.code);
-    else if (call.code && this.getState().phase === 'active') history.rememberRoom(call.code);
-    this.updateState({
-      ...IDLE_CALL_STATE,
-      ...applyResumption(this.getState(), 'interruption'),
-      error,
-      lastRoom: history.getLastRoom(),
-    });
-    call.settleJoin(false);
+  leaveCall(): void {
+    this.cancelJoin();
+    if (this.activeMembership) this.endMembership(this.activeMembership, null);
   }
 
   async resumeCall(reason: SuspensionReason): Promise<boolean> {
@@ -176,60 +160,112 @@ export class CallController {
     this.updateState({ isListenOnly: false, ...(hasStarted ? {} : applySuspension(this.getState(), 'interruption')) });
   }
 
-  private async connectCall(call: Call, { displayName, getRoomCode, snapshot }: CallRequest): Promise<void> {
-    const [code] = await Promise.all([getRoomCode(), this.startAudio(call)]);
-    if (this.call !== call) return;
+  private async openSession(membership: Membership, request: CallRequest): Promise<void> {
+    const [code] = await Promise.all([request.getRoomCode(), this.audio ? undefined : this.startAudio(membership)]);
+    if (this.pendingMembership !== membership) return;
     // An undelivered leave would end the new membership of the same room.
     this.leavingSessions.get(code)?.close();
     this.leavingSessions.delete(code);
-    call.code = code;
-    call.session = new CallSession({
+    membership.code = code;
+    membership.session = new CallSession({
       ...this.dependencies,
       takeJoinSequence: this.dependencies.history.takeJoinSequence,
       code,
-      displayName,
-      initialState: getDeclaredState(this.getState()),
+      displayName: request.displayName,
+      initialState: getDeclaredState(this.activeMembership ? getSwitchState(this.getState()) : this.getState()),
       listener: {
-        onViewChange: (view) => this.applyView(call, view),
-        onVoice: (participantId, message) => call.audio?.receiveVoice(participantId, message),
+        onViewChange: (view) => this.applyView(membership, view),
+        onVoice: (participantId, message) => this.audio?.receiveVoice(participantId, message),
         onMuteAll: (muteAllNotice) => this.updateState({ ...applyForcedMute(this.getState()), muteAllNotice }),
-        onFailed: (error) => this.endCall(error),
+        onFailed: (error) => this.endMembership(membership, error),
       },
     });
-    call.session.start(snapshot);
+    membership.session.start(request.snapshot);
   }
 
   /** Runs before the join, so that the join carries the mute state that fits the route. */
-  private async startAudio(call: Call): Promise<void> {
+  private async startAudio(membership: Membership): Promise<void> {
     const { services } = this.dependencies;
     const isListenOnly = (await services.permissions.requestPermission('microphone')) !== 'granted';
-    if (this.call !== call) return;
-    call.audio = new CallAudio({
+    if (this.pendingMembership !== membership) return;
+    this.audio = new CallAudio({
       ...this.dependencies,
-      onVoiceProduced: (message) => call.session?.sendVoice(message),
+      onVoiceProduced: (message) => this.activeMembership?.session?.sendVoice(message),
       onTransmittingChange: (isTalking) => this.setTalking(this.getState().ownParticipantId, isTalking),
       onTalkingChange: (participantId, isTalking) => this.setTalking(participantId, isTalking),
     });
-    const hasStarted = await call.audio.startDevice(!isListenOnly);
-    if (this.call !== call) return;
+    const hasStarted = await this.audio.startDevice(!isListenOnly);
+    if (this.pendingMembership !== membership) return;
     this.updateState({ isListenOnly, ...(hasStarted ? {} : applySuspension(this.getState(), 'interruption')) });
     this.updateState(applyInitialRoute(this.getState(), services.audio.getRoute()));
   }
 
-  private applyView(call: Call, view: SessionView): void {
-    if (this.call !== call || !view.room) return;
-    if (this.getState().phase === 'active') return this.updateState(view);
+  private applyView(membership: Membership, view: SessionView): void {
+    if (membership === this.activeMembership) return this.updateState(view);
+    if (membership !== this.pendingMembership || !view.room) return;
     const { history, services } = this.dependencies;
+    this.pendingMembership = null;
+    if (this.activeMembership) {
+      this.releaseMembership(this.activeMembership, null);
+      this.updateState(getSwitchState(this.getState()));
+    }
+    this.activeMembership = membership;
     history.rememberRoom(view.room.code);
     const startedAtMs = services.clock.getWallTimeMs();
     this.updateState({ ...view, phase: 'active', startedAtMs, lastRoom: history.getLastRoom() });
-    call.settleJoin(true);
+    membership.settleJoin(true);
+  }
+
+  /** A null `error` is the user's Leave or cancellation. The call ends too, unless it is active in another room. */
+  private endMembership(membership: Membership, error: CallError | null): void {
+    if (membership !== this.activeMembership && membership !== this.pendingMembership) return;
+    const { history, serverClock } = this.dependencies;
+    if (this.activeMembership && this.activeMembership !== membership) {
+      this.releaseMembership(membership, error);
+      return this.updateState({ error });
+    }
+
+    const { audio } = this;
+    this.audio = undefined;
+    audio?.close();
+    this.releaseMembership(membership, error);
+    if (this.pendingMembership) this.releaseMembership(this.pendingMembership, null);
+    serverClock.stopTracking();
+    this.updateState({
+      ...IDLE_CALL_STATE,
+      ...applyResumption(this.getState(), 'interruption'),
+      error,
+      lastRoom: history.getLastRoom(),
+    });
+  }
+
+  private releaseMembership(membership: Membership, error: CallError | null): void {
+    const { code, session } = membership;
+    const { history } = this.dependencies;
+    const wasActive = membership === this.activeMembership;
+    if (wasActive) this.activeMembership = null;
+    else this.pendingMembership = null;
+    membership.settleJoin(false);
+    if (!code || !session) return;
+
+    if (error === null) {
+      session.leaveRoom();
+      this.leavingSessions.set(code, session);
+    }
+    if (error?.reason === 'room_not_found' || error?.reason === 'removed_from_room') history.forgetRoom(code);
+    else if (wasActive) history.rememberRoom(code);
   }
 
   private setTalking(participantId: string | null, isTalking: boolean): void {
     const otherIds = this.getState().talkingParticipantIds.filter((id) => id !== participantId);
     this.updateState({ talkingParticipantIds: isTalking && participantId ? [...otherIds, participantId] : otherIds });
   }
+}
+
+/** The state between two rooms: that of a first join whose audio has started. */
+function getSwitchState(state: CallData): CallData {
+  const { isListenOnly, audioRoute } = state;
+  return { ...state, ...IDLE_CALL_STATE, phase: 'joining', isListenOnly, ...applyInitialRoute(state, audioRoute) };
 }
 
 /** This phone's entry shows the local state at once, not the server's echo of it. */

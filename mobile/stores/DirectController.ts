@@ -37,7 +37,7 @@ export class DirectController {
         this.applyCallState();
       }
       if (state.isServerConnected && !previous.isServerConnected) stores.live.setState({ isOffline: false });
-      if (state.error !== previous.error && state.error?.reason === 'unreachable') {
+      if (state.error !== previous.error && state.error?.reason === 'unreachable' && !state.isServerConnected) {
         stores.live.setState({ isOffline: true });
       }
     });

@@ -54,8 +54,8 @@ function createCallActions(controller: CallController, dependencies: CallDepende
       if (controller.getState().room?.code === code) return true;
       return controller.startCall({ displayName, getRoomCode: async () => code });
     },
-    leaveCall: () => controller.endCall(null),
-    clearError: () => controller.updateState({ error: null }),
+    cancelJoin: () => controller.cancelJoin(),
+    leaveCall: () => controller.leaveCall(),
     muteAll() {
       if (controller.getState().phase !== 'active') return;
       controller.session?.sendMuteAll(hex.encode(services.getRandomBytes(MUTE_ALL_ID_BYTE_COUNT)));

@@ -1,4 +1,4 @@
-import { startTestCall, TestWorld } from '../../dev/fakes/testCall';
+import { EARPHONES, startTestCall, TestWorld } from '../../dev/fakes/testCall';
 
 async function createLonePhone() {
   const world = new TestWorld();
@@ -85,14 +85,102 @@ describe('joining', () => {
     expect(await world.joinRoom(phones[0], code)).toBe(true);
     expect(phones[0].link.sockets).toHaveLength(1);
   });
+});
 
-  test('another room leaves the current one', async () => {
-    const { world, phones } = await startTestCall([{ name: 'Host' }, { name: 'Guest' }]);
-    const [host, guest] = phones;
+describe('joining another room during a call', () => {
+  async function startCallBesideOtherRoom() {
+    const testCall = await startTestCall([
+      { name: 'Host', route: EARPHONES },
+      { name: 'Guest', route: EARPHONES },
+    ]);
+    const [host, guest] = testCall.phones;
+    const otherHost = await testCall.world.addPhone({ name: 'Other host', route: EARPHONES });
+    return { ...testCall, host, guest, otherHost, otherCode: await testCall.world.createRoom(otherHost) };
+  }
 
-    await world.createRoom(guest);
+  test('leaves the current room', async () => {
+    const { world, host, guest, otherCode } = await startCallBesideOtherRoom();
+
+    expect(await world.joinRoom(guest, otherCode)).toBe(true);
 
     expect(host.findMember(guest)).toBeUndefined();
+    expect(guest.call.members.map(({ displayName }) => displayName)).toEqual(['Other host', 'Guest']);
+  });
+
+  test('carries voice both ways in the new room', async () => {
+    const { world, guest, otherHost, otherCode } = await startCallBesideOtherRoom();
+
+    await world.joinRoom(guest, otherCode);
+
+    expect(await world.measureSpeechMs(guest, otherHost)).toBeGreaterThan(300);
+    expect(await world.measureSpeechMs(otherHost, guest)).toBeGreaterThan(300);
+  });
+
+  test('does not carry a recording into the new room', async () => {
+    const { world, guest, otherHost, otherCode } = await startCallBesideOtherRoom();
+    guest.call.setRecording(true);
+
+    await world.joinRoom(guest, otherCode);
+
+    expect(otherHost.findMember(guest)?.recording).toBe(false);
+  });
+
+  test('never stops the call, which a locked phone could not restart', async () => {
+    const { world, guest, otherCode } = await startCallBesideOtherRoom();
+    const phases = new Set<string>();
+    guest.runtime.call.store.subscribe(({ phase }) => phases.add(phase));
+    const stopAudio = jest.spyOn(guest.services.audio, 'stopAudio');
+
+    await world.joinRoom(guest, otherCode);
+
+    expect(phases).not.toContain('idle');
+    expect(stopAudio).not.toHaveBeenCalled();
+  });
+
+  test('with an unknown code keeps the call', async () => {
+    const { world, host, guest, code } = await startCallBesideOtherRoom();
+
+    expect(await world.joinRoom(guest, 'ZZZZZZ')).toBe(false);
+
+    expect(guest.call).toMatchObject({ phase: 'active', room: { code }, error: { reason: 'room_not_found' } });
+    expect(await world.measureSpeechMs(guest, host)).toBeGreaterThan(300);
+  });
+
+  test('that is full keeps the call and its mute state', async () => {
+    const { world, host, guest, otherCode } = await startCallBesideOtherRoom();
+    await world.joinRoom(await world.addPhone({ name: 'Other guest' }), otherCode);
+    guest.call.toggleMute();
+
+    await world.joinRoom(guest, otherCode);
+
+    expect(guest.call.error?.reason).toBe('room_full');
+    expect(host.findMember(guest)).toMatchObject({ connection: 'connected', muteState: 'muted' });
+  });
+
+  test('can be cancelled without ending the call', async () => {
+    const { clock, guest, otherHost, code, otherCode } = await startCallBesideOtherRoom();
+    guest.link.setRoundTripMs(400);
+    const joining = guest.call.joinRoom(otherCode, guest.name);
+    await clock.advanceTime(300);
+
+    guest.call.cancelJoin();
+    await clock.advanceTime(1000);
+
+    expect(await joining).toBe(false);
+    expect(guest.call).toMatchObject({ phase: 'active', room: { code } });
+    expect(otherHost.findMember(guest)).toBeUndefined();
+  });
+
+  test('is cancelled by Leave', async () => {
+    const { clock, guest, otherCode } = await startCallBesideOtherRoom();
+    guest.link.setRoundTripMs(400);
+    void guest.call.joinRoom(otherCode, guest.name);
+    await clock.advanceTime(100);
+
+    guest.call.leaveCall();
+    await clock.advanceTime(1000);
+
+    expect(guest.call.phase).toBe('idle');
   });
 });
 

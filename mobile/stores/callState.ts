@@ -60,11 +60,12 @@ export interface MicrophoneActions {
 export interface CallActions extends MicrophoneActions {
   /** Creates a room and joins it. Resolves to false when cancelled, or when it fails with `error`. */
   createRoom(displayName: string): Promise<boolean>;
-  /** Leaves a call in another room first. `code` is normalised. Resolves as `createRoom` does. */
+  /** A call in another room continues until this join is accepted. `code` is normalised. Resolves as `createRoom` does. */
   joinRoom(code: string, displayName: string): Promise<boolean>;
-  /** Also cancels a create or a join. */
+  /** Cancels a pending create or join. An active call continues. */
+  cancelJoin(): void;
+  /** Also cancels a pending create or join. */
   leaveCall(): void;
-  clearError(): void;
   muteAll(): void;
   dismissMuteAllNotice(): void;
   /** Host only. Returns false when the server is unreachable. */

@@ -26,6 +26,20 @@ async function expectEveryoneToHearEachOther(world: TestWorld, phones: TestPhone
   }
 }
 
+test('cancelling a join to another room keeps the direct links', async () => {
+  const { clock, phones } = await startDirectCall();
+  const onChange = jest.fn();
+  phones[0].runtime.call.store.subscribe(onChange);
+  phones[1].link.areNewSocketsStalled = true;
+  void phones[1].call.joinRoom('ZZZZZZ', phones[1].name);
+  await clock.advanceTime(SETTLE_MS);
+
+  phones[1].call.cancelJoin();
+  await clock.advanceTime(SETTLE_MS);
+
+  expect(onChange).not.toHaveBeenCalled();
+});
+
 describe('with the server cut off', () => {
   async function startOfflineCall() {
     const testCall = await startDirectCall();
