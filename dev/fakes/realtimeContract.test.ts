@@ -197,6 +197,21 @@ describe.each([
     expect((await guest.takeEvent('requestRejected')).payload.reason).toBe('invalid_location');
   });
 
+  test('a backlog that directly precedes a leave is stored', async () => {
+    const { code, guest, createPosition } = await startPair();
+
+    guest.sendMessage({ type: 'locBatch', payload: { points: [createPosition(2000), createPosition(1000)] } });
+    guest.sendMessage({ type: 'leave', payload: {} });
+    await guest.takeEvent('close');
+
+    // No acknowledgement can follow the close, so the route is polled until the commit.
+    let route = { points: [] as Position[] };
+    while (route.points.length === 0) {
+      route = await sendRequest('GET', `/rooms/${code}/route`, guest.credentials.deviceToken);
+    }
+    expect(route.points).toHaveLength(2);
+  });
+
   test('a backlog for a room that the device never joined is acknowledged and discarded', async () => {
     const { guest, createPosition } = await startPair();
     const { code: otherCode } = await startPair();

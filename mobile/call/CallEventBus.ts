@@ -6,6 +6,7 @@ import type { CallEvents } from './types';
 export class CallEventBus {
   private readonly emitters: { [Name in keyof CallEvents]: Emitter<[CallEvents[Name]]> } = {
     joined: createEmitter(),
+    leaving: createEmitter(),
     position: createEmitter(),
     locAck: createEmitter(),
     voiceProduced: createEmitter(),

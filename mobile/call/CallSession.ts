@@ -65,6 +65,11 @@ export class CallSession {
       onMessage: (message) => this.handleMessage(message),
       onVoice: (voiceId, body) => this.handleVoice(voiceId, body),
       onRoundTrip: (roundTrip) => this.handleRoundTrip(roundTrip),
+      onLeaving: () =>
+        options.events.emit('leaving', {
+          roomCode: options.code,
+          sendPositionBatch: (payload) => this.sendMessage({ type: 'locBatch', payload }),
+        }),
       onFailed: options.listener.onFailed,
     });
   }

@@ -29,6 +29,8 @@ export interface RoomLinkListener extends Pick<
   'isLinkFast' | 'onJoined' | 'onConnectedChange' | 'onMessage' | 'onVoice' | 'onRoundTrip'
 > {
   getJoinState(): Omit<JoinPayload, 'code' | 'deviceId' | 'deviceToken' | 'joinSequence'>;
+  /** Messages sent from here precede the leave. */
+  onLeaving(): void;
   /** The link has closed for good. */
   onFailed(error: CallError): void;
 }
@@ -85,7 +87,7 @@ export class RoomLink {
 
   /** Keeps connecting until the server confirms, so that leaving without signal also frees the slot. */
   leaveRoom(): void {
-    this.connection.sendLeave();
+    this.sendLeave();
     if (this.phase !== 'member') return this.close();
     this.phase = 'leaving';
     this.setDeadline(LEAVE_DELIVERY_TIMEOUT_MS);
@@ -101,6 +103,11 @@ export class RoomLink {
     const isInUse = this.phase === 'firstJoin' || this.phase === 'member';
     this.close();
     if (isInUse) this.listener.onFailed(error);
+  }
+
+  private sendLeave(): void {
+    this.listener.onLeaving();
+    this.connection.sendLeave();
   }
 
   private getMemberListener(): RoomLinkListener | null {
@@ -120,7 +127,7 @@ export class RoomLink {
   }
 
   private handleJoined(accepted: JoinAccepted): void {
-    if (this.phase === 'leaving') return this.connection.sendLeave();
+    if (this.phase === 'leaving') return this.sendLeave();
     this.phase = 'member';
     this.credentialRenewal = 'notTried';
     this.cancelDeadline();

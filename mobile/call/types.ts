@@ -1,7 +1,15 @@
 import type { PlayedFrame } from '@/voice/PlaybackPipeline';
 
 import type { VoiceMessage } from './protocol/frames';
-import type { DirectIdentity, Member, MessageUnion, Position, RoomInfo, VoiceProfile } from './protocol/messages';
+import type {
+  DirectIdentity,
+  Member,
+  MessageUnion,
+  Position,
+  PositionBatch,
+  RoomInfo,
+  VoiceProfile,
+} from './protocol/messages';
 
 export type CallPhase = 'idle' | 'joining' | 'active';
 
@@ -62,6 +70,8 @@ export interface RoomSnapshot {
 export interface CallEvents {
   /** The server accepted a join, the first or a reconnect. */
   joined: undefined;
+  /** A leave is about to be sent, and batches sent now precede it. Repeats on each attempt to deliver the leave. */
+  leaving: { roomCode: string; sendPositionBatch(batch: PositionBatch): void };
   /** Another member's position. It can be older than one reported before. */
   position: { participantId: string; position: Position };
   /** The points with these times may leave the outbox. */

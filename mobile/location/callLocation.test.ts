@@ -201,6 +201,30 @@ describe('outbox', () => {
     expect(listStoredTimesMs()).toEqual(points.map(({ atMs }) => atMs));
   });
 
+  test('points unsent at Leave are stored when the signal returns', async () => {
+    const { clock, guest, listStoredTimesMs } = await setUpCall();
+    guest.services.network.setSignal(false);
+    await clock.advanceTime(22_000);
+
+    guest.call.leaveCall();
+    guest.services.network.setSignal(true);
+    await clock.advanceTime(3000);
+
+    expect(listGapsMs(listStoredTimesMs())).toEqual([10_000, 10_000]);
+  });
+
+  test('deleting my data uploads no unsent point with its leave', async () => {
+    const { clock, server, guest } = await setUpCall();
+    guest.link.sockets[0].stallTraffic();
+    await clock.advanceTime(2000);
+
+    await guest.runtime.location.deleteMyData();
+    guest.link.sockets[0].releaseTraffic();
+    await clock.advanceTime(100);
+
+    expect(server.received.filter(({ message }) => message.type === 'locBatch')).toEqual([]);
+  });
+
   test('deleting my data also discards unsent points', async () => {
     const { clock, guest } = await setUpCall();
     guest.link.sockets[0].stallTraffic();

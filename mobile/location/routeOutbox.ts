@@ -9,6 +9,8 @@ import { toPosition } from './positions';
 const MAX_BATCH_POINT_COUNT = 30;
 /** A full batch at this interval is about 7 kbit/s, which leaves a weak link to the voice. */
 const BATCH_INTERVAL_MS = 3000;
+/** An hour of points. More would delay the leave on a weak link, so the rest waits for the next call. */
+const MAX_LEAVE_BATCH_COUNT = 12;
 const ACK_TIMEOUT_MS = 15_000;
 const ROUTE_RETENTION_MS = 7 * 24 * 60 * 60_000;
 /** 24 hours of points, about 800 kB; Android cannot read back a stored value over 2 MB. */
@@ -37,6 +39,10 @@ export async function createRouteOutbox(services: SystemServices, call: CallRunt
     if (points.some(shouldRemove)) store.setState({ points: points.filter((point) => !shouldRemove(point)) });
   }
 
+  function listPoints(roomCode: string): OutboxPoint[] {
+    return store.getState().points.filter((point) => point.roomCode === roomCode);
+  }
+
   function sendBatch(): void {
     const timeMs = call.scheduler.getTimeMs();
     const duePoints = store
@@ -58,6 +64,13 @@ export async function createRouteOutbox(services: SystemServices, call: CallRunt
     stopSending ??= call.scheduler.setInterval(sendBatch, BATCH_INTERVAL_MS);
     sendBatch();
   });
+  // The socket closes before these are acknowledged, so they stay and the next call confirms them.
+  call.subscribe('leaving', ({ roomCode, sendPositionBatch }) => {
+    const points = listPoints(roomCode).slice(0, MAX_LEAVE_BATCH_COUNT * MAX_BATCH_POINT_COUNT);
+    for (let index = 0; index < points.length; index += MAX_BATCH_POINT_COUNT) {
+      sendPositionBatch({ points: points.slice(index, index + MAX_BATCH_POINT_COUNT).map(toPosition) });
+    }
+  });
   call.subscribe('locAck', ({ atMs: acknowledgedTimesMs }) => {
     for (const atMs of acknowledgedTimesMs) sendTimesMs.delete(atMs);
     removePoints(({ atMs }) => acknowledgedTimesMs.includes(atMs));
@@ -73,7 +86,7 @@ export async function createRouteOutbox(services: SystemServices, call: CallRunt
       if (isSent) sendTimesMs.set(fix.atMs, call.scheduler.getTimeMs());
       store.setState(({ points }) => ({ points: [...points, { ...fix, roomCode }].slice(-MAX_POINT_COUNT) }));
     },
-    listPoints: (roomCode) => store.getState().points.filter((point) => point.roomCode === roomCode),
+    listPoints,
     clearPoints: () => removePoints(() => true),
   };
 }

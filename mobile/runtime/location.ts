@@ -33,9 +33,10 @@ export async function createLocationRuntime(runtime: RuntimeWith<'call'>): Promi
     skiMap: createSkiMap(services.mapTiles),
     callLocation: createCallLocation(runtime, hub, outbox, always.store),
     async deleteMyData() {
+      // First, because the leave would upload the outbox and race the deletion.
+      outbox.clearPoints();
       call.store.getState().leaveCall();
       await unwrapResponse(api.deviceClient.DELETE('/devices/me/data'));
-      outbox.clearPoints();
     },
   };
 }
