@@ -2,6 +2,7 @@ import { createRuntime } from '@/runtime/createRuntime';
 import { BASE_ALLOWANCE_S } from '@/stores/usage';
 
 import type { FakeOptions } from '../../dev/fakes/core';
+import { createUsageStorage } from '../../dev/fakes/plans';
 import { FakeResortServer, HIRAFU_BASE, OUTSIDE_EVERY_RESORT } from '../../dev/fakes/resortServer';
 import { createFakeServices, type FakeServices } from '../../dev/fakes/services';
 import { EARPHONES, startTestCall } from '../../dev/fakes/testCall';
@@ -192,6 +193,17 @@ describe('in a call', () => {
     guest.setSpeaking(false);
     await clock.advanceTime(3500);
     expect(listSpokenTexts(host.services)).toEqual(['Test']);
+  });
+
+  it('does not cancel the warning that the minutes are used up', async () => {
+    const { clock, phones } = await startTestCall([{ name: 'Host', storage: await createUsageStorage(3) }], 'free');
+    const [host] = phones;
+    await host.runtime.resorts.enableLocationSending({ withAnnouncements: true });
+    void host.runtime.resorts.announceText('Test');
+
+    await clock.advanceTime(4000);
+
+    expect(listSpokenTexts(host.services)).toEqual(['Test', expect.stringContaining('minutes are used up')]);
   });
 
   it('yields to push-to-talk and starts again afterwards', async () => {

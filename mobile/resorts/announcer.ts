@@ -74,7 +74,7 @@ export function createAnnouncer(
     const unsubscribe = subscribeToConditions(() => {
       if (isInterrupted || (isAllowed() && !isConversationActive())) return;
       isInterrupted = true;
-      speaker.stopSpeaking();
+      speaker.stopSpeaking(UTTERANCE_ID);
     });
     try {
       await Promise.all(segments.map((segment) => speaker.speakUtterance({ id: UTTERANCE_ID, ...segment })));

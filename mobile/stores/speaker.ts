@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { createTaskQueue } from '@/lib/taskQueue';
 import type { Language, Speech } from '@/services/system';
 
 export interface Utterance {
@@ -14,34 +15,33 @@ export interface Speaker {
   store: StoreApi<{ utteranceId: string | null }>;
   /** Speaks after the utterances already queued. Resolves when it ends or is cancelled; rejects when the engine fails. */
   speakUtterance(utterance: Utterance): Promise<void>;
-  /** Stops the current utterance and cancels the queued ones. */
-  stopSpeaking(): void;
+  /** Stops the current utterance and cancels the queued ones. With `id`, other utterances are unaffected. */
+  stopSpeaking(id?: string): void;
 }
 
 export function createSpeaker(speech: Speech): Speaker {
   const store = createStore<{ utteranceId: string | null }>(() => ({ utteranceId: null }));
-  let queueTail: Promise<unknown> = Promise.resolve();
-  let stopCount = 0;
+  const enqueueTask = createTaskQueue();
+  let queuedUtterances: Utterance[] = [];
 
   return {
     store,
-    speakUtterance({ id, text, language }) {
-      const stopCountAtEnqueue = stopCount;
-      const completion = queueTail.then(async () => {
-        if (stopCount !== stopCountAtEnqueue) return;
-        store.setState({ utteranceId: id });
+    speakUtterance(utterance) {
+      queuedUtterances.push(utterance);
+      return enqueueTask(async () => {
+        if (queuedUtterances[0] !== utterance) return;
+        queuedUtterances.shift();
+        store.setState({ utteranceId: utterance.id });
         try {
-          await speech.speakText(text, language);
+          await speech.speakText(utterance.text, utterance.language);
         } finally {
           store.setState({ utteranceId: null });
         }
       });
-      queueTail = Promise.allSettled([completion]);
-      return completion;
     },
-    stopSpeaking() {
-      stopCount += 1;
-      speech.stopSpeech();
+    stopSpeaking(id) {
+      queuedUtterances = id === undefined ? [] : queuedUtterances.filter((utterance) => utterance.id !== id);
+      if (id === undefined || id === store.getState().utteranceId) speech.stopSpeech();
     },
   };
 }
