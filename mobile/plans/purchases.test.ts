@@ -75,6 +75,17 @@ test('a purchase paid without reaching the server is submitted at the next launc
   expect(relaunched.isMetered()).toBe(false);
 });
 
+test('an unconfirmed purchase stays open after a relaunch that cannot reach the store', async () => {
+  const phone = await launchPhone();
+  phone.network.setSignal(false);
+  await phone.purchases.purchasePlan('month5');
+  phone.billing.isReachable = false;
+
+  const relaunched = await launchPhone(phone);
+
+  expect(relaunched.purchases.store.getState().openPurchase).toBe('unconfirmed');
+});
+
 test('a confirmed purchase is not submitted again at launch', async () => {
   const phone = await launchPhone();
   await phone.purchases.purchasePlan('month5');

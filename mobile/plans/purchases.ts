@@ -1,4 +1,4 @@
-import { createStore, type StoreApi } from 'zustand';
+import type { StoreApi } from 'zustand';
 
 import { hasErrorCode, unwrapResponse } from '@/lib/api/errors';
 import type { CoreRuntime } from '@/runtime/core';
@@ -14,7 +14,7 @@ export type PurchaseOutcome = OpenPurchase | 'purchased' | 'cancelled' | 'purcha
 export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'restoreFailed';
 
 export interface Purchases {
-  store: StoreApi<{ openPurchase: OpenPurchase | null }>;
+  store: StoreApi<{ isInProgress: boolean; openPurchase: OpenPurchase | null }>;
   purchasePlan(id: ProductId): Promise<PurchaseOutcome>;
   restorePlans(): Promise<RestoreOutcome>;
   /** Completes a purchase that was left pending, unconfirmed or cut short by a force-quit. */
@@ -25,9 +25,11 @@ export async function createPurchases(
   { services, api, queryClient }: CoreRuntime,
   billing: Billing,
 ): Promise<Purchases> {
-  // Without this flag a launch would submit old receipts, and take a restored plan back from the new phone.
-  const savedState = await createPersistedStore(services, 'purchase', { isInProgress: false });
-  const store = createStore<{ openPurchase: OpenPurchase | null }>(() => ({ openPurchase: null }));
+  const store = await createPersistedStore(services, 'purchase', {
+    // Without this flag a launch would submit old receipts, and take a restored plan back from the new phone.
+    isInProgress: false,
+    openPurchase: null as OpenPurchase | null,
+  });
   let isPaymentSheetOpen = false;
 
   /** Returns false when the server refuses the receipt for good. */
@@ -56,15 +58,14 @@ export async function createPurchases(
 
   function recordOutcome(outcome: PurchaseOutcome): PurchaseOutcome {
     const openPurchase = outcome === 'pending' || outcome === 'unconfirmed' ? outcome : null;
-    savedState.setState({ isInProgress: openPurchase !== null });
-    store.setState({ openPurchase });
+    store.setState({ isInProgress: openPurchase !== null, openPurchase });
     return outcome;
   }
 
   return {
     store,
     async purchasePlan(id) {
-      savedState.setState({ isInProgress: true });
+      store.setState({ isInProgress: true });
       isPaymentSheetOpen = true;
       try {
         return recordOutcome(await confirmPurchase(await billing.purchaseProduct(id)));
@@ -88,7 +89,7 @@ export async function createPurchases(
       }
     },
     async resumePurchase() {
-      if (isPaymentSheetOpen || !savedState.getState().isInProgress) return;
+      if (isPaymentSheetOpen || !store.getState().isInProgress) return;
       try {
         const purchase = await billing.getEntitlement();
         recordOutcome(purchase ? await confirmPurchase(purchase) : 'cancelled');
