@@ -41,6 +41,11 @@ export async function createResortSelector({ services, location }: RuntimeWith<'
     if (fix) suggestResort(findNearestResort(fix).resort.id);
   }
 
+  // The permission is often granted at the first call, whose Info sheet must then show the right resort.
+  location.hub.status.subscribe(({ permissions }, previous) => {
+    if (permissions.foreground !== previous.permissions.foreground) void locateResort();
+  });
+
   return {
     selection,
     suggestResort,

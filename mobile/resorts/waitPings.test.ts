@@ -162,6 +162,17 @@ describe('resort selection', () => {
     expect(services.network.requests.filter(({ method, url }) => method !== 'GET' || /43\.0/.test(url))).toEqual([]);
   });
 
+  it('follows the position as soon as another feature obtains the permission', async () => {
+    const services = await createFakeServices();
+    services.locationProvider.position = KIRORO_BASE;
+    const { resorts, location } = await createRuntime(services);
+
+    await location.hub.requestPermission('foreground');
+    await services.clock.advanceTime(0);
+
+    expect(resorts.selection.getState().resortId).toBe('kiroro');
+  });
+
   it('keeps a resort picked by hand when positions arrive', async () => {
     const { resorts, clock } = await launchOptedIn(KIRORO_BASE);
 
