@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { FakeResortServer, KIRORO_BASE } from '../../dev/fakes/resortServer';
@@ -64,7 +64,7 @@ it('marks an old cache as out of date and drops its waits while offline', async 
   const { services } = await openResorts((server) => server.updateLift('hirafu-ace-gondola', { waitMin: 8 }));
   await screen.findByLabelText('Ace Gondola, Open, 8 min wait');
 
-  services.network.setSignal(false);
+  await act(() => services.network.setSignal(false));
   services.clock.setWallTime(NOW_MS + 31 * 60_000);
   await fireEvent.press(screen.getByRole('tab', { name: 'Home' }));
   await fireEvent.press(screen.getByRole('tab', { name: 'Resorts' }));

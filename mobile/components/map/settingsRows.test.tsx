@@ -42,12 +42,12 @@ test('a refused "Always" stays off until it is allowed in the system settings', 
 
 test('a deletion without signal says so and can be repeated', async () => {
   const { network } = await openSettings();
-  network.setSignal(false);
+  await act(() => network.setSignal(false));
   await pressButton('Delete my data');
   await pressButton('Delete');
   expect(await screen.findByText(/Try again when you have signal/)).toBeOnTheScreen();
 
-  network.setSignal(true);
+  await act(() => network.setSignal(true));
   await pressButton('Delete');
 
   expect(await screen.findByText('Your data was deleted')).toBeOnTheScreen();
