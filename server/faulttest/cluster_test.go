@@ -39,11 +39,14 @@ func TestMain(m *testing.M) {
 // cluster is a deployment behind HAProxy, configured by deploy/haproxy.cfg.
 type cluster struct {
 	*loadtest.Deployment
-	t         *testing.T
-	addresses [2]string
-	nodes     [2]*loadtest.Node
-	endpoint  *loadtest.Endpoint
-	calls     []*loadtest.Call
+	t *testing.T
+	// The configuration lists the first two nodes. A test can add the third.
+	addresses      [3]string
+	nodes          [3]*loadtest.Node
+	haproxy        *loadtest.Process
+	haproxyAddress string
+	endpoint       *loadtest.Endpoint
+	calls          []*loadtest.Call
 }
 
 // createCluster returns a cluster in which nothing runs yet.
@@ -57,7 +60,11 @@ func createCluster(t *testing.T) *cluster {
 		require.NoError(t, deployment.Close())
 	})
 	deployment.Environment["TRUSTED_PROXIES"] = "127.0.0.1"
-	return &cluster{Deployment: deployment, t: t, addresses: [2]string{findFreeAddress(t), findFreeAddress(t)}}
+	c := &cluster{Deployment: deployment, t: t, haproxyAddress: findFreeAddress(t)}
+	for index := range c.addresses {
+		c.addresses[index] = findFreeAddress(t)
+	}
+	return c
 }
 
 // start starts nodeCount nodes, HAProxy, and callCount calls in which the host talks.
@@ -65,12 +72,8 @@ func (c *cluster) start(nodeCount int) {
 	for index := range nodeCount {
 		c.startNode(index)
 	}
-	address := findFreeAddress(c.t)
-	_, err := c.StartProgram(c.t.Context(), address, map[string]string{
-		"LISTEN_ADDRESS": address, "TLS_PEM_FILE": c.CertificatePath, "NODE_1": c.addresses[0], "NODE_2": c.addresses[1],
-	}, loadtest.FindProgram("haproxy"), "-db", "-n", "2000", "-f", "../deploy/haproxy.cfg")
-	require.NoError(c.t, err, "install HAProxy 2.6 or later")
-	c.endpoint = c.NewEndpoint(address)
+	c.haproxy = c.startHAProxy(c.haproxyAddress, haproxyConfigPath)
+	c.endpoint = c.NewEndpoint(c.haproxyAddress)
 
 	// Codes are random, so calls are added until every node has one.
 	for len(c.calls) < callCount || slices.Contains(c.countSockets()[:nodeCount], 0) {
@@ -121,12 +124,16 @@ func (c *cluster) countSockets() []int {
 	counts := make([]int, len(c.nodes))
 	for index, node := range c.nodes {
 		if node != nil {
-			metrics, err := node.ReadMetrics()
-			require.NoError(c.t, err)
-			counts[index] = int(metrics["yamabiko_room_sockets"])
+			counts[index] = c.readMetric(index, "yamabiko_room_sockets")
 		}
 	}
 	return counts
+}
+
+func (c *cluster) readMetric(nodeIndex int, name string) int {
+	metrics, err := c.nodes[nodeIndex].ReadMetrics()
+	require.NoError(c.t, err)
+	return int(metrics[name])
 }
 
 func (c *cluster) listPhones() []*loadtest.Phone {
@@ -190,4 +197,15 @@ func (c *cluster) reconnectPhone(phone *loadtest.Phone) {
 	joinCount := phone.GetState().JoinCount
 	phone.Disconnect()
 	c.waitUntil("the phone has rejoined", func() bool { return phone.GetState().JoinCount > joinCount })
+}
+
+// reconnectUntilNodeHasRoom reconnects one member of each call until HAProxy sends one to the node.
+func (c *cluster) reconnectUntilNodeHasRoom(nodeIndex int) {
+	c.t.Helper()
+	c.waitUntil("the node has a room", func() bool {
+		for _, call := range c.calls {
+			c.reconnectPhone(call.Phones[1])
+		}
+		return c.countSockets()[nodeIndex] > 0
+	})
 }

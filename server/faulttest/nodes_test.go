@@ -38,14 +38,25 @@ func TestRoomsRegroupWhenATerminatedNodeReturns(t *testing.T) {
 	// A room moves back when one member reconnects after HAProxy has found the node healthy.
 	c.startNode(0)
 	returnedAt := time.Now()
-	c.waitUntil("the node has a room again", func() bool {
-		for _, call := range c.calls {
-			c.reconnectPhone(call.Phones[1])
-		}
-		return c.countSockets()[0] > 0
-	})
+	c.reconnectUntilNodeHasRoom(0)
 
 	c.requireRecovery(returnedAt)
+	c.requireSameMembersAndCompleteRoutes()
+}
+
+func TestRoomsRegroupWhenANodeIsAdded(t *testing.T) {
+	c := createCluster(t)
+	c.start(2)
+	c.startNode(2)
+	configPath := c.writeThreeNodeConfig()
+	c.startCallsUntilOneHashesTo(2, configPath)
+
+	addedAt := time.Now()
+	c.reloadHAProxy(configPath)
+	c.reconnectUntilNodeHasRoom(2)
+
+	c.requireRecovery(addedAt)
+	assert.GreaterOrEqual(t, c.countSockets()[2], loadtest.RoomSize)
 	c.requireSameMembersAndCompleteRoutes()
 }
 
