@@ -5,7 +5,6 @@ package main
 import (
 	"context"
 	"fmt"
-	"log/slog"
 	"net"
 	"net/http"
 	"os"
@@ -15,7 +14,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"yamabiko/server/internal/app"
-	"yamabiko/server/internal/database"
+	"yamabiko/server/internal/logging"
 	"yamabiko/server/internal/upstream/upstreamtest"
 )
 
@@ -43,8 +42,8 @@ func run(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	options.Logger = slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: options.Config.LogLevel}))
-	database.SetRedisLogger(options.Logger)
+	options.Logger = logging.NewTextLogger(os.Stderr, options.Config.LogLevel)
+	app.SetProcessLogger(options.Logger)
 	options.Middleware = []gin.HandlerFunc{allowCrossOrigin}
 	options.CheckOrigin = func(*http.Request) bool { return true }
 	options.Upstream = upstreamtest.NewClient(http.NotFoundHandler())

@@ -13,7 +13,6 @@ import (
 	"github.com/spf13/cobra"
 
 	"yamabiko/server/internal/app"
-	"yamabiko/server/internal/database"
 )
 
 func main() {
@@ -43,7 +42,7 @@ func runWithApp(run func(cmd *cobra.Command, a *app.App, args []string) error) f
 		if err != nil {
 			return err
 		}
-		database.SetRedisLogger(options.Logger)
+		app.SetProcessLogger(options.Logger)
 		a, err := app.New(options)
 		if err != nil {
 			return err

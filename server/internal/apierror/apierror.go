@@ -24,6 +24,9 @@ var (
 	ErrInternal     = New(http.StatusInternalServerError, "internal_error", "internal server error")
 )
 
+// ErrUpgradeRequired answers a plain HTTP request to a WebSocket route.
+var ErrUpgradeRequired = New(http.StatusUpgradeRequired, "upgrade_required", "the route takes a WebSocket")
+
 // New returns an Error with an HTTP status and a stable code.
 func New(status int, code, message string) *Error {
 	return &Error{Status: status, Code: code, Message: message}

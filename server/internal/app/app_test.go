@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
@@ -32,6 +33,8 @@ func TestInvalidSettingIsNamed(t *testing.T) {
 		"PORT":                         "70000",
 		"TLS_KEY_FILE":                 "key.pem",
 		"DEVICES_PER_ADDRESS_PER_HOUR": "0",
+		"MAX_ROOM_SOCKETS":             "0",
+		"MAX_EVENT_SOCKETS":            "0",
 		"TRUSTED_PROXIES":              "proxy",
 		"REDIS_URL":                    "http://127.0.0.1",
 		"DATABASE_URL":                 "postgres://127.0.0.1:port",
@@ -46,6 +49,36 @@ func TestInvalidSettingIsNamed(t *testing.T) {
 
 		assert.ErrorContains(t, err, setting)
 	}
+}
+
+func TestInvalidStoreURLIsReportedWithoutItsPassword(t *testing.T) {
+	for _, environment := range []map[string]string{
+		{"DATABASE_URL": "postgres://user:secret@127.0.0.1:port"},
+		{"REDIS_URL": "redis://user:secret@127.0.0.1:port"},
+	} {
+		settings := apptest.BuildEnvironment("postgres://127.0.0.1/unused", "unused")
+		maps.Copy(settings, environment)
+		options, err := app.LoadOptions(settings)
+		require.NoError(t, err)
+
+		_, err = app.New(options)
+
+		require.Error(t, err)
+		assert.NotContains(t, err.Error(), "secret")
+	}
+}
+
+func TestDefaultLimitsAreTheDocumentedOnes(t *testing.T) {
+	options, err := app.LoadOptions(apptest.BuildEnvironment("postgres://127.0.0.1/unused", "unused"))
+
+	require.NoError(t, err)
+	assert.Equal(t, 10*time.Second, options.Call.Socket.JoinTimeout)
+	assert.Equal(t, 10*time.Second, options.Call.Socket.SilenceTimeout)
+	assert.Equal(t, 120, options.Config.FailedJoinsPerAddressPerMinute)
+	assert.Equal(t, 600, options.Resort.WaitTokensPerAddressPerHour)
+	assert.Equal(t, 30, options.Staff.SignInFailuresPerAddressPerHour)
+	assert.Equal(t, 5000, options.Config.MaxRoomSockets)
+	assert.Equal(t, 200, options.Config.MaxUnjoinedSocketsPerAddress)
 }
 
 func TestReadinessReportsTheDependencies(t *testing.T) {

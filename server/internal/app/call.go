@@ -36,6 +36,8 @@ func (a *App) wireCall() error {
 	a.Call.Hub = realtime.NewHub(realtime.Options{
 		Settings:                       a.Options.Call.Socket,
 		FailedJoinsPerAddressPerMinute: a.Options.Config.FailedJoinsPerAddressPerMinute,
+		MaxSockets:                     a.Options.Config.MaxRoomSockets,
+		MaxUnjoinedSocketsPerAddress:   a.Options.Config.MaxUnjoinedSocketsPerAddress,
 		CheckOrigin:                    a.Options.CheckOrigin,
 		Rooms:                          store,
 		Devices:                        a.Devices,

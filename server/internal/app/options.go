@@ -11,6 +11,8 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"yamabiko/server/internal/config"
+	"yamabiko/server/internal/database"
+	"yamabiko/server/internal/logging"
 	"yamabiko/server/internal/realtime"
 	"yamabiko/server/internal/upstream"
 )
@@ -46,7 +48,13 @@ func LoadOptions(environment map[string]string) (Options, error) {
 	}
 	options.Call.Socket = realtime.DefaultSettings()
 	options.Clock = clockwork.NewRealClock()
-	options.Logger = slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: options.Config.LogLevel}))
+	options.Logger = logging.NewJSONLogger(os.Stderr, options.Config.LogLevel)
 	options.Upstream = upstream.NewClient(upstream.Options{RequestInterval: upstream.DefaultRequestInterval})
 	return options, nil
+}
+
+// SetProcessLogger makes logger the destination of slog's default logger and of go-redis's. An entry point calls it once.
+func SetProcessLogger(logger *slog.Logger) {
+	slog.SetDefault(logger)
+	database.SetRedisLogger(logger)
 }

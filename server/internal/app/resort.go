@@ -1,8 +1,7 @@
 package app
 
 import (
-	"fmt"
-
+	"yamabiko/server/internal/config"
 	"yamabiko/server/internal/resort"
 	"yamabiko/server/internal/resort/source"
 	"yamabiko/server/internal/waittime"
@@ -22,8 +21,8 @@ type ResortServices struct {
 
 func (a *App) wireResort() error {
 	tokensPerHour := a.Options.Resort.WaitTokensPerAddressPerHour
-	if tokensPerHour < 1 {
-		return fmt.Errorf("WAIT_TOKENS_PER_ADDRESS_PER_HOUR must be at least 1, received %d", tokensPerHour)
+	if err := config.CheckPositive("WAIT_TOKENS_PER_ADDRESS_PER_HOUR", tokensPerHour); err != nil {
+		return err
 	}
 	waits := waittime.NewService(a.DB, a.Limiter, tokensPerHour, a.Clock)
 	waits.RegisterRoutes(a.Router)

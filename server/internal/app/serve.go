@@ -52,8 +52,7 @@ func (a *App) serveHTTP(ctx context.Context, listener net.Listener, handler http
 		ReadTimeout:       transferTimeout,
 		WriteTimeout:      transferTimeout,
 		IdleTimeout:       idleTimeout,
-		// net/http's own messages contain client addresses.
-		ErrorLog: slog.NewLogLogger(a.Logger.Handler(), slog.LevelDebug),
+		ErrorLog:          slog.NewLogLogger(a.Logger.Handler(), slog.LevelWarn),
 	}
 	result := make(chan error, 1)
 	go func() { result <- server.Serve(listener) }()

@@ -2,10 +2,10 @@ package app
 
 import (
 	"errors"
-	"fmt"
 	"time"
 
 	"yamabiko/server/internal/broadcast"
+	"yamabiko/server/internal/config"
 	"yamabiko/server/internal/guide"
 	"yamabiko/server/internal/lockout"
 )
@@ -27,14 +27,11 @@ type StaffServices struct {
 }
 
 func (o StaffOptions) validate() error {
-	errs := []error{o.Storage.Validate(), o.Mail.Validate()}
-	if count := o.SignInFailuresPerAddressPerHour; count < 1 {
-		errs = append(errs, fmt.Errorf("SIGN_IN_FAILURES_PER_ADDRESS_PER_HOUR must be at least 1, received %d", count))
-	}
-	if o.MaxEventSockets < 1 {
-		errs = append(errs, fmt.Errorf("MAX_EVENT_SOCKETS must be at least 1, received %d", o.MaxEventSockets))
-	}
-	return errors.Join(errs...)
+	return errors.Join(
+		o.Storage.Validate(),
+		o.Mail.Validate(),
+		config.CheckPositive("SIGN_IN_FAILURES_PER_ADDRESS_PER_HOUR", o.SignInFailuresPerAddressPerHour),
+		config.CheckPositive("MAX_EVENT_SOCKETS", o.MaxEventSockets))
 }
 
 func (a *App) wireStaff() error {

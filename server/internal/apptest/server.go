@@ -16,6 +16,7 @@ import (
 
 	"yamabiko/server/internal/app"
 	"yamabiko/server/internal/database/databasetest"
+	"yamabiko/server/internal/logging"
 	"yamabiko/server/internal/realtime"
 	"yamabiko/server/internal/upstream/upstreamtest"
 )
@@ -67,7 +68,7 @@ func StartServer(t testing.TB, configure ...func(options *app.Options)) *Server 
 	options, err := app.LoadOptions(CreateEnvironment(t))
 	require.NoError(t, err)
 	options.Clock = clockwork.NewFakeClockAt(StartTime)
-	options.Logger = slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
+	options.Logger = logging.NewTextLogger(t.Output(), slog.LevelWarn)
 	options.Upstream = upstreamtest.NewClient(http.NotFoundHandler())
 	// Test clients send no heartbeats.
 	options.Call.Socket = realtime.Settings{JoinTimeout: time.Hour, SilenceTimeout: time.Hour}
@@ -113,4 +114,12 @@ func startNode(t testing.TB, options app.Options) *Server {
 		Stop:  stop,
 		t:     t,
 	}
+}
+
+// CountRows returns the number of rows in table.
+func (s *Server) CountRows(table string) int {
+	s.t.Helper()
+	var rowCount int64
+	require.NoError(s.t, s.DB.Table(table).Count(&rowCount).Error)
+	return int(rowCount)
 }

@@ -46,12 +46,23 @@ func (s *Server) CreateRoom(host api.DeviceRegistration) string {
 // OpenSocket opens the socket of a room without joining.
 func (s *Server) OpenSocket(code string) *Socket {
 	s.t.Helper()
-	socketURL := "ws" + strings.TrimPrefix(s.URL, "http") + "/rooms/" + code + "/socket"
-	conn, response, err := websocket.DefaultDialer.Dial(socketURL, nil)
+	return &Socket{Conn: s.DialSocket("/rooms/"+code+"/socket", nil), t: s.t}
+}
+
+// DialSocket opens the WebSocket at path, and closes it when the test ends.
+func (s *Server) DialSocket(path string, header http.Header) *websocket.Conn {
+	s.t.Helper()
+	conn, response, err := websocket.DefaultDialer.Dial("ws"+strings.TrimPrefix(s.URL, "http")+path, header)
 	require.NoError(s.t, err)
 	require.NoError(s.t, response.Body.Close())
 	s.t.Cleanup(func() { conn.Close() })
-	return &Socket{Conn: conn, t: s.t}
+	return conn
+}
+
+// SendUpgradeRequest sends a WebSocket handshake to path, for a test that expects a refusal.
+func (s *Server) SendUpgradeRequest(path string) Response {
+	s.t.Helper()
+	return s.SendRequest(Request{Path: path, Header: http.Header{"Connection": {"Upgrade"}, "Upgrade": {"websocket"}}})
 }
 
 // SendJoin opens a socket and sends a valid join, as changed by the configure functions.

@@ -2,11 +2,9 @@ package broadcast_test
 
 import (
 	"net/http"
-	"strings"
 	"testing"
 	"time"
 
-	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/crypto/bcrypt"
 
@@ -92,11 +90,7 @@ func (v *testVenue) pollBroadcasts() []api.Broadcast {
 
 // openEvents returns a function that reads the broadcasts of the socket's next event.
 func (v *testVenue) openEvents() func() []api.Broadcast {
-	socketURL := "ws" + strings.TrimPrefix(v.URL, "http") + "/resorts/" + v.ResortID + "/events"
-	socket, response, err := websocket.DefaultDialer.Dial(socketURL, nil)
-	require.NoError(v.t, err)
-	require.NoError(v.t, response.Body.Close())
-	v.t.Cleanup(func() { socket.Close() })
+	socket := v.DialSocket("/resorts/"+v.ResortID+"/events", nil)
 	return func() []api.Broadcast {
 		var event api.ResortEvent
 		require.NoError(v.t, socket.SetReadDeadline(time.Now().Add(apptest.Timeout)))

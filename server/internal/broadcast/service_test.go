@@ -81,7 +81,7 @@ func TestBroadcastEndsAfterThirtyMinutesEvenIfEdited(t *testing.T) {
 	v := startVenue(t)
 	sessionToken := v.signIn()
 	v.startBroadcast(sessionToken, "First")
-	v.Clock.Advance(broadcast.Duration - time.Second)
+	v.Clock.Advance(30*time.Minute - time.Second)
 	require.Equal(t, http.StatusOK, v.sendChange(http.MethodPatch, sessionToken, "Edited").Status)
 
 	v.Clock.Advance(time.Second)
@@ -137,10 +137,18 @@ func TestSocketPastTheNodesLimitIsRefused(t *testing.T) {
 	v := startVenue(t, func(options *app.Options) { options.Staff.MaxEventSockets = 1 })
 	v.openEvents()()
 
-	response := v.SendRequest(apptest.Request{
-		Path:   "/resorts/" + resortID + "/events",
-		Header: http.Header{"Connection": {"Upgrade"}, "Upgrade": {"websocket"}},
-	})
+	v.SendUpgradeRequest("/resorts/"+resortID+"/events").RequireError(http.StatusServiceUnavailable, "unavailable")
+}
 
-	response.RequireError(http.StatusServiceUnavailable, "unavailable")
+func TestVenueChangesItsText120TimesAnHourAndCanAlwaysStop(t *testing.T) {
+	v := startVenue(t)
+	sessionToken := v.signIn()
+	v.startBroadcast(sessionToken, "First")
+	for range 119 {
+		require.Equal(t, http.StatusOK, v.sendChange(http.MethodPatch, sessionToken, "Edited").Status)
+	}
+
+	v.sendChange(http.MethodPatch, sessionToken, "Edited").RequireError(http.StatusTooManyRequests, "rate_limited")
+
+	assert.Equal(t, http.StatusOK, v.sendChange(http.MethodDelete, sessionToken, "").Status)
 }

@@ -70,7 +70,7 @@ func (s *EventServer) ServeSocket(c *gin.Context) {
 		return
 	}
 	if !websocket.IsWebSocketUpgrade(c.Request) {
-		httpapi.WriteError(c, apierror.New(http.StatusUpgradeRequired, "upgrade_required", "the route takes a WebSocket"))
+		httpapi.WriteError(c, apierror.ErrUpgradeRequired)
 		return
 	}
 	if !s.slots.TryAcquire(1) {
@@ -85,16 +85,17 @@ func (s *EventServer) ServeSocket(c *gin.Context) {
 	}
 	defer socket.Close()
 	if err := s.sendEvents(ctx, socket, resortID); err != nil {
-		s.feed.logger.Debug("event socket closed", "error", err)
+		s.feed.logger.Debug("send resort event", "error", err)
 	}
 }
 
 func (s *EventServer) sendEvents(ctx context.Context, socket *websocket.Conn, resortID string) error {
 	// The client sends no message, so a message ends the socket as an error does. The read also answers pings.
-	readResult := make(chan error, 1)
+	readEnded := make(chan struct{})
 	go func() {
-		_, _, err := socket.NextReader()
-		readResult <- err
+		defer close(readEnded)
+		// The error is not logged: it is how every socket ends, and it holds the close reason that the client wrote.
+		_, _, _ = socket.NextReader()
 	}()
 	heartbeat := s.feed.clock.NewTicker(HeartbeatInterval)
 	defer heartbeat.Stop()
@@ -115,8 +116,8 @@ func (s *EventServer) sendEvents(ctx context.Context, socket *websocket.Conn, re
 		select {
 		case <-changed:
 		case <-heartbeat.Chan():
-		case err := <-readResult:
-			return err
+		case <-readEnded:
+			return nil
 		case <-s.shutdown:
 			return nil
 		}

@@ -31,6 +31,8 @@ type Config struct {
 
 	DevicesPerAddressPerHour       int `env:"DEVICES_PER_ADDRESS_PER_HOUR" envDefault:"120"`
 	FailedJoinsPerAddressPerMinute int `env:"FAILED_JOINS_PER_ADDRESS_PER_MINUTE" envDefault:"120"`
+	MaxRoomSockets                 int `env:"MAX_ROOM_SOCKETS" envDefault:"5000"`
+	MaxUnjoinedSocketsPerAddress   int `env:"MAX_UNJOINED_SOCKETS_PER_ADDRESS" envDefault:"200"`
 }
 
 // Validate returns an error that names every invalid setting.
@@ -48,14 +50,19 @@ func (c Config) Validate() error {
 	if c.PublicURL.Host == "" || (c.PublicURL.Scheme != "http" && c.PublicURL.Scheme != "https") {
 		errs = append(errs, fmt.Errorf("PUBLIC_URL must be an http or https URL, received %q", c.PublicURL.String()))
 	}
-	for name, value := range map[string]int{
-		"DATABASE_MAX_CONNECTIONS":            c.DatabaseMaxConnections,
-		"DEVICES_PER_ADDRESS_PER_HOUR":        c.DevicesPerAddressPerHour,
-		"FAILED_JOINS_PER_ADDRESS_PER_MINUTE": c.FailedJoinsPerAddressPerMinute,
-	} {
-		if value < 1 {
-			errs = append(errs, fmt.Errorf("%s must be at least 1, received %d", name, value))
-		}
+	return errors.Join(append(errs,
+		CheckPositive("DATABASE_MAX_CONNECTIONS", c.DatabaseMaxConnections),
+		CheckPositive("DEVICES_PER_ADDRESS_PER_HOUR", c.DevicesPerAddressPerHour),
+		CheckPositive("FAILED_JOINS_PER_ADDRESS_PER_MINUTE", c.FailedJoinsPerAddressPerMinute),
+		CheckPositive("MAX_ROOM_SOCKETS", c.MaxRoomSockets),
+		CheckPositive("MAX_UNJOINED_SOCKETS_PER_ADDRESS", c.MaxUnjoinedSocketsPerAddress),
+	)...)
+}
+
+// CheckPositive returns an error that names the setting unless value is at least 1.
+func CheckPositive[T int | int64](setting string, value T) error {
+	if value < 1 {
+		return fmt.Errorf("%s must be at least 1, received %d", setting, value)
 	}
-	return errors.Join(errs...)
+	return nil
 }

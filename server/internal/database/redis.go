@@ -2,8 +2,10 @@ package database
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
+	"net/url"
 
 	"github.com/redis/go-redis/v9"
 )
@@ -11,6 +13,10 @@ import (
 // OpenRedis returns a client. It connects lazily, so it succeeds while Redis is down.
 func OpenRedis(redisURL string) (*redis.Client, error) {
 	options, err := redis.ParseURL(redisURL)
+	if urlErr, ok := errors.AsType[*url.Error](err); ok {
+		// The text of a url.Error holds the URL, and so the password.
+		err = urlErr.Err
+	}
 	if err != nil {
 		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
 	}

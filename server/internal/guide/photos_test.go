@@ -94,7 +94,7 @@ func TestInvalidUploadIsRefusedAndKeepsTheEarlierPhoto(t *testing.T) {
 		{[]byte{}, http.StatusBadRequest, "invalid_photo"},
 		{[]byte("<svg></svg>"), http.StatusBadRequest, "invalid_photo"},
 		{photo[:len(photo)-20], http.StatusBadRequest, "invalid_photo"},
-		{declareSize(slices.Clone(photo), 5001, 5000), http.StatusRequestEntityTooLarge, "photo_too_large"},
+		{declareSize(slices.Clone(photo), 9000, 9000), http.StatusRequestEntityTooLarge, "photo_too_large"},
 	} {
 		r.SendRequest(r.buildUpload(upload.body)).RequireError(upload.expectedStatus, upload.expectedCode)
 	}
@@ -116,6 +116,17 @@ func TestPhotoLimitIsFiveMebibytes(t *testing.T) {
 	r.Router.Engine.ServeHTTP(response, request)
 
 	assert.Equal(t, http.StatusRequestEntityTooLarge, response.Code)
+}
+
+func TestPhotoLimitIs25Megapixels(t *testing.T) {
+	r := startTour(t)
+	// A header without its pixels passes the size check and then fails to decode, which is faster than a real photo.
+	sendHeader := func(width, height uint16) apptest.Response {
+		return r.SendRequest(r.buildUpload(declareSize(encodeJPEG(t, 8, 8), width, height)))
+	}
+
+	sendHeader(5000, 5000).RequireError(http.StatusBadRequest, "invalid_photo")
+	sendHeader(5001, 5000).RequireError(http.StatusRequestEntityTooLarge, "photo_too_large")
 }
 
 func TestUploadRequiresMembership(t *testing.T) {
@@ -179,6 +190,15 @@ func TestPhotoOfACustomerWhoStaysIsDeletedWithin24Hours(t *testing.T) {
 	apptest.WaitForMessage(r.guideSocket, "memberUpdated", func(member api.Member) bool { return member.PhotoURL == nil })
 }
 
+func TestPhotoIsUnreadableAfter24HoursEvenBeforeThePurge(t *testing.T) {
+	r := startTour(t)
+	photoURL := r.uploadPhoto(encodeJPEG(t, 8, 8))
+
+	r.Clock.Advance(24 * time.Hour)
+
+	r.fetchPhoto(photoURL, r.guide.Token).RequireError(http.StatusNotFound, "photo_not_found")
+}
+
 func TestPhotoWithdrawnWhileStorageIsDownIsUnreadableAtOnceAndDeletedLater(t *testing.T) {
 	r := startTour(t)
 	photoURL := r.uploadPhoto(encodeJPEG(t, 8, 8))
@@ -191,9 +211,7 @@ func TestPhotoWithdrawnWhileStorageIsDownIsUnreadableAtOnceAndDeletedLater(t *te
 	r.fetchPhoto(photoURL, r.guide.Token).RequireError(http.StatusNotFound, "photo_not_found")
 	require.NoError(t, r.purgePhotosAfter(guide.PurgeInterval))
 	assert.Zero(t, r.countObjects())
-	var rowCount int64
-	require.NoError(t, r.DB.Table("face_photos").Count(&rowCount).Error)
-	assert.Zero(t, rowCount)
+	assert.Zero(t, r.CountRows("face_photos"))
 }
 
 func TestUploadWhileStorageIsDownIsRefusedAndKeepsTheEarlierPhoto(t *testing.T) {

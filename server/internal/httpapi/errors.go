@@ -3,9 +3,7 @@ package httpapi
 import (
 	"context"
 	"errors"
-	"fmt"
 	"math"
-	"runtime/debug"
 	"strconv"
 
 	"github.com/gin-gonic/gin"
@@ -13,6 +11,7 @@ import (
 
 	"yamabiko/server/internal/api"
 	"yamabiko/server/internal/apierror"
+	"yamabiko/server/internal/logging"
 )
 
 // WriteError ends the request with err's code. An error without a code is logged, and its text is not sent.
@@ -39,5 +38,5 @@ func classifyError(err error) *apierror.Error {
 }
 
 func writePanic(c *gin.Context, recovered any) {
-	WriteError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
+	WriteError(c, logging.NewPanicError(recovered))
 }

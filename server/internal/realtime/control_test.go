@@ -182,5 +182,18 @@ func TestControlMessagesAreLimitedToTwentyPerSecondAfterABurst(t *testing.T) {
 	assert.Empty(t, sendMessages(100))
 	c.Clock.Advance(time.Second)
 	assert.Empty(t, sendMessages(20))
-	assert.Equal(t, []string{"requestRejected"}, sendMessages(5))
+	assert.Equal(t, []string{"requestRejected"}, sendMessages(1))
+}
+
+func TestReconnectGrantsNoNewControlMessageBurst(t *testing.T) {
+	c := startCall(t, api.PlanTierFree)
+	for range 100 {
+		c.host.SendMessage("ptt", api.PttPayload{})
+	}
+	c.host.ReadPendingMessages()
+	rejoined := c.JoinRoom(c.code, c.host.Device)
+
+	rejoined.SendMessage("ptt", api.PttPayload{})
+
+	assert.Equal(t, []string{"requestRejected"}, listPendingTypes(rejoined))
 }

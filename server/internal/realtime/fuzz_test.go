@@ -97,7 +97,7 @@ func joinInMemoryRoom(t *testing.T) []*session {
 		conn := &connection{outbox: newOutbox(hub.metrics), metrics: hub.metrics, closeSocket: func() {}}
 		member, err := live.admitMember(joinRequest{deviceID: deviceID, conn: conn})
 		require.NoError(t, err)
-		sessions = append(sessions, newSession(hub, live, member, conn))
+		sessions = append(sessions, &session{hub: hub, room: live, member: member, conn: conn})
 	}
 	return sessions
 }

@@ -49,6 +49,8 @@ func DefaultSettings() Settings {
 type Options struct {
 	Settings                       Settings
 	FailedJoinsPerAddressPerMinute int
+	MaxSockets                     int
+	MaxUnjoinedSocketsPerAddress   int
 	CheckOrigin                    func(*http.Request) bool
 
 	Rooms        *room.Store
@@ -67,6 +69,7 @@ type Hub struct {
 
 	upgrader              websocket.Upgrader
 	failedJoinsPerAddress ratelimit.Limit
+	quota                 *socketQuota
 	metrics               *metrics
 	saver                 *saver
 	startedAt             time.Time
@@ -96,6 +99,7 @@ func NewHub(options Options) *Hub {
 		failedJoinsPerAddress: ratelimit.Limit{
 			Name: "failed_joins_per_address", Count: options.FailedJoinsPerAddressPerMinute, Window: time.Minute,
 		},
+		quota:               newSocketQuota(options.MaxSockets, options.MaxUnjoinedSocketsPerAddress),
 		metrics:             newMetrics(options.Metrics),
 		startedAt:           options.Clock.Now(),
 		sweepTicker:         options.Clock.NewTicker(sweepInterval),
@@ -174,6 +178,7 @@ func (h *Hub) addConnection(conn *connection) bool {
 
 func (h *Hub) finishConnection(conn *connection) {
 	conn.finish()
+	h.quota.releaseSocket()
 	h.mu.Lock()
 	defer h.mu.Unlock()
 	delete(h.connections, conn)

@@ -63,6 +63,16 @@ func TestInvalidJoinIsRejectedAndClosed(t *testing.T) {
 	assert.Empty(t, c.host.ReadPendingMessages())
 }
 
+func TestNameOfOneToTwentyCharactersIsAccepted(t *testing.T) {
+	c := startCall(t, api.PlanTierMonth5)
+
+	for _, name := range []string{"雪", strings.Repeat("👨‍👩‍👧", 20)} {
+		guest := c.joinGuest(func(join *api.JoinPayload) { join.DisplayName = name })
+
+		assert.Equal(t, name, findMember(t, guest, guest).DisplayName)
+	}
+}
+
 func TestUnknownCodeIsNotFound(t *testing.T) {
 	c := startCall(t, api.PlanTierFree)
 
@@ -127,10 +137,33 @@ func TestEleventhFailedJoinOfADeviceIsLimitedForAMinute(t *testing.T) {
 		c.SendJoin(unknownCode, device).RequireRejection(api.RejectionReasonRoomNotFound)
 	}
 
+	c.Clock.Advance(time.Minute - time.Second)
 	c.SendJoin(c.code, device).RequireRejection(api.RejectionReasonRateLimited)
 
-	c.Clock.Advance(time.Minute)
+	c.Clock.Advance(time.Second)
 	c.JoinRoom(c.code, device)
+}
+
+func TestSuccessfulJoinsAreNotCountedAsFailures(t *testing.T) {
+	c := startCall(t, api.PlanTierFree, func(o *app.Options) { o.Config.FailedJoinsPerAddressPerMinute = 1 })
+	device := c.RegisterDevice()
+
+	for range 11 {
+		guest := c.JoinRoom(c.code, device)
+		guest.SendMessage("leave", nil)
+		guest.WaitForClose()
+	}
+}
+
+func TestAddressLimitOnFailedJoinsLastsAMinute(t *testing.T) {
+	c := startCall(t, api.PlanTierFree, func(o *app.Options) { o.Config.FailedJoinsPerAddressPerMinute = 1 })
+	c.SendJoin(unknownCode, c.RegisterDevice()).RequireRejection(api.RejectionReasonRoomNotFound)
+
+	c.Clock.Advance(time.Minute - time.Second)
+	c.SendJoin(c.code, c.RegisterDevice()).RequireRejection(api.RejectionReasonRateLimited)
+
+	c.Clock.Advance(time.Second)
+	c.joinGuest()
 }
 
 func TestAddressLimitBlocksNewMembersButNotReconnects(t *testing.T) {

@@ -62,7 +62,7 @@ func (h *Hub) loadRoom(ctx context.Context, code string) (*liveRoom, error) {
 // restoreMember adds a stored member. One stored as connected lost its socket when its node stopped or gave up the
 // room: within a checkpoint of LastSeen. Its grace period runs from then, or from this node's start if that is later.
 func (r *liveRoom) restoreMember(stored room.Member) {
-	member := &liveMember{Member: stored}
+	member := newLiveMember(stored)
 	if member.Presence == room.PresenceConnected {
 		member.Presence = room.PresenceReconnecting
 		member.PttHeld = false

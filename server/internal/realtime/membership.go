@@ -36,7 +36,7 @@ func (r *liveRoom) admitMember(request joinRequest) (*liveMember, error) {
 	r.expireSlots(now)
 	member := r.members[request.deviceID]
 	if member == nil {
-		member = &liveMember{Member: room.NewMember(r.ID, request.deviceID)}
+		member = newLiveMember(room.NewMember(r.ID, request.deviceID))
 	}
 	if err := r.checkAdmission(member, request.JoinSequence, now); err != nil {
 		return nil, err

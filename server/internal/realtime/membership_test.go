@@ -14,12 +14,12 @@ import (
 	"yamabiko/server/internal/realtime"
 )
 
-func TestReconnectWithinGracePeriodKeepsTheMember(t *testing.T) {
+func TestReconnectWithinSixtySecondsKeepsTheMember(t *testing.T) {
 	c := startCall(t, api.PlanTierFree)
 	guest := c.joinGuest()
 	c.disconnect(guest)
 
-	c.Clock.Advance(realtime.ReconnectGracePeriod)
+	c.Clock.Advance(60 * time.Second)
 
 	assert.Equal(t, guest.Accepted.MemberID, c.JoinRoom(c.code, guest.Device).Accepted.MemberID)
 }
@@ -46,12 +46,12 @@ func TestMemberOutOfContactStaysListedAndFreesItsSlot(t *testing.T) {
 	assert.Equal(t, guest.Accepted.MemberID, newcomer.Accepted.Positions[0].MemberID)
 }
 
-func TestReconnectAfterGracePeriodIsANewMemberOfTheSameParticipant(t *testing.T) {
+func TestReconnectAfterSixtySecondsIsANewMemberOfTheSameParticipant(t *testing.T) {
 	c := startCall(t, api.PlanTierFree)
 	guest := c.joinGuest()
 	c.disconnect(guest)
 
-	c.Clock.Advance(realtime.ReconnectGracePeriod + time.Second)
+	c.Clock.Advance(60*time.Second + time.Millisecond)
 	rejoined := c.JoinRoom(c.code, guest.Device)
 
 	assert.NotEqual(t, guest.Accepted.MemberID, rejoined.Accepted.MemberID)

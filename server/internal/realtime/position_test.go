@@ -75,6 +75,36 @@ func TestInaccurateFixMovesThePinButDoesNotExtendTheRoute(t *testing.T) {
 	assert.Empty(t, c.getRoute(guest.Device, c.code))
 }
 
+func TestFixAccurateTo100MetresExtendsTheRoute(t *testing.T) {
+	c := startCall(t, api.PlanTierFree)
+	position := buildPosition(0)
+	position.AccuracyM = 100
+
+	sendPosition(c.host, position)
+
+	assert.Equal(t, []api.Position{position}, c.getRoute(c.host.Device, c.code))
+}
+
+func TestRouteIsHiddenAfterSevenDaysEvenBeforeThePurge(t *testing.T) {
+	c := startCall(t, api.PlanTierFree)
+	sendPosition(c.host, buildPosition(7*24*time.Hour-time.Second))
+	require.Len(t, c.getRoute(c.host.Device, c.code), 1)
+
+	c.Clock.Advance(time.Second)
+
+	assert.Empty(t, c.getRoute(c.host.Device, c.code))
+}
+
+func TestPurgeJobDeletesAnExpiredRoute(t *testing.T) {
+	c := startCall(t, api.PlanTierFree)
+	sendPosition(c.host, buildPosition(7*24*time.Hour-time.Second))
+	c.Clock.Advance(time.Second)
+
+	require.NoError(t, c.Jobs.RunScheduledTask(t.Context(), room.PurgeTaskName))
+
+	assert.Zero(t, c.CountRows("location_points"))
+}
+
 func TestImpossiblePointsAreRefusedWithoutHarmingTheirBatch(t *testing.T) {
 	c := startCall(t, api.PlanTierFree)
 	guest := c.joinGuest()
@@ -120,9 +150,7 @@ func TestBacklogOfARoomThatTheDeviceNeverJoinedIsDiscarded(t *testing.T) {
 		apptest.WaitForMessage[api.LocAckPayload](c.host, "locAck")
 	}
 
-	var pointCount int64
-	require.NoError(t, c.DB.Model(&room.LocationPoint{}).Count(&pointCount).Error)
-	assert.Zero(t, pointCount)
+	assert.Zero(t, c.CountRows("location_points"))
 }
 
 func TestPointIsNotAcknowledgedWhenItsCommitFails(t *testing.T) {

@@ -36,23 +36,6 @@ type liveRoom struct {
 	isSaving bool
 }
 
-type liveMember struct {
-	room.Member
-	// conn is nil unless the member is connected.
-	conn *connection
-	plan cachedPlan
-	// sentRoomInfo is the RoomInfo that conn received last.
-	sentRoomInfo api.RoomInfo
-}
-
-func (m *liveMember) isSuspended() bool {
-	return m.Status.OnHold || m.Status.OutOfMinutes
-}
-
-func (m *liveMember) isTransmitting() bool {
-	return !m.isSuspended() && (m.MuteState == api.MuteStateOpen || m.PttHeld)
-}
-
 func (r *liveRoom) isListed(deviceID uuid.UUID) bool {
 	r.mu.Lock()
 	defer r.mu.Unlock()

@@ -2,21 +2,16 @@ package realtime
 
 import (
 	"errors"
-	"runtime/debug"
 	"time"
 
 	"github.com/gorilla/websocket"
-	"golang.org/x/time/rate"
 
 	"yamabiko/server/internal/api"
+	"yamabiko/server/internal/logging"
 )
 
 const (
-	controlMessagesPerSecond = 20
-	controlMessageBurst      = 100
-	voiceBytesPerSecond      = 64_000 / 8
-	voiceBurstBytes          = 32 << 10
-	voiceAckInterval         = time.Second
+	voiceAckInterval = time.Second
 	// rateLimitNoticeInterval keeps the refusals, each of which makes the client resend its state, from feeding a loop.
 	rateLimitNoticeInterval = time.Second
 )
@@ -28,22 +23,9 @@ type session struct {
 	member *liveMember
 	conn   *connection
 
-	controlLimiter      *rate.Limiter
-	voiceLimiter        *rate.Limiter
 	voiceCount          uint16
 	lastAckAt           time.Time
 	lastRateLimitNotice time.Time
-}
-
-func newSession(hub *Hub, live *liveRoom, member *liveMember, conn *connection) *session {
-	return &session{
-		hub:            hub,
-		room:           live,
-		member:         member,
-		conn:           conn,
-		controlLimiter: rate.NewLimiter(controlMessagesPerSecond, controlMessageBurst),
-		voiceLimiter:   rate.NewLimiter(voiceBytesPerSecond, voiceBurstBytes),
-	}
 }
 
 func (s *session) run() {
@@ -67,7 +49,7 @@ func (s *session) run() {
 // recoverPanic limits the damage of a defect to one socket, as net/http does for a request.
 func (s *session) recoverPanic() {
 	if recovered := recover(); recovered != nil {
-		s.hub.Logger.Error("socket reader panicked", "panic", recovered, "stack", string(debug.Stack()))
+		s.hub.Logger.Error("socket reader panicked", "error", logging.NewPanicError(recovered))
 		s.conn.closeWithCode(websocket.CloseInternalServerErr)
 	}
 }
@@ -114,7 +96,7 @@ func (s *session) handleFrame(messageType int, data []byte) {
 func (s *session) handleVoice(frame clientFrame, now time.Time) {
 	s.voiceCount++
 	s.hub.metrics.voiceReceived.Inc()
-	if s.voiceLimiter.AllowN(now, len(frame.voiceBody)) {
+	if s.member.voiceLimiter.AllowN(now, len(frame.voiceBody)) {
 		s.withRoom(func() { s.room.relayVoice(s.member, frame.voiceBody) })
 	} else {
 		s.hub.metrics.voiceDrops.rateLimited.Inc()
@@ -139,7 +121,7 @@ func (s *session) handleTextFrame(data []byte, now time.Time) {
 }
 
 func (s *session) allowControlMessage(now time.Time) bool {
-	if s.controlLimiter.AllowN(now, 1) {
+	if s.member.controlLimiter.AllowN(now, 1) {
 		return true
 	}
 	if now.Sub(s.lastRateLimitNotice) >= rateLimitNoticeInterval {

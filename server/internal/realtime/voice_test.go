@@ -122,6 +122,21 @@ func TestVoiceOverTheBitrateLimitIsDropped(t *testing.T) {
 	assert.Equal(t, 2, c.countDroppedVoice("rate_limited"))
 }
 
+func TestReconnectGrantsNoNewVoiceBurst(t *testing.T) {
+	c := startCall(t, api.PlanTierFree)
+	const packetBytes, bodyBytes = 248, 256
+	for range 32 << 10 / bodyBytes {
+		c.host.SendBinary(buildVoiceFrame(0, packetBytes)...)
+	}
+	c.host.ReadPendingMessages()
+	rejoined := c.JoinRoom(c.code, c.host.Device, withOpenMicrophone)
+
+	sendVoice(rejoined, 1)
+
+	rejoined.ReadPendingMessages()
+	assert.Equal(t, 1, c.countDroppedVoice("rate_limited"))
+}
+
 func TestStalledReceiverGetsNoBacklogAndDelaysNobody(t *testing.T) {
 	c := startCall(t, api.PlanTierMonth5)
 	stalled, listener := c.joinGuest(), c.joinGuest()

@@ -10,10 +10,9 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
-)
 
-// insertBatchSize keeps a statement under PostgreSQL's limit of 65,535 parameters.
-const insertBatchSize = 1000
+	"yamabiko/server/internal/database"
+)
 
 // Changes is what a node has to save of its live rooms.
 type Changes struct {
@@ -30,16 +29,16 @@ func (s *Store) SaveChanges(ctx context.Context, changes Changes) error {
 	ignoreDuplicates := clause.OnConflict{DoNothing: true}
 
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := insertRows(tx, rooms, newFencedUpdate("rooms")); err != nil {
+		if err := database.InsertRows(tx, rooms, newFencedUpdate("rooms")); err != nil {
 			return err
 		}
-		if err := insertRows(tx, members, newFencedUpdate("members")); err != nil {
+		if err := database.InsertRows(tx, members, newFencedUpdate("members")); err != nil {
 			return err
 		}
-		if err := insertRows(tx, changes.RecordingEvents, ignoreDuplicates); err != nil {
+		if err := database.InsertRows(tx, changes.RecordingEvents, ignoreDuplicates); err != nil {
 			return err
 		}
-		return insertRows(tx, changes.Points, ignoreDuplicates)
+		return database.InsertRows(tx, changes.Points, ignoreDuplicates)
 	})
 	if err != nil {
 		return fmt.Errorf("save rooms: %w", err)
@@ -74,13 +73,4 @@ func keepNewestEpochs[T any](rows []T, getKeyAndEpoch func(T) (uuid.UUID, int64)
 func newFencedUpdate(table string) clause.OnConflict {
 	isNotStale := gorm.Expr("? <= excluded.epoch", clause.Column{Table: table, Name: "epoch"})
 	return clause.OnConflict{UpdateAll: true, Where: clause.Where{Exprs: []clause.Expression{isNotStale}}}
-}
-
-func insertRows[T any](tx *gorm.DB, rows []T, onConflict clause.OnConflict) error {
-	for batch := range slices.Chunk(rows, insertBatchSize) {
-		if err := tx.Clauses(onConflict).Create(batch).Error; err != nil {
-			return err
-		}
-	}
-	return nil
 }

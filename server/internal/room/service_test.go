@@ -38,9 +38,10 @@ func TestADeviceCreates30RoomsAnHour(t *testing.T) {
 		server.CreateRoom(device)
 	}
 
-	server.SendRequest(apptest.Request{Method: http.MethodPost, Path: "/rooms", Token: device.DeviceToken}).
+	refusal := server.SendRequest(apptest.Request{Method: http.MethodPost, Path: "/rooms", Token: device.DeviceToken}).
 		RequireError(http.StatusTooManyRequests, "rate_limited")
 
+	assert.Equal(t, new(3600), refusal.RetryAfterS)
 	server.Clock.Advance(time.Hour)
 	server.CreateRoom(device)
 }

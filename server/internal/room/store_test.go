@@ -64,7 +64,7 @@ func (f storeFixture) countRows(t *testing.T, table string) (rowCount int64) {
 func TestNamesAndPositionsAreDeletedWhenTheRoomExpires(t *testing.T) {
 	f := saveOccupiedRoom(t)
 
-	f.purgeAfter(t, room.IdleLifetime-time.Second)
+	f.purgeAfter(t, 12*time.Hour-time.Second)
 	assert.Equal(t, f.member.Position, f.findMember(t).Position)
 
 	f.purgeAfter(t, time.Second)
@@ -81,6 +81,18 @@ func TestRouteIsKeptForSevenDays(t *testing.T) {
 
 	f.purgeAfter(t, time.Second)
 	assert.Zero(t, f.countRows(t, "location_points"))
+}
+
+func TestStoredRoomCanBeLoadedForTwelveHours(t *testing.T) {
+	f := saveOccupiedRoom(t)
+
+	f.clock.Advance(12*time.Hour - time.Second)
+	_, _, err := f.store.LoadRoom(t.Context(), f.room.Code)
+	require.NoError(t, err)
+
+	f.clock.Advance(time.Second)
+	_, _, err = f.store.LoadRoom(t.Context(), f.room.Code)
+	assert.ErrorIs(t, err, room.ErrNotFound)
 }
 
 func TestEveryTableOfAnExpiredRoomEmpties(t *testing.T) {

@@ -9,9 +9,9 @@ import (
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
-)
 
-const insertBatchSize = 5000
+	"yamabiko/server/internal/database"
+)
 
 // liftWait is the latest estimate for one lift.
 type liftWait struct {
@@ -22,11 +22,8 @@ type liftWait struct {
 
 // insertPings ignores a ping whose token and time are already stored.
 func insertPings(ctx context.Context, db *gorm.DB, pings []Ping) error {
-	for batch := range slices.Chunk(pings, insertBatchSize) {
-		session := db.Session(&gorm.Session{Context: ctx, SkipDefaultTransaction: true})
-		if err := session.Clauses(clause.OnConflict{DoNothing: true}).Create(batch).Error; err != nil {
-			return fmt.Errorf("insert %d wait pings: %w", len(batch), err)
-		}
+	if err := database.InsertRows(db.WithContext(ctx), pings, clause.OnConflict{DoNothing: true}); err != nil {
+		return fmt.Errorf("insert %d wait pings: %w", len(pings), err)
 	}
 	return nil
 }
@@ -57,7 +54,7 @@ func replaceWaits(ctx context.Context, db *gorm.DB, waitMinByLiftID map[string]i
 		if err := tx.Where("estimated_at <= ?", now).Delete(&liftWait{}).Error; err != nil {
 			return fmt.Errorf("delete earlier waits: %w", err)
 		}
-		if err := tx.Clauses(clause.OnConflict{DoNothing: true}).CreateInBatches(waits, insertBatchSize).Error; err != nil {
+		if err := database.InsertRows(tx, waits, clause.OnConflict{DoNothing: true}); err != nil {
 			return fmt.Errorf("insert waits: %w", err)
 		}
 		return nil
