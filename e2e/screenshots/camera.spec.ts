@@ -5,7 +5,7 @@ import { EARPHONES } from '../support/Phone';
 import { createUsage } from '../support/plans';
 import { captureScreen } from '../support/screenshots';
 
-const TOAST = /Video saved|Video kept|Your video is safe/;
+const TOAST_PATTERN = /Video saved|Video kept|Your video is safe/;
 
 test('Camera', async ({ openPhone }) => {
   const host = await openPhone('Host');
@@ -31,7 +31,7 @@ test('Camera when the minutes run out', async ({ openPhone }) => {
   await openCamera(host);
   await host.findButton('Start recording').click();
   await expect(host.findText(/^Recording stopped when your free minutes ran out/)).toBeVisible();
-  await expect(host.findText(TOAST)).toBeHidden();
+  await expect(host.findText(TOAST_PATTERN)).toBeHidden();
   await captureScreen(host, 'camera-out-of-minutes');
 });
 
@@ -63,12 +63,14 @@ test('Recordings', async ({ openPhone }) => {
   await host.page.evaluate(() => void (window.yamabiko.camera.photoLibrary.permission = 'blocked'));
   await host.page.getByRole('switch').click();
   await host.findButton('Switch to front camera').click();
+  await expect(host.findText(TOAST_PATTERN)).toBeHidden();
+  await captureScreen(host, 'camera-voices-off');
   await recordClip(host);
   await host.page.evaluate(() => void (window.yamabiko.camera.videoEditor.isMixFailing = true));
   await recordClip(host);
   await host.findButton('Recordings').click();
   await host.findButton(/Sound not added yet/).click();
-  await expect(host.findText(TOAST)).toBeHidden();
+  await expect(host.findText(TOAST_PATTERN)).toBeHidden();
   await captureScreen(host, 'recording-mix-failed-in-call');
 
   await host.page.evaluate(() => window.yamabiko.runtime.call.store.getState().leaveCall());

@@ -1,16 +1,17 @@
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import { openPowderMap, selectOption, waitForPowderEstimates } from '../support/powder';
+import { openTab, selectResort } from '../support/resorts';
 import { captureScreen } from '../support/screenshots';
 
-const POWDER_URL = /\/powder\//;
+const POWDER_URL_PATTERN = /\/powder\//;
 const HOUR_MS = 3_600_000;
 
-/** Relaunches the app with `change` merged into every answer of the server. */
-async function changeAnswers(phone: Phone, change: object): Promise<void> {
-  await phone.page.route(POWDER_URL, async (route) => {
+/** Relaunches the app with `overrides` merged into every Powder Map response. */
+async function rewriteResponses(phone: Phone, overrides: object): Promise<void> {
+  await phone.page.route(POWDER_URL_PATTERN, async (route) => {
     const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), ...change } });
+    await route.fulfill({ response, json: { ...(await response.json()), ...overrides } });
   });
   await phone.relaunchApp();
 }
@@ -49,10 +50,10 @@ test('Powder Map without a connection', async ({ openPhone }) => {
 test('Powder Map while loading and after a failure', async ({ openPhone }) => {
   const phone = await openPhone('Visitor');
   await openPowderMap(phone);
-  await phone.page.route(POWDER_URL, () => undefined);
+  await phone.page.route(POWDER_URL_PATTERN, () => undefined);
   await selectOption(phone, /Kiroro/);
   await captureScreen(phone, 'powder-loading');
-  await phone.page.route(POWDER_URL, (route) =>
+  await phone.page.route(POWDER_URL_PATTERN, (route) =>
     route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' }, json: { code: 'internal' } }),
   );
   await selectOption(phone, /Rusutsu/);
@@ -61,11 +62,26 @@ test('Powder Map while loading and after a failure', async ({ openPhone }) => {
 
 test('Powder Map with late or too few readings', async ({ openPhone }) => {
   const phone = await openPhone('Visitor');
-  await changeAnswers(phone, { observedAt: new Date(Date.now() - 20 * HOUR_MS).toISOString(), missingHourCount: 2 });
+  await rewriteResponses(phone, { observedAt: new Date(Date.now() - 20 * HOUR_MS).toISOString(), missingHourCount: 2 });
   await openPowderMap(phone);
   await captureScreen(phone, 'powder-stale');
-  await changeAnswers(phone, { features: [] });
+  await rewriteResponses(phone, { features: [] });
   await captureScreen(phone, 'powder-card-no-estimate');
   await openPowderMap(phone);
   await captureScreen(phone, 'powder-no-estimate');
+});
+
+test('Powder Map card without data', async ({ openPhone }) => {
+  const phone = await openPhone('Visitor');
+  await phone.page.route(POWDER_URL_PATTERN, () => undefined);
+  await openTab(phone, 'Resorts');
+  await selectResort(phone, 'Kiroro');
+  await openTab(phone, 'Home');
+  await captureScreen(phone, 'powder-card-loading');
+  await phone.setSignal(false);
+  await openTab(phone, 'Resorts');
+  await selectResort(phone, 'Rusutsu Resort');
+  await openTab(phone, 'Home');
+  await expect(phone.findText('Loads when you have signal')).toBeVisible();
+  await captureScreen(phone, 'powder-card-offline');
 });

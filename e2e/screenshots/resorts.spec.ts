@@ -35,6 +35,8 @@ test('Resorts tab', async ({ openPhone }) => {
   await phone.findButton(/change resort$/).click();
   await captureScreen(phone, 'resorts-picker');
   await phone.findButton('Close').click();
+  await phone.findText('Grand Hirafu').first().evaluate((heading) => heading.scrollIntoView());
+  await captureScreen(phone, 'resorts-lifts');
   await phone.findText('Snow and weather').evaluate((heading) => heading.scrollIntoView());
   await captureScreen(phone, 'resorts-weather');
   await phone.findText(/^Station weather/).evaluate((credit) => credit.scrollIntoView());
@@ -99,6 +101,12 @@ test('Location sending in onboarding, and refused', async ({ openPhone }) => {
   await findSwitch(phone, 'Send location for lift waits').click();
   await phone.findButton('Send my location').click();
   await captureScreen(phone, 'resorts-location-denied');
+  await phone.findButton('Close').click();
+  await openTab(phone, 'Resorts');
+  await phone.findButton(/change resort$/).click();
+  await phone.page.getByRole('radio', { name: 'Nearest to me' }).click();
+  await expect(phone.findText('Location is off')).toBeVisible();
+  await captureScreen(phone, 'resorts-picker-denied');
 });
 
 test('Info in a call', async ({ openPhone }) => {

@@ -5,7 +5,7 @@ import WebSocket from 'ws';
 import { offsetCoordinate } from '@/lib/geometry';
 import { buildSocketUrl } from '@/lib/webSocket';
 
-import { submitRoomCode } from '../support/call';
+import { createRoom, submitRoomCode } from '../support/call';
 import { expect, getApiUrl, test } from '../support/fixtures';
 import { setPosition } from '../support/location';
 import type { Phone } from '../support/Phone';
@@ -25,6 +25,9 @@ import {
 const SLOPE = { lat: 42.8648, lng: 140.6905 };
 const PING_FRAME = Uint8Array.of(1, 0, 0, 0, 0);
 const CUSTOMER_NAMES = ['Wwwwwwwwwwwwwwwwwwww', 'おきゃくさま', ...[...'ABCDEFGH'].map((letter) => `Skier ${letter}`)];
+const VENUES_URL_PATTERN = /\/venues$/;
+const LONG_MESSAGE =
+  'The slopestyle final starts at 15:00 below the terrace. Please keep the landing area clear, and use the left side of the run to get down. ';
 
 /** Joins over a bare socket, with a position and, for most, a photo. Ten app instances would be too slow. */
 async function joinCustomer({ page }: Phone, index: number): Promise<WebSocket> {
@@ -85,6 +88,9 @@ async function captureCustomerScreens(customer: Phone, code: string): Promise<vo
   await customer.findButton('Share with my guide').click();
   await expect(customer.findText('Your guide has your photo')).toBeVisible();
   await captureScreen(customer, 'staff-call-customer');
+  await customer.findButton(/^Guided by/).click();
+  await expect(customer.findButton('Remove my photo')).toBeVisible();
+  await captureScreen(customer, 'staff-photo-shared');
 }
 
 test('Guide Mode', async ({ openPhone }) => {
@@ -111,6 +117,10 @@ test('Guide Mode', async ({ openPhone }) => {
   await guide.findButton(/^Skier C.*Last contact/).click();
   await expect(guide.findButton('Show on map')).toBeVisible();
   await captureScreen(guide, 'staff-console-customer');
+  await guide.findButton('Close').click();
+  await guide.findButton(/^Skier B/).last().click();
+  await expect(guide.findText('No photo shared')).toBeVisible();
+  await captureScreen(guide, 'staff-console-customer-no-photo');
   await guide.findButton('Show on map').click();
   await guide.findButton('Back').click();
   await captureScreen(guide, 'staff-call-guide');
@@ -119,6 +129,39 @@ test('Guide Mode', async ({ openPhone }) => {
   await expect(guide.findText('Showing last known places')).toBeVisible();
   await captureScreen(guide, 'staff-console-offline');
   for (const socket of sockets) socket.terminate();
+});
+
+test('Guide Mode after signing out and after a revocation', async ({ openPhone }) => {
+  const { signInToken, revokeGuide } = await issueGuide('Rusutsu Backcountry');
+  const guide = await openPhone('Guide');
+  await setPosition(guide, SLOPE);
+  await createRoom(guide);
+  await guide.findButton('Hide call').click();
+  await openStaffFeature(guide, 'Guide Mode');
+  await submitSecret(guide, 'Sign-in code', signInToken);
+  await expect(guide.findButton('Start guide call')).toBeVisible();
+  await captureScreen(guide, 'staff-guide-home-in-call');
+  await guide.findButton('Sign out').click();
+  await captureScreen(guide, 'staff-guide-sign-out');
+  await guide.findButton('Cancel').click();
+
+  await startGuideCall(guide);
+  const socket = await joinCustomer(guide, 2);
+  await guide.page.evaluate(() => window.yamabiko.runtime.staff.guide.signOut());
+  await expect(guide.findText('Photos are hidden')).toBeVisible();
+  await captureScreen(guide, 'staff-console-signed-out');
+
+  await guide.findButton(/^Photos are hidden/).click();
+  await submitSecret(guide, 'Sign-in code', signInToken);
+  await expect(guide.findButton('Open Guide console')).toBeVisible();
+  await captureScreen(guide, 'staff-guide-home-guiding');
+  await guide.findButton('Open Guide console').click();
+  await revokeGuide();
+  await guide.findButton('OK').click();
+  await openStaffFeature(guide, 'Guide Mode');
+  await expect(guide.findText('You’ve been signed out')).toBeVisible();
+  await captureScreen(guide, 'staff-guide-refused');
+  socket.terminate();
 });
 
 test('MC Broadcast', async ({ openPhone }) => {
@@ -138,6 +181,11 @@ test('MC Broadcast', async ({ openPhone }) => {
   await mc.findButton('Start broadcast').click();
   await expect(mc.findButton('Stop broadcast')).toBeVisible();
   await captureScreen(mc, 'staff-mc-live');
+  await mc.findButton('Edit message').click();
+  await captureScreen(mc, 'staff-mc-edit');
+  await mc.page.getByRole('textbox', { name: 'Message' }).fill(LONG_MESSAGE.repeat(4));
+  await captureScreen(mc, 'staff-mc-too-long');
+  await mc.findButton('Discard changes').click();
   await mc.findButton('Back').click();
   await captureScreen(mc, 'staff-features');
   await mc.findButton('Back').click();
@@ -147,6 +195,51 @@ test('MC Broadcast', async ({ openPhone }) => {
   await captureScreen(mc, 'staff-broadcast');
   await mc.page.evaluate(() => window.yamabiko.runtime.staff.mc.stopBroadcast());
   await captureScreen(mc, 'staff-broadcast-ended');
+});
+
+test('Several live broadcasts', async ({ openPhone }) => {
+  const storedValues = { resortSelection: { resortId: 'rusutsu', mode: 'manual' } };
+  const mc = await openPhone('MC', { storedValues });
+  const messagesByVenue = { 'Isola Steamboat Terrace Stage': LONG_MESSAGE, 'West Mountain': '花火は19:30からです' };
+  for (const venueName of Object.keys(messagesByVenue)) await setUpVenue('rusutsu', venueName);
+  await openStaffFeature(mc, 'MC Broadcast');
+  for (const [venueName, message] of Object.entries(messagesByVenue)) {
+    await mc.page.evaluate(() => window.yamabiko.runtime.staff.mc.signOut());
+    await mc.findButton(/^Venue/).click();
+    await mc.page.getByRole('radio', { name: venueName }).click();
+    await submitSecret(mc, 'Passcode', PASSCODE);
+    await previewMessage(mc, message);
+    await mc.findButton('Start broadcast').click();
+    await expect(mc.findButton('Stop broadcast')).toBeVisible();
+  }
+  await mc.setSignal(false);
+  await mc.findButton('Stop broadcast').click();
+  await expect(mc.findText(/^No connection\. Try again/)).toBeVisible();
+  await captureScreen(mc, 'staff-mc-live-offline');
+
+  const visitor = await openPhone('Visitor', { storedValues });
+  await expect(visitor.findButton(/花火/)).toBeVisible();
+  await captureScreen(visitor, 'staff-home-banner-several');
+  await visitor.findButton(/花火/).click();
+  await captureScreen(visitor, 'staff-broadcasts');
+  await visitor.setSignal(false);
+  await expect(visitor.findText('No connection')).toBeVisible();
+  await captureScreen(visitor, 'staff-broadcasts-offline');
+});
+
+test('MC Broadcast without venues', async ({ openPhone }) => {
+  const mc = await openPhone('MC');
+  await mc.page.route(VENUES_URL_PATTERN, () => undefined);
+  await openStaffFeature(mc, 'MC Broadcast');
+  await captureScreen(mc, 'staff-mc-loading');
+
+  await mc.page.route(VENUES_URL_PATTERN, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { venues: [] } }),
+  );
+  await mc.relaunchApp();
+  await openStaffFeature(mc, 'MC Broadcast');
+  await expect(mc.findText('No venues yet')).toBeVisible();
+  await captureScreen(mc, 'staff-mc-no-venues');
 });
 
 test('MC lockout', async ({ openPhone }) => {
