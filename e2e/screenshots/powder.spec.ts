@@ -62,10 +62,15 @@ test('Powder Map while loading and after a failure', async ({ openPhone }) => {
 
 test('Powder Map with late or too few readings', async ({ openPhone }) => {
   const phone = await openPhone('Visitor');
-  await rewriteResponses(phone, { observedAt: new Date(Date.now() - 20 * HOUR_MS).toISOString(), missingHourCount: 2 });
+  await rewriteResponses(phone, { observedAt: new Date(Date.now() - 20 * HOUR_MS).toISOString() });
   await openPowderMap(phone);
   await captureScreen(phone, 'powder-stale');
+  await rewriteResponses(phone, { missingHourCount: 2 });
+  await openPowderMap(phone);
+  await expect(phone.findText('2 hours of readings are missing')).toBeVisible();
+  await captureScreen(phone, 'powder-missing-hours');
   await rewriteResponses(phone, { features: [] });
+  await expect(phone.findText('No estimate')).toBeVisible();
   await captureScreen(phone, 'powder-card-no-estimate');
   await openPowderMap(phone);
   await captureScreen(phone, 'powder-no-estimate');

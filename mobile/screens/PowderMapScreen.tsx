@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PowderAboutSheet } from '@/components/powder/PowderAboutSheet';
+import { PowderEmptyState } from '@/components/powder/PowderEmptyState';
 import { PowderNotice } from '@/components/powder/PowderNotice';
 import { PowderOverlayMap } from '@/components/powder/PowderOverlayMap';
 import { PowderPanel } from '@/components/powder/PowderPanel';
-import { PowderEmptyState } from '@/components/powder/PowderEmptyState';
 import { PowderResortChips } from '@/components/powder/PowderResortChips';
 import { IconButton, ScreenHeader } from '@/components/ui';
 import { usePowderView } from '@/hooks/usePowderView';
@@ -17,7 +17,7 @@ import { DEFAULT_POWDER_WINDOW } from '@/lib/powder/estimate';
 import { getPowderResortId } from '@/lib/powder/resorts';
 import { applyOpacity, colors, spacing } from '@/theme';
 
-const HEADER_FADE = [
+const HEADER_FADE_COLORS = [
   colors.background,
   applyOpacity(colors.background, 0.8),
   applyOpacity(colors.background, 0),
@@ -28,19 +28,19 @@ export function PowderMapScreen() {
   const topInset = Math.max(useSafeAreaInsets().top, spacing.sm);
   const selectedResort = useSelectedResort();
   const [resortId, setResortId] = useState(getPowderResortId(selectedResort.id));
-  const [window, setWindow] = useState(DEFAULT_POWDER_WINDOW);
+  const [windowHours, setWindowHours] = useState(DEFAULT_POWDER_WINDOW);
   const [isAboutVisible, setIsAboutVisible] = useState(false);
   const [controlsHeight, setControlsHeight] = useState(0);
-  const view = usePowderView(resortId, window);
+  const view = usePowderView(resortId, windowHours);
 
   return (
     <View style={styles.screen}>
-      <View style={styles.stage}>
+      <View style={styles.mapArea}>
         <View
           style={[styles.controls, { marginTop: topInset }]}
           onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
         >
-          <LinearGradient colors={HEADER_FADE} style={[styles.fade, { top: -topInset }]} />
+          <LinearGradient colors={HEADER_FADE_COLORS} style={[styles.fade, { top: -topInset }]} />
           <ScreenHeader
             title={t('title')}
             right={
@@ -61,15 +61,15 @@ export function PowderMapScreen() {
               resortId={resortId}
               layer={view.layer}
               topInset={topInset + controlsHeight}
-              accessibilityLabel={t('map', { resort: t(`resorts.${resortId}`), hours: window })}
+              accessibilityLabel={t('map', { resort: t(`resorts.${resortId}`), hours: windowHours })}
             />
           </View>
         ) : (
-          <PowderEmptyState view={view} hours={window} />
+          <PowderEmptyState view={view} hours={windowHours} />
         )}
       </View>
       {(view.estimate || view.isLoading) && (
-        <PowderPanel observedTime={view.observedTime} window={window} onWindowChange={setWindow} />
+        <PowderPanel view={view} windowHours={windowHours} onWindowChange={setWindowHours} />
       )}
       <PowderAboutSheet visible={isAboutVisible} onClose={() => setIsAboutVisible(false)} />
     </View>
@@ -78,7 +78,7 @@ export function PowderMapScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  stage: { flex: 1 },
+  mapArea: { flex: 1 },
   controls: { zIndex: 1, gap: spacing.sm, paddingBottom: spacing.sm, pointerEvents: 'box-none' },
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
 });

@@ -24,6 +24,7 @@ export function PowderAboutSheet({ visible, onClose }: { visible: boolean; onClo
             iconColor={key === 'safety' ? 'warning' : 'primary'}
             title={t(`about.${key}.title`)}
             subtitle={t(`about.${key}.message`)}
+            maxScale={1.6}
             divider={index < TOPICS.length - 1}
           />
         ))}

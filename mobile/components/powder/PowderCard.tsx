@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, Skeleton, Stat, Text } from '@/components/ui';
+import { Card, Icon, Skeleton, Stat, Text, useIsCompactHeight, useIsLargeText } from '@/components/ui';
 import { usePowderView } from '@/hooks/usePowderView';
 import { useSelectedResort } from '@/hooks/useSelectedResort';
 import type { Size } from '@/lib/map/projection';
@@ -17,6 +17,8 @@ import { PowderPreview } from './PowderPreview';
 export function PowderCard() {
   const { t } = useTranslation('powder');
   const navigation = useNavigation();
+  const isCompact = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
   const resortId = getPowderResortId(useSelectedResort().id);
   const { estimate, layer, failure, isLoading, isStale, observedTime } = usePowderView(resortId, DEFAULT_POWDER_WINDOW);
   const [previewSize, setPreviewSize] = useState<Size | null>(null);
@@ -31,46 +33,56 @@ export function PowderCard() {
   function renderHeadline() {
     if (layer) return <Stat value={String(layer.deepestSpot.snowCm)} unit={t('unit')} />;
     if (isLoading) return <Skeleton width={96} height={40} style={styles.skeleton} />;
-    return <Text variant="subheadline">{t(estimate ? 'noEstimate.title' : 'card.tagline')}</Text>;
+    return (
+      <Text variant="subheadline" maxScale={1.3}>
+        {t(estimate ? 'noEstimate.title' : 'card.tagline')}
+      </Text>
+    );
   }
 
   return (
     <Card onPress={() => navigation.navigate('PowderMap')} style={styles.card}>
       <View style={styles.text}>
         <View style={styles.labels}>
-          <Text variant="label" maxScale={1.4}>
+          <Text variant="label" maxScale={1.2}>
             {t('title')}
           </Text>
           {getResort(resortId).powderTrial && (
-            <Text variant="label" color="warning" maxScale={1.4}>
+            <Text variant="label" color="warning" maxScale={1.2}>
               {t('trial')}
             </Text>
           )}
         </View>
         <View>
           {renderHeadline()}
-          <Text variant="caption" color="textSecondary" maxScale={1.5}>
+          <Text variant="caption" color="textSecondary" maxScale={1.3}>
             {getCaption()}
           </Text>
         </View>
       </View>
-      <View aria-hidden style={styles.preview} onLayout={({ nativeEvent }) => setPreviewSize(nativeEvent.layout)}>
-        {layer && previewSize ? (
+      {layer ? (
+        <View
+          aria-hidden
+          style={{ width: isCompact || isLargeText ? '32%' : '44%' }}
+          onLayout={({ nativeEvent: { layout } }) => setPreviewSize({ width: layout.width, height: layout.height })}
+        >
           <View style={StyleSheet.absoluteFill}>
-            <PowderPreview layer={layer} width={previewSize.width} height={previewSize.height} />
+            {previewSize && <PowderPreview resortId={resortId} layer={layer} {...previewSize} />}
           </View>
-        ) : (
-          <Icon name={failure && !estimate ? 'cloud-offline-outline' : 'snow-outline'} size={44} color="inactive" />
-        )}
-      </View>
+        </View>
+      ) : (
+        <View style={styles.icon}>
+          <Icon name={failure && !estimate ? 'cloud-offline-outline' : 'snow-outline'} size={32} color="primary" />
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { minHeight: 120, flexDirection: 'row', overflow: 'hidden', padding: 0 },
-  text: { flex: 1, justifyContent: 'space-between', padding: spacing.lg, paddingRight: 0 },
+  text: { flex: 1, justifyContent: 'space-between', padding: spacing.lg, paddingRight: spacing.xs },
   labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   skeleton: { marginVertical: 6 },
-  preview: { width: '44%', alignItems: 'center', justifyContent: 'center' },
+  icon: { justifyContent: 'center', paddingRight: spacing.lg },
 });

@@ -5,7 +5,7 @@ import { EmptyState, ErrorState } from '@/components/ui';
 import type { PowderView } from '@/hooks/usePowderView';
 import { spacing } from '@/theme';
 
-/** Takes the map's place when there is no estimate, or none could be loaded. */
+/** Replaces the map when there is no estimate, or none could be loaded. */
 export function PowderEmptyState({ view, hours }: { view: PowderView; hours: number }) {
   const { t } = useTranslation('powder');
   const isOffline = view.failure === 'offline';
@@ -15,7 +15,11 @@ export function PowderEmptyState({ view, hours }: { view: PowderView; hours: num
       {view.estimate ? (
         <EmptyState icon="snow-outline" title={t('noEstimate.title')} message={t('noEstimate.message', { hours })} />
       ) : (
-        <ErrorState offline={isOffline} message={isOffline ? t('offlineMessage') : undefined} onRetry={view.retry} />
+        <ErrorState
+          offline={isOffline}
+          {...(isOffline ? { message: t('offlineMessage') } : { title: t('failedTitle') })}
+          onRetry={view.retry}
+        />
       )}
     </ScrollView>
   );

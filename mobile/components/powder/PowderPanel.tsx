@@ -1,40 +1,52 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { BottomPanel, SegmentedControl, Text } from '@/components/ui';
+import { BottomPanel, SegmentedControl, Text, useIsCompactHeight } from '@/components/ui';
+import type { PowderView } from '@/hooks/usePowderView';
 import { POWDER_WINDOWS, type PowderWindow } from '@/lib/powder/estimate';
 import { spacing } from '@/theme';
 
 import { PowderLegend } from './PowderLegend';
 
 interface PowderPanelProps {
-  observedTime?: string;
-  window: PowderWindow;
-  onWindowChange(window: PowderWindow): void;
+  view: PowderView;
+  windowHours: PowderWindow;
+  onWindowChange(windowHours: PowderWindow): void;
 }
 
-export function PowderPanel({ observedTime, window, onWindowChange }: PowderPanelProps) {
+export function PowderPanel({ view, windowHours, onWindowChange }: PowderPanelProps) {
   const { t } = useTranslation('powder');
+  const isCompact = useIsCompactHeight();
+  const { layer, isLoading, observedTime } = view;
 
   return (
-    <BottomPanel style={styles.panel}>
+    <BottomPanel style={[styles.panel, isCompact && styles.compactPanel]}>
       <SegmentedControl
         label={t('windowPicker')}
         options={POWDER_WINDOWS.map((hours) => ({ value: hours, label: t('window', { hours }) }))}
-        value={window}
+        value={windowHours}
         onChange={onWindowChange}
       />
-      <ScrollView tabIndex={0} alwaysBounceVertical={false} indicatorStyle="white" contentContainerStyle={styles.notes}>
-        <PowderLegend />
-        <Text variant="caption" color="textSecondary" maxScale={1.5}>
-          {observedTime ? `${t('disclaimer')} ${t('updated', { time: observedTime })}` : t('disclaimer')}
-        </Text>
-      </ScrollView>
+      {(layer || isLoading) && (
+        <ScrollView
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          indicatorStyle="white"
+          contentContainerStyle={{ gap: isCompact ? spacing.xs : spacing.md }}
+        >
+          <PowderLegend />
+          <Text variant={isCompact ? 'footnote' : 'caption'} color="textSecondary" maxScale={isCompact ? 1.3 : 1.5}>
+            {observedTime
+              ? t('disclaimerWithTime', { disclaimer: t('disclaimer'), time: observedTime })
+              : t('disclaimer')}
+          </Text>
+        </ScrollView>
+      )}
     </BottomPanel>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { maxHeight: '46%' },
-  notes: { gap: spacing.md },
+  compactPanel: { gap: spacing.sm, paddingTop: spacing.md },
 });

@@ -1,10 +1,10 @@
+export { ActionRow } from './ActionRow';
 export { Avatar, type AvatarProps } from './Avatar';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { BottomPanel } from './BottomPanel';
 export { Button, type ButtonVariant } from './Button';
 export { Card } from './Card';
-export { Chip } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
 export {
   FontScaleContext,
@@ -42,4 +42,5 @@ export { Switch } from './Switch';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
+export { TextScaleLimit } from './TextScaleLimit';
 export { ToastProvider, useToast } from './Toast';

@@ -9,8 +9,8 @@ export const powder = {
   window: '{{hours}} h',
   legend: 'Colours show 0 to 5, 5 to 15, 15 to 30, and 30 or more centimetres',
   disclaimer: 'An estimate of snow that has already fallen. Not a forecast or an avalanche rating.',
-  updated: 'Updated {{time}}.',
-  loading: 'Loading the snow…',
+  disclaimerWithTime: '{{disclaimer}} Updated {{time}}.',
+  loading: 'Loading snowfall…',
   missing: {
     title_one: '{{count}} hour of readings is missing',
     title_other: '{{count}} hours of readings are missing',
@@ -23,9 +23,10 @@ export const powder = {
   stale: { title: 'Readings are late', message: 'Snow since {{time}} isn’t counted' },
   noEstimate: {
     title: 'No estimate',
-    message: 'The snow gauges nearby haven’t reported enough for these {{hours}} hours. They are off outside winter.',
+    message: 'Nearby snow gauges sent too few readings in the last {{hours}} hours. They only run in winter.',
   },
-  offlineMessage: 'Open Powder Map once with signal and it stays on your phone.',
+  failedTitle: 'The map didn’t load',
+  offlineMessage: 'Open this map once with signal and it stays on your phone.',
   card: {
     deepest: '{{resort}}, deepest in 24 h',
     deepestUntil: '{{resort}}, 24 h to {{time}}',
@@ -47,11 +48,11 @@ export const powder = {
       message:
         'It hasn’t been checked against measurements on the mountain. Deep, wind-blown snow can slide. Follow the local avalanche bulletin, gates and ropes.',
     },
-    trial: { title: 'Trial resorts', message: 'Rusutsu and Kiroro are trials, so treat their maps as rougher.' },
+    trial: { title: 'Trial resorts', message: 'Rusutsu and Kiroro are trials. Take their maps as a rough guide.' },
     sources: {
       title: 'Sources',
       message:
-        'Snow and wind: Japan Meteorological Agency website. Elevation: Geospatial Information Authority of Japan. Both are processed by Yamabiko; this map is not theirs. Lifts and runs: © OpenStreetMap contributors.',
+        'Snow and wind: Japan Meteorological Agency website. Elevation: Geospatial Information Authority of Japan. Both are processed by Yamabiko; this map is not theirs. Lifts and runs: ©\u00a0OpenStreetMap contributors.',
     },
   },
 };
