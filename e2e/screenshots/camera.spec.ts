@@ -39,7 +39,7 @@ test('Camera without a picture', async ({ openPhone }) => {
   const host = await openPhone('Host', { permissions: { microphone: 'granted', camera: 'blocked' } });
   await createRoom(host);
   await host.findButton('Camera').click();
-  await expect(host.findText('Allow the camera')).toBeVisible();
+  await expect(host.findText('Camera is off')).toBeVisible();
   await captureScreen(host, 'camera-permission-denied');
 
   await host.page.evaluate(() => {
@@ -69,7 +69,7 @@ test('Recordings', async ({ openPhone }) => {
   await host.page.evaluate(() => void (window.yamabiko.camera.videoEditor.isMixFailing = true));
   await recordClip(host);
   await host.findButton('Recordings').click();
-  await host.findButton(/Sound not added yet/).click();
+  await host.findButton(/Sound not added/).click();
   await expect(host.findText(TOAST_PATTERN)).toBeHidden();
   await captureScreen(host, 'recording-mix-failed-in-call');
 

@@ -7,7 +7,7 @@ import type { Recording } from '@/camera/types';
 import { DeleteRecordingButton } from '@/components/camera/DeleteRecordingButton';
 import { PhotoLibraryBanner } from '@/components/camera/PhotoLibraryBanner';
 import { RecordingActions } from '@/components/camera/RecordingActions';
-import { RecordingStage } from '@/components/camera/RecordingStage';
+import { RecordingPlayer } from '@/components/camera/RecordingPlayer';
 import { Badge, Screen, ScreenHeader, Text } from '@/components/ui';
 import { useIsPhotoLibraryRefused, useRecordings } from '@/hooks/useCamera';
 import { useRecordingSummary } from '@/hooks/useRecordingSummary';
@@ -38,13 +38,21 @@ function RecordingDetails({ recording }: { recording: Recording }) {
       header={<ScreenHeader title={title} right={<DeleteRecordingButton recording={recording} />} />}
       footer={<RecordingActions recording={recording} />}
     >
-      <RecordingStage recording={recording} />
+      <RecordingPlayer recording={recording} />
       <View style={styles.badges}>
         {!showsLibraryBanner && <Badge {...status} />}
         <Badge icon={recording.includeVoices ? 'people' : 'person-outline'} label={voices} />
       </View>
-      {recording.stopReason !== 'user' && <Text color="textSecondary">{t(`stopReason.${recording.stopReason}`)}</Text>}
-      {recording.status === 'mixFailed' && <Text color="textSecondary">{t('clip.mixFailedDetail')}</Text>}
+      {recording.stopReason !== 'user' && (
+        <Text color="textSecondary" maxScale={1.5}>
+          {t(`stopReason.${recording.stopReason}`)}
+        </Text>
+      )}
+      {recording.status === 'mixFailed' && (
+        <Text color="textSecondary" maxScale={1.5}>
+          {t('clip.mixFailedDetail')}
+        </Text>
+      )}
       {showsLibraryBanner && <PhotoLibraryBanner />}
     </Screen>
   );

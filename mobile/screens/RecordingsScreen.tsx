@@ -34,7 +34,7 @@ export function RecordingsScreen() {
           <EmptyState
             icon="videocam-outline"
             title={t('recordings.empty.title')}
-            message={t('recordings.empty.message')}
+            message={t(isInCall ? 'recordings.empty.messageInCall' : 'recordings.empty.message')}
           />
         }
       />

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { CallActionButton } from '@/components/call/CallActionButton';
 import { TalkControl } from '@/components/call/TalkControl';
-import { Text } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
 import { useRecorderState } from '@/hooks/useCamera';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import type { VideoCamera } from '@/services/camera';
-import { colors, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
+import { OverlayLabel } from './OverlayLabel';
 import { RecordButton } from './RecordButton';
 import { TalkerPill } from './TalkerPill';
 
@@ -30,19 +30,13 @@ export function CameraControls({ camera }: { camera: VideoCamera | null }) {
   return (
     <>
       <TalkerPill />
-      {isMuted && hasCallAudio && (
-        <View style={styles.hint}>
-          <Text variant="caption" weight="semibold" align="center" maxScale={1.3}>
-            {t('ownVoiceRecorded')}
-          </Text>
-        </View>
-      )}
+      {isMuted && hasCallAudio && <OverlayLabel text={t('ownVoiceRecorded')} />}
       <View style={styles.row}>
         <View style={styles.side}>
           <CallActionButton
             overlay
             role="switch"
-            aria-label={t('voices.label')}
+            accessibilityHint={t('voices.hint')}
             aria-checked={includeVoices}
             icon={includeVoices ? 'people' : 'person-outline'}
             tone={includeVoices ? 'primary' : 'neutral'}
@@ -66,11 +60,4 @@ export function CameraControls({ camera }: { camera: VideoCamera | null }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs, marginHorizontal: -spacing.md },
   side: { flex: 1, alignItems: 'center', paddingTop: spacing.md },
-  hint: {
-    alignSelf: 'center',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.card,
-    backgroundColor: colors.scrim,
-  },
 });

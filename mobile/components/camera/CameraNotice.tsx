@@ -5,12 +5,12 @@ import { OutOfMinutesBanner } from '@/components/plans/OutOfMinutesBanner';
 import { useCallState } from '@/hooks/useCall';
 import { colors, radii } from '@/theme';
 
-/** The call's state on an opaque ground, because a translucent banner is unreadable over snow. */
+/** The call's state on an opaque background, because a translucent banner is unreadable over snow. */
 export function CameraNotice() {
   const isOutOfMinutes = useCallState((state) => state.suspensions.includes('outOfMinutes'));
-  return <View style={styles.ground}>{isOutOfMinutes ? <OutOfMinutesBanner /> : <CallNotice />}</View>;
+  return <View style={styles.opaqueBackground}>{isOutOfMinutes ? <OutOfMinutesBanner /> : <CallNotice />}</View>;
 }
 
 const styles = StyleSheet.create({
-  ground: { borderRadius: radii.card, backgroundColor: colors.background },
+  opaqueBackground: { borderRadius: radii.card, backgroundColor: colors.background },
 });

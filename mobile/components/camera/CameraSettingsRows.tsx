@@ -20,7 +20,7 @@ export function CameraSettingsRows() {
         value={includeVoicesByDefault}
         onValueChange={(value) => settings.setState({ includeVoicesByDefault: value })}
       />
-      <ListRow icon="albums-outline" title={t('recordings.title')} onPress={() => navigation.navigate('Recordings')} />
+      <ListRow icon="film-outline" title={t('recordings.title')} onPress={() => navigation.navigate('Recordings')} />
     </>
   );
 }

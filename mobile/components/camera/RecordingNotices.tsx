@@ -9,7 +9,7 @@ import type { Tone } from '@/theme';
 
 const APPEARANCES: Record<RecordingOutcome, { icon: IconName; tone: Tone }> = {
   savedToLibrary: { icon: 'checkmark-circle', tone: 'success' },
-  keptInApp: { icon: 'albums', tone: 'primary' },
+  keptInApp: { icon: 'film', tone: 'primary' },
   mixFailed: { icon: 'alert-circle', tone: 'warning' },
   nothingRecorded: { icon: 'alert-circle', tone: 'error' },
 };

@@ -17,7 +17,7 @@ export function RecordingRow({ recording }: { recording: Recording }) {
     <Card style={styles.row} onPress={() => navigation.navigate('Recording', { recordingId: recording.id })}>
       <RecordingThumbnail recording={recording} style={styles.thumbnail} />
       <View style={styles.text}>
-        <Text variant="bodyLarge" weight="bold" maxScale={1.3}>
+        <Text variant="bodyLarge" weight="bold" maxScale={1.25}>
           {title}
         </Text>
         <Text variant="caption" color="textSecondary" maxScale={1.3}>
@@ -30,7 +30,6 @@ export function RecordingRow({ recording }: { recording: Recording }) {
           </Text>
         </View>
       </View>
-      <Icon name="chevron-forward" size={18} color="textSecondary" />
     </Card>
   );
 }

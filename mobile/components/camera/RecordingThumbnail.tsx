@@ -33,8 +33,8 @@ const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.surfaceRaised },
   duration: {
     position: 'absolute',
-    right: spacing.xs,
-    bottom: spacing.xs,
+    right: 6,
+    bottom: 6,
     paddingHorizontal: 6,
     borderRadius: radii.small,
     backgroundColor: colors.scrim,

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import { applyOpacity, colors, spacing } from '@/theme';
 
 import { CameraControls } from './CameraControls';
 import { CameraNotice } from './CameraNotice';
+import { RecordingsButton } from './RecordingsButton';
 import { RecordingTimer } from './RecordingTimer';
 
 /** Darkens the ends of the picture, so that white labels stay readable over snow. */
@@ -37,7 +38,6 @@ function Preview({ onCameraChange, ...previewProps }: PreviewProps) {
 
 export function Viewfinder({ onError }: { onError: (error: Error) => void }) {
   const { t } = useTranslation('camera');
-  const navigation = useNavigation();
   const isIdle = useRecorderState((state) => state.phase === 'idle');
   const isFocused = useIsFocused();
   const [lens, setLens] = useState<Lens>('back');
@@ -62,12 +62,7 @@ export function Viewfinder({ onError }: { onError: (error: Error) => void }) {
           right={
             isIdle && (
               <View style={styles.headerActions}>
-                <IconButton
-                  variant="overlay"
-                  icon="albums-outline"
-                  label={t('recordings.title')}
-                  onPress={() => navigation.navigate('Recordings')}
-                />
+                <RecordingsButton />
                 <IconButton
                   variant="overlay"
                   icon="camera-reverse-outline"
