@@ -35,11 +35,17 @@ test('Resorts tab', async ({ openPhone }) => {
   await phone.findButton(/change resort$/).click();
   await captureScreen(phone, 'resorts-picker');
   await phone.findButton('Close').click();
-  await phone.findText('Grand Hirafu').first().evaluate((heading) => heading.scrollIntoView());
+  await phone
+    .findText('Grand Hirafu')
+    .first()
+    .evaluate((heading) => heading.scrollIntoView());
   await captureScreen(phone, 'resorts-lifts');
   await phone.findText('Snow and weather').evaluate((heading) => heading.scrollIntoView());
   await captureScreen(phone, 'resorts-weather');
-  await phone.findText(/^Station weather/).evaluate((credit) => credit.scrollIntoView());
+  // The height of the content differs between variants, and each variant resizes the credit.
+  await phone
+    .findText(/^Station weather/)
+    .evaluate((credit) => new ResizeObserver(() => credit.scrollIntoView()).observe(credit));
   await captureScreen(phone, 'resorts-footer');
   await openTab(phone, 'Settings');
   await captureScreen(phone, 'resorts-settings');

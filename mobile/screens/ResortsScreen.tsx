@@ -35,7 +35,7 @@ export function ResortsScreen() {
         />
       }
     >
-      <ResortHeader variant="title" />
+      <ResortHeader placement="screen" />
       <ResortDetails resort={resort} result={result} />
     </Screen>
   );

@@ -14,7 +14,7 @@ export function AnnouncementsRow() {
   const { resorts } = useRuntime();
   const { isLocationSendingOn, areAnnouncementsOn, canLocate } = useResortPreferences();
   const { isExhausted } = useAllowance();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
     <>
@@ -23,10 +23,10 @@ export function AnnouncementsRow() {
         title={t('announcements.title')}
         subtitle={t(areAnnouncementsOn && isExhausted ? 'announcements.exhausted' : 'announcements.detail')}
         value={areAnnouncementsOn}
-        onValueChange={(isOn) => (isLocationSendingOn ? resorts.setAnnouncements(isOn) : setIsAsking(true))}
+        onValueChange={(isOn) => (isLocationSendingOn ? resorts.setAnnouncements(isOn) : setIsSheetVisible(true))}
       />
       {isLocationSendingOn && !canLocate && <LocationOffBanner purpose="sending" />}
-      <LocationSendingSheet withAnnouncements visible={isAsking} onClose={() => setIsAsking(false)} />
+      <LocationSendingSheet withAnnouncements visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
     </>
   );
 }

@@ -17,7 +17,7 @@ function InfoContent() {
 
   return (
     <>
-      <ResortHeader variant="headline" />
+      <ResortHeader placement="sheet" />
       <ResortDetails resort={resort} result={result} />
     </>
   );
@@ -32,7 +32,7 @@ export function InfoCallAction() {
       <CallActionButton icon="information-circle-outline" label={t('info')} onPress={() => setIsOpen(true)} />
       <Sheet
         visible={isOpen}
-        title={t('info')}
+        title={t('infoTitle')}
         pinned={<TalkControl variant="pill" />}
         onClose={() => setIsOpen(false)}
       >

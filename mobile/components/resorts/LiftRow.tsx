@@ -18,7 +18,13 @@ function WaitTime({ waitMin }: { waitMin: number }) {
 
   return (
     <Text variant="caption" color="textSecondary" maxScale={1.5}>
-      <Text variant="bodyLarge" weight="bold" maxScale={1.5} color={waitMin >= LONG_WAIT_MIN ? 'warning' : 'text'}>
+      <Text
+        variant="bodyLarge"
+        weight="bold"
+        numeric
+        maxScale={1.5}
+        color={waitMin >= LONG_WAIT_MIN ? 'warning' : 'text'}
+      >
         {waitMin}
       </Text>{' '}
       {t('lift.minutes')}
@@ -42,14 +48,16 @@ export function LiftRow({ name, lift }: { name: string; lift: Lift }) {
       style={[styles.row, !isLargeText && styles.inline]}
     >
       <View style={!isLargeText && styles.text}>
-        <Text weight="semibold">{name}</Text>
+        <Text weight="semibold" maxScale={1.6}>
+          {name}
+        </Text>
         {details.length > 0 && (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" maxScale={1.6}>
             {details.join(' · ')}
           </Text>
         )}
       </View>
-      <View style={styles.state}>
+      <View style={[styles.state, isLargeText && styles.stackedState]}>
         {lift.waitMin !== null && <WaitTime waitMin={lift.waitMin} />}
         <Badge icon={icon} tone={lift.stale ? 'neutral' : tone} label={statusLabel} />
       </View>
@@ -68,4 +76,6 @@ const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
   state: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // Under the name, the status comes first so that the badges line up.
+  stackedState: { flexDirection: 'row-reverse', justifyContent: 'flex-end' },
 });

@@ -10,7 +10,7 @@ const FACTS = [
   { key: 'optional', icon: 'toggle-outline' },
 ] as const;
 
-/** What the user agrees to. Every place that turns location sending on shows it. */
+/** What the user agrees to. Every screen that turns location sending on shows it. */
 export function LocationSendingFacts() {
   const { t } = useTranslation('resorts');
 
@@ -19,7 +19,7 @@ export function LocationSendingFacts() {
       {FACTS.map(({ key, icon }) => (
         <View key={key} style={styles.fact}>
           <Icon name={icon} size={20} color="primary" />
-          <Text variant="caption" style={styles.text}>
+          <Text variant="caption" maxScale={1.6} style={styles.text}>
             {t(`sending.${key}`)}
           </Text>
         </View>

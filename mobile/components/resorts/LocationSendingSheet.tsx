@@ -30,17 +30,22 @@ export function LocationSendingSheet({ visible, withAnnouncements, onClose }: Lo
     onClose();
   }
 
+  const isPermissionRefused = optIn.data === false && !canLocate;
   return (
-    <Sheet visible={visible} title={t('sending.title')} onClose={closeSheet}>
-      <Text color="textSecondary">{t(withAnnouncements ? 'sending.announcementsMessage' : 'sending.message')}</Text>
-      <LocationSendingFacts />
-      {optIn.data === false && !canLocate ? (
+    <Sheet visible={visible} title={t('sending.sheetTitle')} onClose={closeSheet}>
+      {isPermissionRefused ? (
         <>
           <Banner icon="location-outline" title={t('permission.title')} message={t('permission.sending')} />
           <Button label={t('common:openSettings')} onPress={openSystemSettings} />
         </>
       ) : (
-        <Button label={t('sending.accept')} loading={optIn.isPending} onPress={() => optIn.mutate()} />
+        <>
+          <Text color="textSecondary" maxScale={1.6}>
+            {t(withAnnouncements ? 'sending.announcementsMessage' : 'sending.message')}
+          </Text>
+          <LocationSendingFacts />
+          <Button label={t('sending.accept')} loading={optIn.isPending} onPress={() => optIn.mutate()} />
+        </>
       )}
       <Button label={t('common:notNow')} variant="secondary" onPress={closeSheet} />
     </Sheet>

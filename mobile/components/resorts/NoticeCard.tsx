@@ -24,21 +24,28 @@ export function NoticeCard({ resort, notice }: { resort: Resort; notice: ResortN
     <Card style={styles.card}>
       {isLong ? (
         <SpringPressable aria-expanded={isExpanded} pressedScale={0.99} onPress={() => setIsExpanded(!isExpanded)}>
-          <Text weight="semibold" numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>
+          <Text weight="semibold" maxScale={1.6} numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>
             {notice.text}
           </Text>
-          <Text variant="caption" weight="bold" color="primary" style={styles.toggle}>
+          <Text variant="caption" weight="bold" color="primary" maxScale={1.6} style={styles.toggle}>
             {t(isExpanded ? 'notice.less' : 'notice.more')}
           </Text>
         </SpringPressable>
       ) : (
-        <Text weight="semibold">{notice.text}</Text>
+        <Text weight="semibold" maxScale={1.6}>
+          {notice.text}
+        </Text>
       )}
       <View style={styles.footer}>
         <Icon name="warning" size={16} color="warning" />
-        <Text variant="caption" color="textSecondary" maxScale={1.5} style={styles.origin}>
-          {area ? localizeName(area.name, i18n.language) : t('notice.label')} · {formatTime(notice.firstSeenAt)}
-        </Text>
+        <View style={styles.origin}>
+          <Text variant="caption" weight="semibold" color="textSecondary" maxScale={1.2}>
+            {area ? localizeName(area.name, i18n.language) : t('notice.label')}
+          </Text>
+          <Text variant="caption" color="textSecondary" maxScale={1.2}>
+            {formatTime(notice.firstSeenAt)}
+          </Text>
+        </View>
         <Badge tone="primary" icon={listen.icon} label={listen.label} onPress={listen.toggleSpeech} />
       </View>
     </Card>
@@ -46,8 +53,8 @@ export function NoticeCard({ resort, notice }: { resort: Resort; notice: ResortN
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 14, paddingBottom: spacing.xxs },
+  card: { paddingTop: 14, paddingBottom: spacing.xs },
   toggle: { marginTop: spacing.xs },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  origin: { flex: 1 },
+  origin: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

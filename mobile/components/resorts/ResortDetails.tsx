@@ -32,14 +32,18 @@ export function ResortDetails({ resort, result }: { resort: Resort; result: Reso
 
   return (
     <>
-      <Text variant="caption" color={failure || isStale ? 'warning' : 'textSecondary'} style={styles.updated}>
+      <Text
+        variant="caption"
+        color={failure || isStale ? 'warning' : 'textSecondary'}
+        maxScale={1.4}
+        style={styles.updated}
+      >
         {time ? t(isStale ? 'updatedStale' : 'updated', { time }) : t('notUpdated')}
       </Text>
       {failure && (
         <Banner
           icon={failure === 'offline' ? 'cloud-offline-outline' : 'alert-circle-outline'}
           title={t(`failure.${failure}`)}
-          message={t('failure.cached')}
           action={{ label: t('common:retry'), onPress: () => void refreshStatus() }}
         />
       )}

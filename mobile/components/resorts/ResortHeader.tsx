@@ -7,7 +7,7 @@ import { Icon, SpringPressable, Text } from '@/components/ui';
 import { useSelectedResort } from '@/hooks/useSelectedResort';
 import { localizeName } from '@/lib/resortCatalog';
 import { useRuntime } from '@/runtime/RuntimeContext';
-import { spacing } from '@/theme';
+import { spacing, touchTargets } from '@/theme';
 
 import { ResortPickerSheet } from './ResortPickerSheet';
 
@@ -15,13 +15,13 @@ import { ResortPickerSheet } from './ResortPickerSheet';
 const NAME_MAX_SCALE = 1.15;
 
 /** The selected resort's name, which opens the picker. */
-export function ResortHeader({ variant }: { variant: 'title' | 'headline' }) {
+export function ResortHeader({ placement }: { placement: 'screen' | 'sheet' }) {
   const { t, i18n } = useTranslation('resorts');
   const mode = useStore(useRuntime().resorts.selection, (selection) => selection.mode);
   const name = localizeName(useSelectedResort().name, i18n.language);
   const label = t(`header.${mode}`);
   // The Japanese names are too wide for one line at title size.
-  const nameVariant = i18n.language === 'ja' ? 'headline' : variant;
+  const nameVariant = placement === 'sheet' || i18n.language === 'ja' ? 'headline' : 'title';
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
@@ -29,12 +29,17 @@ export function ResortHeader({ variant }: { variant: 'title' | 'headline' }) {
       <SpringPressable
         aria-label={t('header.change', { label, name })}
         pressedScale={0.98}
+        style={styles.button}
         onPress={() => setIsPickerOpen(true)}
       >
-        <View style={styles.line}>
-          {mode === 'nearest' && <Icon name="navigate" size={12} color="textSecondary" />}
-          <Text variant="label">{label}</Text>
-        </View>
+        {placement === 'screen' && (
+          <View style={styles.line}>
+            {mode === 'nearest' && <Icon name="navigate" size={12} color="textSecondary" />}
+            <Text variant="label" maxScale={1.4}>
+              {label}
+            </Text>
+          </View>
+        )}
         <View style={styles.line}>
           <Text variant={nameVariant} maxScale={NAME_MAX_SCALE} style={styles.name}>
             {name}
@@ -48,6 +53,7 @@ export function ResortHeader({ variant }: { variant: 'title' | 'headline' }) {
 }
 
 const styles = StyleSheet.create({
+  button: { minHeight: touchTargets.minimum, justifyContent: 'flex-end' },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: spacing.xxs },
   name: { flexShrink: 1 },
 });

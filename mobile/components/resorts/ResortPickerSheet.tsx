@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Icon, RadioRow, Sheet } from '@/components/ui';
+import { RadioRow, Sheet } from '@/components/ui';
 import { listResortLifts, localizeName, type ResortId, RESORTS } from '@/lib/resortCatalog';
 import { useRuntime } from '@/runtime/RuntimeContext';
 
@@ -35,7 +35,7 @@ export function ResortPickerSheet({ visible, onClose }: { visible: boolean; onCl
         <RadioRow
           title={t('picker.automatic')}
           subtitle={t('picker.automaticDetail')}
-          trailing={<Icon name="navigate" size={18} color="primary" />}
+          maxScale={1.5}
           selected={mode === 'nearest'}
           onPress={() => automaticSelection.mutate()}
         />
@@ -44,6 +44,7 @@ export function ResortPickerSheet({ visible, onClose }: { visible: boolean; onCl
             key={resort.id}
             title={localizeName(resort.name, i18n.language)}
             subtitle={t('picker.liftCount', { liftCount: listResortLifts(resort).length })}
+            maxScale={1.5}
             selected={mode !== 'nearest' && resort.id === resortId}
             divider={index < RESORTS.length - 1}
             onPress={() => selectResort(resort.id)}

@@ -12,7 +12,7 @@ export function ResortSettingsRows() {
   const { t } = useTranslation('resorts');
   const { resorts } = useRuntime();
   const { isLocationSendingOn } = useResortPreferences();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
     <>
@@ -21,10 +21,14 @@ export function ResortSettingsRows() {
         title={t('sending.title')}
         subtitle={t('sending.detail')}
         value={isLocationSendingOn}
-        onValueChange={(isOn) => (isOn ? setIsAsking(true) : resorts.disableLocationSending())}
+        onValueChange={(isOn) => (isOn ? setIsSheetVisible(true) : resorts.disableLocationSending())}
       />
       <AnnouncementsRow />
-      <LocationSendingSheet withAnnouncements={false} visible={isAsking} onClose={() => setIsAsking(false)} />
+      <LocationSendingSheet
+        withAnnouncements={false}
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </>
   );
 }

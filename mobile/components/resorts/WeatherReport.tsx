@@ -5,8 +5,9 @@ import { Text, useIsLargeText } from '@/components/ui';
 import { useResortTime } from '@/hooks/useResortTime';
 import type { ResortReport } from '@/resorts/resortQuery';
 import { describeSource, translateTerm } from '@/resorts/resortText';
-import { colors, spacing } from '@/theme';
+import { type ColorName, colors, spacing } from '@/theme';
 
+import { ConditionsLine } from './ConditionsLine';
 import { formatMeasurement } from './formatMeasurement';
 
 interface MeasurementProps {
@@ -14,24 +15,32 @@ interface MeasurementProps {
   value: number | null;
   /** The same measurement at the base, where the source gives both. */
   baseValue?: number | null;
-  unit: string;
+  unit: 'cm' | '°' | 'm/s';
+  color?: ColorName;
 }
 
-function Measurement({ label, value, baseValue = null, unit }: MeasurementProps) {
+function Measurement({ label, value, baseValue = null, unit, color }: MeasurementProps) {
   const { t } = useTranslation('resorts');
   const isLargeText = useIsLargeText();
+  // A degree sign is part of the figure; other units are set smaller.
+  const suffix = unit === '°' ? unit : '';
 
   return (
     <View accessible style={{ width: isLargeText ? '50%' : '25%' }}>
-      <Text variant="footnote" color="textSecondary">
+      <Text variant="footnote" color="textSecondary" maxScale={1.5}>
         {label}
       </Text>
-      <Text variant="bodyLarge" weight="bold" maxScale={1.6}>
-        {formatMeasurement(value, unit)}
+      <Text variant="subheadline" color={value === null ? 'textSecondary' : color} numeric maxScale={1.5}>
+        {formatMeasurement(value, suffix)}
+        {value !== null && !suffix && (
+          <Text variant="footnote" weight="semibold" color="textSecondary" numeric maxScale={1.5}>
+            {` ${unit}`}
+          </Text>
+        )}
       </Text>
       {baseValue !== null && (
-        <Text variant="footnote" color="textSecondary">
-          {t('weather.base', { value: formatMeasurement(baseValue, unit === '°' ? unit : '') })}
+        <Text variant="footnote" color="textSecondary" maxScale={1.5}>
+          {t('weather.base', { value: formatMeasurement(baseValue, suffix) })}
         </Text>
       )}
     </View>
@@ -47,25 +56,25 @@ export function WeatherReport({ report }: { report: ResortReport }) {
     translateTerm(report.conditions, i18n),
     translateTerm(report.snowQuality, i18n),
     report.stale ? t('stale', { time }) : time,
-  ].filter(Boolean);
+  ];
 
   return (
     <View style={styles.report}>
-      <Text weight="semibold">{describeSource(report, i18n)}</Text>
-      <Text variant="caption" color={report.stale ? 'warning' : 'textSecondary'}>
-        {details.join(' · ')}
+      <Text weight="semibold" maxScale={1.6}>
+        {describeSource(report, i18n)}
       </Text>
+      <ConditionsLine conditions={report.conditions} details={details} color={report.stale ? 'warning' : undefined} />
       <View style={styles.measurements}>
-        <Measurement label={t('weather.newSnow')} value={report.snowCm} unit=" cm" />
-        <Measurement label={t('weather.depth')} value={report.depthCm} baseValue={report.baseDepthCm} unit=" cm" />
+        <Measurement label={t('weather.newSnow')} value={report.snowCm} unit="cm" color="primary" />
+        <Measurement label={t('weather.depth')} value={report.depthCm} baseValue={report.baseDepthCm} unit="cm" />
         <Measurement label={t('weather.temperature')} value={report.tempC} baseValue={report.baseTempC} unit="°" />
-        <Measurement label={t('weather.wind')} value={report.windMps} unit=" m/s" />
+        <Measurement label={t('weather.wind')} value={report.windMps} unit="m/s" />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  report: { paddingVertical: spacing.md, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  report: { gap: spacing.xxs, paddingVertical: spacing.md, borderBottomWidth: 1, borderBottomColor: colors.divider },
   measurements: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginTop: spacing.sm },
 });

@@ -1,5 +1,6 @@
 export const resorts = {
   info: 'Info',
+  infoTitle: 'Resort info',
   updated: 'Updated {{time}}',
   updatedStale: 'Updated {{time}} · may be out of date',
   notUpdated: 'No data from the resort yet',
@@ -13,13 +14,12 @@ export const resorts = {
   picker: {
     title: 'Choose a resort',
     automatic: 'Nearest to me',
-    automaticDetail: 'Worked out on your phone. Your location isn’t sent.',
+    automaticDetail: 'Chosen on your phone. Nothing is sent.',
     liftCount: '{{liftCount}} lifts',
   },
   failure: {
     offline: 'No connection',
     error: 'Couldn’t refresh',
-    cached: 'Showing the last update.',
   },
   summary: {
     newSnow: 'New snow',
@@ -38,7 +38,7 @@ export const resorts = {
     wait: '{{waitMin}} min wait',
     openCount: '{{openCount}} of {{liftCount}} open',
     noStatusTitle: 'No lift status',
-    noStatusMessage: 'We can’t read this resort’s lifts right now.',
+    noStatusMessage: 'We can’t get it from the resort right now.',
   },
   weather: {
     title: 'Snow and weather',
@@ -67,7 +67,7 @@ export const resorts = {
     spring: 'Spring snow',
   },
   footer: {
-    statusPage: 'Open the resort’s own page',
+    statusPage: 'Open the resort’s website',
     avalanche: 'Niseko Avalanche Information',
     disclaimer:
       'Yamabiko is not an official resort app. This comes from public sources and may be late or wrong, so follow signs and staff. Waits are estimated from skiers who send their location. Times are Japan time.',
@@ -75,17 +75,18 @@ export const resorts = {
   },
   announcements: {
     title: 'Voice announcements',
-    detail: 'Lift changes, long waits and notices',
+    detail: 'Lifts, waits and notices',
     exhausted: 'Paused: no free minutes left today',
   },
   sending: {
     title: 'Send location for lift waits',
     detail: 'Not linked to you. Only inside a resort',
+    sheetTitle: 'Send your location?',
     heading: 'Know the wait before you ski down',
-    message: 'Skiers who send their location give everyone lift wait times, and can hear lift changes read out.',
-    announcementsMessage: 'Announcements need location sending, which also gives everyone lift wait times.',
-    what: 'Sends your position, the time and a number that changes daily. It isn’t linked to you, but one day’s points share it.',
-    when: 'Every 2 minutes, only inside a resort area a few km wide, also without a call and with the screen off.',
+    message: 'Send your location to give everyone lift wait times and to hear lift changes read aloud.',
+    announcementsMessage: 'Announcements need your location. Sending it also gives everyone lift wait times.',
+    what: 'Sends your position, the time and a number that changes daily. They aren’t linked to you, but one day’s points share the number.',
+    when: 'Every 2 minutes, only inside a resort area a few km wide, even without a call or with the screen off.',
     optional: 'Optional. Turn it off any time in Settings.',
     accept: 'Send my location',
   },

@@ -2,10 +2,11 @@ import type { resorts as en } from '../en/resorts';
 
 export const resorts: typeof en = {
   info: '情報',
+  infoTitle: 'スキー場情報',
   updated: '{{time}} 更新',
-  updatedStale: '{{time}} 更新 · 古い情報の可能性があります',
+  updatedStale: '{{time}} 更新 · 古い可能性あり',
   notUpdated: 'スキー場の情報はまだありません',
-  stale: '{{time}} 時点の古い情報です',
+  stale: '{{time}} 時点 · 古い可能性あり',
   header: {
     nearest: '最寄りのスキー場',
     manual: '選択中のスキー場',
@@ -14,14 +15,13 @@ export const resorts: typeof en = {
   },
   picker: {
     title: 'スキー場を選ぶ',
-    automatic: '現在地から自動で選ぶ',
-    automaticDetail: '端末の中で判定します。位置情報は送信しません。',
+    automatic: '現在地から選ぶ',
+    automaticDetail: '端末内で判定し、送信はしません。',
     liftCount: 'リフト{{liftCount}}基',
   },
   failure: {
-    offline: '接続がありません',
-    error: '更新できませんでした',
-    cached: '前回の情報を表示しています。',
+    offline: '接続できません',
+    error: '更新できません',
   },
   summary: {
     newSnow: '新雪',
@@ -38,15 +38,15 @@ export const resorts: typeof en = {
     unknown: '不明',
     minutes: '分',
     wait: '待ち時間{{waitMin}}分',
-    openCount: '{{liftCount}}基中{{openCount}}基が運行中',
-    noStatusTitle: '運行状況がありません',
-    noStatusMessage: 'このスキー場の運行状況を現在取得できません。',
+    openCount: '{{openCount}}/{{liftCount}} 運行中',
+    noStatusTitle: '運行状況は不明です',
+    noStatusMessage: 'スキー場から取得できていません。',
   },
   weather: {
     title: '雪と天気',
     station: 'アメダス{{name}}（気象庁）',
     stationDetail: 'ゲレンデではなく平地の観測値',
-    newSnow: '24時間降雪',
+    newSnow: '24h降雪',
     depth: '積雪',
     temperature: '気温',
     wind: '風速',
@@ -69,7 +69,7 @@ export const resorts: typeof en = {
     spring: '春雪',
   },
   footer: {
-    statusPage: 'スキー場の公式ページを開く',
+    statusPage: '公式サイトを開く',
     avalanche: 'ニセコなだれ情報',
     disclaimer:
       'Yamabikoはスキー場の公式アプリではありません。公開情報をもとにしており、遅れや誤りがある場合があります。現地の表示と係員の案内に従ってください。待ち時間は位置情報を送信した利用者からの推定です。時刻は日本時間です。',
@@ -81,10 +81,11 @@ export const resorts: typeof en = {
     exhausted: '本日の無料時間がないため停止中',
   },
   sending: {
-    title: '待ち時間用に位置を送信',
-    detail: '個人とは結びつけず、スキー場内でのみ送信',
-    heading: '滑り降りる前に待ち時間がわかる',
-    message: '位置情報を送ると、リフトの待ち時間がみんなに届き、運行の変化を音声で聞けるようになります。',
+    title: '待ち時間用の位置送信',
+    detail: '個人と結びつけず、スキー場内のみ',
+    sheetTitle: '位置情報の送信',
+    heading: 'リフトの待ち時間がわかる',
+    message: '位置情報を送ると、リフトの待ち時間がみんなに届き、運行の変化も音声で聞けます。',
     announcementsMessage: 'アナウンスには位置情報の送信が必要です。リフトの待ち時間の推定にも使われます。',
     what: '位置、時刻、毎日変わる番号を送ります。個人とは結びつきませんが、同じ日の位置は同じ番号になります。',
     when: '幅数kmのスキー場内でのみ、通話していないときや画面オフの間も2分ごとに送ります。',
