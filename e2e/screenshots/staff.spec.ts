@@ -7,7 +7,7 @@ import { buildSocketUrl } from '@/lib/webSocket';
 
 import { createRoom, submitRoomCode } from '../support/call';
 import { expect, getApiUrl, test } from '../support/fixtures';
-import { setPosition } from '../support/location';
+import { findPin, setPosition } from '../support/location';
 import type { Phone } from '../support/Phone';
 import { openTab } from '../support/resorts';
 import { captureScreen } from '../support/screenshots';
@@ -87,8 +87,9 @@ async function captureCustomerScreens(customer: Phone, code: string): Promise<vo
   await captureScreen(customer, 'staff-photo-review-offline');
   await customer.findButton('Share with my guide').click();
   await expect(customer.findText('Your guide has your photo')).toBeVisible();
+  await expect(customer.findText('Photo shared')).toBeHidden();
   await captureScreen(customer, 'staff-call-customer');
-  await customer.findButton(/^Guided by/).click();
+  await customer.findButton(/^Your guide has your photo/).click();
   await expect(customer.findButton('Remove my photo')).toBeVisible();
   await captureScreen(customer, 'staff-photo-shared');
 }
@@ -105,6 +106,7 @@ test('Guide Mode', async ({ openPhone }) => {
   await expect(guide.findButton('Start guide call')).toBeVisible();
   await captureScreen(guide, 'staff-guide-home');
   const code = await startGuideCall(guide);
+  await expect(findPin(guide, 'You')).toBeVisible();
   await captureScreen(guide, 'staff-console-empty');
 
   const sockets: WebSocket[] = [];
@@ -118,7 +120,10 @@ test('Guide Mode', async ({ openPhone }) => {
   await expect(guide.findButton('Show on map')).toBeVisible();
   await captureScreen(guide, 'staff-console-customer');
   await guide.findButton('Close').click();
-  await guide.findButton(/^Skier B/).last().click();
+  await guide
+    .findButton(/^Skier B/)
+    .last()
+    .click();
   await expect(guide.findText('No photo shared')).toBeVisible();
   await captureScreen(guide, 'staff-console-customer-no-photo');
   await guide.findButton('Show on map').click();

@@ -32,7 +32,7 @@ export async function setUpVenue(resortId: ResortId, name: string): Promise<void
 
 export async function openStaffFeature(phone: Phone, title: 'Guide Mode' | 'MC Broadcast'): Promise<void> {
   await openTab(phone, 'Settings');
-  await phone.findButton('Staff features').click();
+  await phone.findButton(/^Staff features/).click();
   await phone.findButton(new RegExp(`^${title}`)).click();
 }
 

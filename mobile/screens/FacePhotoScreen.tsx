@@ -1,53 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, ErrorState, FieldError, PermissionState, Screen, ScreenHeader, Text, useToast } from '@/components/ui';
+import { useFaceCamera } from '@/components/staff/useFaceCamera';
+import {
+  ActionRow,
+  Button,
+  ErrorState,
+  FieldError,
+  PermissionState,
+  Screen,
+  ScreenHeader,
+  Text,
+  useToast,
+} from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
 import { usePermission } from '@/hooks/usePermission';
 import { useStaffErrorText } from '@/hooks/useStaff';
 import { useSystemActions } from '@/hooks/useSystemActions';
 import { useRuntime } from '@/runtime/RuntimeContext';
-import type { PhotoCamera } from '@/services/staff';
-import { encodeJpegUri } from '@/staff/customerPhotos';
 import { colors, radii, spacing } from '@/theme';
 
 const FRAME_WIDTH_RATIO = 0.76;
 const FRAME_HEIGHT_RATIO = 0.34;
-
-function useFaceCamera() {
-  const { logError } = useRuntime().services;
-  const [camera, setCamera] = useState<PhotoCamera | null>(null);
-  const [isTaking, setIsTaking] = useState(false);
-  const [hasFailed, setHasFailed] = useState(false);
-  const [photo, setPhoto] = useState<{ jpeg: Uint8Array; uri: string } | null>(null);
-
-  function reportFailure(error: unknown): void {
-    logError('taking a face photo', error);
-    setCamera(null);
-    setHasFailed(true);
-  }
-
-  function takePhoto(): void {
-    if (!camera) return;
-    setIsTaking(true);
-    void camera
-      .takePhoto()
-      .then((jpeg) => setPhoto({ jpeg, uri: encodeJpegUri(jpeg) }), reportFailure)
-      .finally(() => setIsTaking(false));
-  }
-
-  function restartCamera(): void {
-    setPhoto(null);
-    setHasFailed(false);
-  }
-
-  const cameraProps = { onReady: setCamera, onError: reportFailure };
-  return { isReady: camera !== null, isTaking, hasFailed, photo, takePhoto, restartCamera, cameraProps };
-}
 
 export function FacePhotoScreen() {
   const { t } = useTranslation('staff');
@@ -100,8 +77,16 @@ export function FacePhotoScreen() {
   const footer = photo ? (
     <>
       {errorText && <FieldError message={errorText} />}
-      <Button label={t('photo.share')} loading={upload.isPending} onPress={() => sharePhoto(photo.jpeg)} />
-      <Button variant="secondary" label={t('photo.retake')} disabled={upload.isPending} onPress={retakePhoto} />
+      <ActionRow
+        secondaryAction={{
+          icon: 'refresh',
+          label: t('photo.retake'),
+          disabled: upload.isPending,
+          onPress: retakePhoto,
+        }}
+      >
+        <Button label={t('photo.share')} loading={upload.isPending} onPress={() => sharePhoto(photo.jpeg)} />
+      </ActionRow>
     </>
   ) : (
     <Button icon="camera" label={t('photo.take')} disabled={!isReady} loading={isTaking} onPress={takePhoto} />
@@ -121,7 +106,13 @@ export function FacePhotoScreen() {
           )}
         </View>
       </View>
-      <Text color="textSecondary" align="center">
+      <Text
+        weight={photo ? 'semibold' : undefined}
+        color={photo ? 'text' : 'textSecondary'}
+        align="center"
+        maxScale={1.4}
+        style={styles.caption}
+      >
         {photo ? t('photo.consent', { company }) : t('photo.instruction')}
       </Text>
     </Screen>
@@ -129,7 +120,8 @@ export function FacePhotoScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
+  content: { alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
+  caption: { maxWidth: 320 },
   ring: { aspectRatio: 1, padding: spacing.xs, borderRadius: radii.pill, borderWidth: 2, borderColor: colors.primary },
   frame: { flex: 1, overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.surfaceRaised },
 });

@@ -17,7 +17,7 @@ async function openMcBroadcast({ retryAfterS = 0 } = {}) {
   network.handleRoute(`POST /venues/${TEST_VENUE.id}/session`, () => Response.json({ token: 'token' }));
   await renderApp(services);
   await fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
-  await pressButton('Staff features');
+  await pressButton(/^Staff features/);
   await pressButton(/^MC Broadcast/);
   await advanceApp(clock, 100);
   return { clock, services };

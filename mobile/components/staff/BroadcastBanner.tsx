@@ -19,10 +19,10 @@ export function BroadcastBanner() {
     <Card tone="transmitting" style={styles.banner} onPress={() => navigation.navigate('Broadcast')}>
       <Icon name="megaphone" size={20} color="transmitting" />
       <View aria-live="polite" style={styles.text}>
-        <Text variant="label" color="transmitting" maxScale={1.3} numberOfLines={1}>
+        <Text variant="label" color="transmitting" maxScale={1.2} numberOfLines={1}>
           {t('broadcast.liveAt', { venue: newest.venueName })}
         </Text>
-        <Text weight="semibold" maxScale={1.5} numberOfLines={isCompact ? 1 : 2}>
+        <Text weight="semibold" maxScale={1.3} numberOfLines={isCompact ? 1 : 2}>
           {newest.text}
         </Text>
       </View>
@@ -31,7 +31,7 @@ export function BroadcastBanner() {
           +{others.length}
         </Text>
       )}
-      <Icon name="chevron-forward" size={18} color="textSecondary" />
+      {!isCompact && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Card>
   );
 }

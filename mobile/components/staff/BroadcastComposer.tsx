@@ -4,23 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, FieldError, Sheet, Text, TextField } from '@/components/ui';
+import { ActionRow, Button, FieldError, Sheet, Text, TextField } from '@/components/ui';
 import { useStaffErrorText } from '@/hooks/useStaff';
 import { countCharacters, findTextProblem } from '@/lib/userText';
 import { useRuntime } from '@/runtime/RuntimeContext';
+import type { Venue } from '@/staff/types';
 
 import { BroadcastCard } from './BroadcastCard';
+import { McLayout } from './McLayout';
 
 const MAX_TEXT_LENGTH = 500;
 
 interface BroadcastComposerProps {
-  venueName: string;
+  venue: Venue;
   /** Replaces the text of the live broadcast instead of starting one. */
   isEdit: boolean;
-  onSent(): void;
+  isOffline: boolean;
+  /** The draft was sent or discarded. */
+  onDone(): void;
 }
 
-export function BroadcastComposer({ venueName, isEdit, onSent }: BroadcastComposerProps) {
+export function BroadcastComposer({ venue, isEdit, isOffline, onDone }: BroadcastComposerProps) {
   const { t } = useTranslation('staff');
   const { mc } = useRuntime().staff;
   const draftText = useStore(mc.draft, (state) => state.text);
@@ -32,7 +36,7 @@ export function BroadcastComposer({ venueName, isEdit, onSent }: BroadcastCompos
   const counts = { length: countCharacters(text), maxLength: MAX_TEXT_LENGTH };
   const submission = useMutation({
     mutationFn: () => (isEdit ? mc.editBroadcast(text) : mc.startBroadcast(text)),
-    onSuccess: onSent,
+    onSuccess: onDone,
   });
   const errorText = useStaffErrorText(submission.error);
 
@@ -42,8 +46,14 @@ export function BroadcastComposer({ venueName, isEdit, onSent }: BroadcastCompos
     if (!problem) Keyboard.dismiss();
   }
 
+  const previewButton = <Button icon="eye-outline" label={t('mc.preview')} onPress={showPreview} />;
+  const footer = isEdit ? (
+    <ActionRow secondaryAction={{ icon: 'close', label: t('mc.discard'), onPress: onDone }}>{previewButton}</ActionRow>
+  ) : (
+    previewButton
+  );
   return (
-    <>
+    <McLayout venue={venue} isLive={isEdit} isOffline={isOffline} footer={footer}>
       <TextField
         multiline
         label={t('mc.message')}
@@ -53,10 +63,9 @@ export function BroadcastComposer({ venueName, isEdit, onSent }: BroadcastCompos
         error={isProblemShown ? t(`mc.problem.${problem}`, counts) : undefined}
         onChangeText={(typedText) => mc.draft.setState({ text: typedText })}
       />
-      <Button icon="eye-outline" label={t('mc.preview')} onPress={showPreview} />
       <Sheet visible={step === 'preview'} title={t('mc.preview')} onClose={() => setStep('typing')}>
-        <BroadcastCard broadcast={{ venueName, text }} />
-        <Text variant="caption" color="textSecondary">
+        <BroadcastCard broadcast={{ venueName: venue.name, text }} />
+        <Text variant="caption" color="textSecondary" maxScale={1.4}>
           {t(isEdit ? 'mc.editEffect' : 'mc.startEffect')}
         </Text>
         {errorText && <FieldError message={errorText} />}
@@ -68,6 +77,6 @@ export function BroadcastComposer({ venueName, isEdit, onSent }: BroadcastCompos
           onPress={() => submission.mutate()}
         />
       </Sheet>
-    </>
+    </McLayout>
   );
 }

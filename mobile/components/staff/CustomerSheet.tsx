@@ -10,6 +10,10 @@ import type { MemberLocation } from '@/location/memberLocations';
 import { describeMemberLocation } from '@/location/memberText';
 import { spacing } from '@/theme';
 
+const PHOTO_SIZE = 220;
+const COMPACT_PHOTO_SIZE = 132;
+const INITIAL_SIZE = 96;
+
 interface CustomerSheetProps {
   location: MemberLocation;
   onShowOnMap(): void;
@@ -19,21 +23,21 @@ interface CustomerSheetProps {
 export function CustomerSheet({ location, onShowOnMap, onClose }: CustomerSheetProps) {
   const { t, i18n } = useTranslation('staff');
   const translateLocation = useTranslation('location').t;
-  const isCompact = useIsCompactHeight();
+  const photoSize = useIsCompactHeight() ? COMPACT_PHOTO_SIZE : PHOTO_SIZE;
   const { member, position, offset } = location;
   const photo = useCustomerPhotos()(member);
 
   return (
     <Sheet visible title={member.displayName} onClose={onClose}>
       <View style={styles.summary}>
-        <MemberAvatar member={member} size={photo && !isCompact ? 220 : 132} photo={photo} />
+        <MemberAvatar member={member} size={photo ? photoSize : INITIAL_SIZE} photo={photo} />
         {!photo && (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" maxScale={1.4}>
             {t(member.photoUrl ? 'console.photoPending' : 'console.noPhoto')}
           </Text>
         )}
         {offset && <MemberOffset offset={offset} />}
-        <Text color="textSecondary" align="center">
+        <Text color="textSecondary" align="center" maxScale={1.4}>
           {describeMemberLocation(translateLocation, i18n.language, location)}
         </Text>
       </View>

@@ -40,7 +40,7 @@ function ConsentSheet() {
 
   return (
     <Sheet visible={isFocused && isUnanswered} title={t('photo.guidedBy', { company })} onClose={closeSheet}>
-      <Text variant="bodyLarge" color="textSecondary" maxScale={1.5}>
+      <Text color="textSecondary" maxScale={1.4}>
         {t(hasPhoto ? 'photo.sharedMessage' : 'photo.invitation')}
       </Text>
       <View>
@@ -48,13 +48,13 @@ function ConsentSheet() {
           icon="eye-outline"
           title={t('photo.audience')}
           subtitle={t('photo.audienceDetail', { company })}
-          maxScale={1.5}
+          maxScale={1.4}
         />
         <ListRow
           icon="trash-outline"
           title={t('photo.retention')}
           subtitle={t('photo.retentionDetail')}
-          maxScale={1.5}
+          maxScale={1.4}
           divider={false}
         />
       </View>

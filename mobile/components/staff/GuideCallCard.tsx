@@ -1,11 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card, ListRow } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
 import { useGuideRole, useHasOwnPhoto } from '@/hooks/useStaff';
 import { useRuntime } from '@/runtime/RuntimeContext';
-import { spacing } from '@/theme';
+import { spacing, type Tone } from '@/theme';
+
+interface RowCardProps extends Pick<ComponentProps<typeof ListRow>, 'icon' | 'iconColor' | 'title' | 'subtitle'> {
+  tone?: Tone;
+  onPress(): void;
+}
+
+function RowCard({ tone, ...rowProps }: RowCardProps) {
+  return (
+    <Card tone={tone} style={styles.card}>
+      <ListRow maxScale={1.25} divider={false} style={styles.row} {...rowProps} />
+    </Card>
+  );
+}
 
 function ConsoleCard() {
   const { t } = useTranslation('staff');
@@ -14,26 +29,13 @@ function ConsoleCard() {
   const outOfContactCount = useCallState(
     (state) => state.members.filter(({ isSelf, connection }) => !isSelf && connection !== 'connected').length,
   );
-  const hasWarning = outOfContactCount > 0;
+  const cardProps = { title: t('console.title'), onPress: () => navigation.navigate('GuideConsole') };
 
-  return (
-    <Card tone={hasWarning ? 'warning' : 'neutral'} style={{ paddingVertical: 0 }}>
-      <ListRow
-        icon={hasWarning ? 'cloud-offline' : 'people'}
-        iconColor={hasWarning ? 'warning' : 'primary'}
-        title={t('console.title')}
-        subtitle={
-          hasWarning
-            ? t('console.outOfContactCount', { count: outOfContactCount })
-            : t('console.customerCount', { count: customerCount })
-        }
-        maxScale={1.4}
-        divider={false}
-        style={{ paddingVertical: spacing.sm }}
-        onPress={() => navigation.navigate('GuideConsole')}
-      />
-    </Card>
-  );
+  if (outOfContactCount > 0) {
+    const subtitle = t('console.outOfContactCount', { count: outOfContactCount });
+    return <RowCard tone="warning" icon="cloud-offline" iconColor="warning" subtitle={subtitle} {...cardProps} />;
+  }
+  return <RowCard icon="people" subtitle={t('console.customerCount', { count: customerCount })} {...cardProps} />;
 }
 
 function CustomerCard() {
@@ -43,18 +45,13 @@ function CustomerCard() {
   const hasPhoto = useHasOwnPhoto();
 
   return (
-    <Card style={{ paddingVertical: 0 }}>
-      <ListRow
-        icon={hasPhoto ? 'checkmark-circle' : 'camera'}
-        iconColor={hasPhoto ? 'success' : 'primary'}
-        title={t('photo.guidedBy', { company })}
-        subtitle={t(hasPhoto ? 'photo.shared' : 'photo.notShared')}
-        maxScale={1.4}
-        divider={false}
-        style={{ paddingVertical: spacing.sm }}
-        onPress={() => facePhoto.prompt.setState({ answeredRoomId: null })}
-      />
-    </Card>
+    <RowCard
+      icon={hasPhoto ? 'checkmark-circle' : 'camera'}
+      iconColor={hasPhoto ? 'success' : 'primary'}
+      title={t(hasPhoto ? 'photo.shared' : 'photo.notShared')}
+      subtitle={company}
+      onPress={() => facePhoto.prompt.setState({ answeredRoomId: null })}
+    />
   );
 }
 
@@ -63,3 +60,8 @@ export function GuideCallCard() {
   if (role === null) return null;
   return role === 'guide' ? <ConsoleCard /> : <CustomerCard />;
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 0, paddingHorizontal: spacing.md },
+  row: { gap: spacing.sm, paddingVertical: spacing.sm },
+});

@@ -3,8 +3,9 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RejoinButton } from '@/components/home/RejoinButton';
 import { describeCallError } from '@/components/room/describeCallError';
-import { Banner, Button, FieldError, ListRow, Screen, ScreenHeader, Text, TextField } from '@/components/ui';
+import { Banner, Button, FieldError, ListRow, Screen, ScreenHeader, TextField } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
 import { useDisplayNameField } from '@/hooks/useDisplayNameField';
 import { useRoomEntry } from '@/hooks/useRoomEntry';
@@ -12,7 +13,10 @@ import { useGuideRole, useStaffErrorText } from '@/hooks/useStaff';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import type { GuideAccount } from '@/staff/types';
 
+import { FEATURE_APPEARANCES } from './featureAppearances';
 import { SignOutButton } from './SignOutButton';
+import { StaffHeading } from './StaffHeading';
+import { StaffOrb } from './StaffOrb';
 
 export function GuideHome({ account }: { account: GuideAccount }) {
   const { t } = useTranslation('staff');
@@ -59,8 +63,9 @@ export function GuideHome({ account }: { account: GuideAccount }) {
         <>
           {creationErrorText && <FieldError message={creationErrorText} />}
           {entry.error && <FieldError {...describeCallError(entry.error, translateStart)} />}
+          <RejoinButton />
           <Button
-            icon="people"
+            icon={isGuiding ? 'map' : 'call'}
             label={t(isGuiding ? 'guide.openConsole' : 'guide.startCall')}
             loading={creation.isPending || entry.status === 'pending'}
             onPress={isGuiding ? openConsole : startCall}
@@ -68,25 +73,21 @@ export function GuideHome({ account }: { account: GuideAccount }) {
         </>
       }
     >
-      <View>
-        <Text role="heading" variant="title" maxScale={1.3}>
-          {profile.companyName}
-        </Text>
-        <Text color="textSecondary" maxScale={1.3}>
-          {profile.email}
-        </Text>
-      </View>
+      <StaffOrb {...FEATURE_APPEARANCES.guide} />
+      <StaffHeading title={profile.companyName} subtitle={profile.email} />
       {isInCall && !isGuiding && <Banner icon="call" title={t('guide.leavesCall')} />}
       <View>
         <ListRow
           icon="people-outline"
           title={t('guide.sizeTitle', { maxMembers: profile.maxMembers })}
           subtitle={t('guide.sizeDetail')}
+          maxScale={1.5}
         />
         <ListRow
           icon="happy-outline"
           title={t('guide.photosTitle')}
           subtitle={t('guide.photosDetail')}
+          maxScale={1.5}
           divider={false}
         />
       </View>

@@ -1,108 +1,52 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, FieldError, Screen, ScreenHeader, Skeleton, Text, useIsCompactHeight } from '@/components/ui';
-import { useStaffErrorText } from '@/hooks/useStaff';
+import { Skeleton } from '@/components/ui';
 import { useVenueBroadcast } from '@/hooks/useVenueBroadcast';
-import { getResort, localizeName } from '@/lib/resortCatalog';
 import { useRuntime } from '@/runtime/RuntimeContext';
-import type { Venue } from '@/staff/types';
-import { spacing } from '@/theme';
+import type { Broadcast, Venue } from '@/staff/types';
+import { radii } from '@/theme';
 
 import { BroadcastCard } from './BroadcastCard';
 import { BroadcastComposer } from './BroadcastComposer';
-import { SignOutButton } from './SignOutButton';
-
-function LiveActions({ onEdit }: { onEdit(): void }) {
-  const { t } = useTranslation('staff');
-  const { mc } = useRuntime().staff;
-  const isCompact = useIsCompactHeight();
-  const stop = useMutation({ mutationFn: mc.stopBroadcast });
-  const errorText = useStaffErrorText(stop.error);
-
-  return (
-    <>
-      {errorText && <FieldError message={errorText} />}
-      <View style={[styles.actions, isCompact && styles.compactActions]}>
-        <Button
-          variant="secondary"
-          icon={isCompact ? undefined : 'create-outline'}
-          label={t('mc.edit')}
-          style={isCompact && styles.compactAction}
-          onPress={onEdit}
-        />
-        <Button
-          variant="destructive"
-          icon={isCompact ? undefined : 'stop'}
-          label={t('mc.stop')}
-          loading={stop.isPending}
-          style={isCompact && styles.compactAction}
-          onPress={() => stop.mutate()}
-        />
-      </View>
-    </>
-  );
-}
+import { LiveBroadcastActions } from './LiveBroadcastActions';
+import { McLayout } from './McLayout';
 
 export function McConsole({ venue }: { venue: Venue }) {
-  const { t, i18n } = useTranslation(['staff', 'common']);
   const { mc } = useRuntime().staff;
   const { status, broadcast } = useVenueBroadcast(venue);
   const [editedId, setEditedId] = useState<string>();
-  const isEditing = broadcast !== undefined && broadcast.id === editedId;
-  const shownBroadcast = isEditing ? undefined : broadcast;
+  const isOffline = status === 'offline';
 
-  function startEditing(): void {
-    mc.draft.setState(({ text }) => ({ text: text || (broadcast?.text ?? '') }));
-    setEditedId(broadcast?.id);
+  function startEditing({ id, text }: Broadcast): void {
+    mc.draft.setState((draft) => ({ text: draft.text || text }));
+    setEditedId(id);
   }
 
-  function closeComposer(): void {
+  function discardDraft(): void {
     mc.draft.setState({ text: '' });
     setEditedId(undefined);
   }
 
+  if (status === 'loading') {
+    return (
+      <McLayout venue={venue} isOffline={false}>
+        <Skeleton height={160} radius={radii.card} />
+      </McLayout>
+    );
+  }
+  if (!broadcast || broadcast.id === editedId) {
+    return (
+      <BroadcastComposer venue={venue} isEdit={broadcast !== undefined} isOffline={isOffline} onDone={discardDraft} />
+    );
+  }
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('mc.title')}
-          right={<SignOutButton message={t('mc.signOut')} onSignOut={mc.signOut} />}
-        />
-      }
-      contentStyle={styles.content}
-      footer={shownBroadcast && <LiveActions onEdit={startEditing} />}
+    <McLayout
+      venue={venue}
+      isLive
+      isOffline={isOffline}
+      footer={<LiveBroadcastActions onEdit={() => startEditing(broadcast)} />}
     >
-      <View>
-        <Text role="heading" variant="title" maxScale={1.3}>
-          {venue.name}
-        </Text>
-        <Text color="textSecondary">
-          {t('mc.audience', { resort: localizeName(getResort(venue.resortId).name, i18n.language) })}
-        </Text>
-      </View>
-      {status === 'offline' && <Banner icon="cloud-offline" title={t('common:offline.title')} />}
-      {status === 'loading' && <Skeleton height={160} />}
-      {shownBroadcast && <BroadcastCard broadcast={shownBroadcast} />}
-      {status !== 'loading' && !shownBroadcast && (
-        <BroadcastComposer venueName={venue.name} isEdit={isEditing} onSent={closeComposer} />
-      )}
-      {isEditing && <Button variant="plain" label={t('mc.discard')} onPress={closeComposer} />}
-      <Banner
-        icon="information-circle-outline"
-        tone="neutral"
-        title={t('mc.notEmergency')}
-        message={t('mc.notEmergencyDetail')}
-      />
-    </Screen>
+      <BroadcastCard broadcast={broadcast} />
+    </McLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
-  actions: { gap: spacing.md },
-  compactActions: { flexDirection: 'row' },
-  compactAction: { flex: 1 },
-});

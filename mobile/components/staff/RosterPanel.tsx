@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { InviteSheet } from '@/components/call/InviteSheet';
 import { TalkControl } from '@/components/call/TalkControl';
 import { MapPanel } from '@/components/map/MapPanel';
-import { Button, IconButton, ListRow, Section, useIsCompactHeight, useIsLargeText, useToast } from '@/components/ui';
+import { ActionRow, Button, ListRow, Section, TextScaleLimit, useIsCompactHeight, useToast } from '@/components/ui';
 import { useCallActions, useCallState } from '@/hooks/useCall';
 import { formatRoomCode } from '@/lib/format';
 import type { MemberLocation } from '@/location/memberLocations';
@@ -14,6 +14,31 @@ import { spacing, touchTargets } from '@/theme';
 
 import { CustomerRow } from './CustomerRow';
 import { SignedOutNotice } from './SignedOutNotice';
+
+const MAX_TEXT_SCALE = 1.3;
+
+interface CustomerGroupProps {
+  title: string;
+  locations: MemberLocation[];
+  onPress(participantId: string): void;
+}
+
+function CustomerGroup({ title, locations, onPress }: CustomerGroupProps) {
+  if (locations.length === 0) return null;
+  return (
+    <TextScaleLimit maxScale={MAX_TEXT_SCALE}>
+      <Section title={title} detail={String(locations.length)} style={styles.section}>
+        {locations.map((location) => (
+          <CustomerRow
+            key={location.member.participantId}
+            location={location}
+            onPress={() => onPress(location.member.participantId)}
+          />
+        ))}
+      </Section>
+    </TextScaleLimit>
+  );
+}
 
 interface RosterPanelProps {
   code: string;
@@ -26,7 +51,6 @@ export function RosterPanel({ code, locations, onCustomerPress }: RosterPanelPro
   const call = useCallActions();
   const showToast = useToast();
   const isCompact = useIsCompactHeight();
-  const isLargeText = useIsLargeText();
   const hasFreeSlot = useCallState(({ room, members }) => members.length < (room?.maxMembers ?? 0));
   const [isInviteVisible, setIsInviteVisible] = useState(false);
   const roster = groupCustomers(locations);
@@ -37,7 +61,6 @@ export function RosterPanel({ code, locations, onCustomerPress }: RosterPanelPro
     showToast({ message: t('call:notice.mutedAllBySelf'), icon: 'volume-mute' });
   }
 
-  const muteAllProps = { label: t('call:talk.muteAll'), onPress: muteAll };
   return (
     <MapPanel
       summary={
@@ -47,45 +70,24 @@ export function RosterPanel({ code, locations, onCustomerPress }: RosterPanelPro
       }
       maxListHeightRatio={isCompact ? 0.3 : 0.36}
       footer={
-        <View style={styles.controls}>
-          {isCompact || isLargeText ? (
-            <IconButton icon="volume-mute-outline" size={touchTargets.callControl} {...muteAllProps} />
-          ) : (
-            <Button variant="secondary" style={styles.muteAll} {...muteAllProps} />
-          )}
-          <View style={styles.talk}>
-            <TalkControl variant="pill" />
-          </View>
+        <ActionRow
+          secondaryAction={{ icon: 'volume-mute-outline', label: t('call:talk.muteAll'), onPress: muteAll }}
+          height={touchTargets.callControl}
+        >
+          <TalkControl variant="pill" />
           <InviteSheet code={code} visible={isInviteVisible} onClose={() => setIsInviteVisible(false)} />
-        </View>
+        </ActionRow>
       }
     >
       <SignedOutNotice />
-      {(['outOfContact', 'inContact'] as const).map(
-        (group) =>
-          roster[group].length > 0 && (
-            <Section
-              key={group}
-              title={t(`console.${group}`)}
-              detail={String(roster[group].length)}
-              style={styles.section}
-            >
-              {roster[group].map((location) => (
-                <CustomerRow
-                  key={location.member.participantId}
-                  location={location}
-                  onPress={() => onCustomerPress(location.member.participantId)}
-                />
-              ))}
-            </Section>
-          ),
-      )}
+      <CustomerGroup title={t('console.outOfContact')} locations={roster.outOfContact} onPress={onCustomerPress} />
+      <CustomerGroup title={t('console.inContact')} locations={roster.inContact} onPress={onCustomerPress} />
       {customerCount === 0 && (
         <ListRow
           icon="people-outline"
           title={t('console.emptyTitle')}
           subtitle={t('console.emptyMessage', { code: formatRoomCode(code) })}
-          maxScale={1.3}
+          maxScale={MAX_TEXT_SCALE}
           divider={false}
         />
       )}
@@ -105,7 +107,4 @@ export function RosterPanel({ code, locations, onCustomerPress }: RosterPanelPro
 
 const styles = StyleSheet.create({
   section: { marginTop: 0, marginBottom: spacing.md },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  muteAll: { minHeight: touchTargets.callControl },
-  talk: { flex: 1 },
 });

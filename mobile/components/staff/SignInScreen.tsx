@@ -2,14 +2,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Button, EmptyState, Screen, ScreenHeader, Skeleton, Text, TextField } from '@/components/ui';
+import { Banner, Button, EmptyState, Screen, ScreenHeader, Text, TextField } from '@/components/ui';
 import type { TextFieldProps } from '@/components/ui';
 import { useStaffSignIn } from '@/hooks/useStaffSignIn';
 import { formatDuration } from '@/lib/format';
 import { spacing } from '@/theme';
 
+import { FEATURE_APPEARANCES, type StaffRole } from './featureAppearances';
+import { FormSkeleton } from './FormSkeleton';
+import { StaffHeading } from './StaffHeading';
+import { StaffOrb } from './StaffOrb';
+
 interface SignInScreenProps {
-  role: 'guide' | 'mc';
+  role: StaffRole;
   /** The server refused the previous session. */
   wasRefused: boolean;
   inputProps: Partial<TextFieldProps>;
@@ -26,8 +31,7 @@ export function SignInScreen({ role, wasRefused, inputProps, onSignIn, children 
   if (lockout.isPending) {
     return (
       <Screen header={header}>
-        <Skeleton width="70%" height={36} />
-        <Skeleton height={56} />
+        <FormSkeleton />
       </Screen>
     );
   }
@@ -40,7 +44,7 @@ export function SignInScreen({ role, wasRefused, inputProps, onSignIn, children 
           title={t('signIn.lockedTitle')}
           message={t('signIn.lockedMessage')}
         >
-          <Text role="timer" variant="display" color="warning" numeric tabular maxScale={1.4}>
+          <Text role="timer" variant="display" color="warning" numeric tabular style={styles.countdown}>
             {formatDuration(lockout.remainingS)}
           </Text>
         </EmptyState>
@@ -53,9 +57,8 @@ export function SignInScreen({ role, wasRefused, inputProps, onSignIn, children 
       contentStyle={styles.content}
       footer={<Button label={t('signIn.submit')} loading={isSubmitting} onPress={submit} />}
     >
-      <Text role="heading" variant="title" maxScale={1.3}>
-        {t(`${role}.signInTitle`)}
-      </Text>
+      <StaffOrb {...FEATURE_APPEARANCES[role]} />
+      <StaffHeading title={t(`${role}.signInTitle`)} />
       {wasRefused && <Banner icon="log-out-outline" title={t('signIn.signedOut')} message={t(`${role}.refused`)} />}
       {children}
       <TextField label={t(`${role}.secretLabel`)} hint={t(`${role}.secretHint`)} {...inputProps} {...fieldProps} />
@@ -64,5 +67,6 @@ export function SignInScreen({ role, wasRefused, inputProps, onSignIn, children 
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.screen },
+  content: { gap: spacing.lg, paddingTop: 0, paddingBottom: spacing.lg },
+  countdown: { letterSpacing: 0 },
 });

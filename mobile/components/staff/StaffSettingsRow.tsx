@@ -7,5 +7,12 @@ export function StaffSettingsRow() {
   const { t } = useTranslation('staff');
   const navigation = useNavigation();
 
-  return <ListRow icon="id-card-outline" title={t('title')} onPress={() => navigation.navigate('Staff')} />;
+  return (
+    <ListRow
+      icon="id-card-outline"
+      title={t('title')}
+      subtitle={t('summary')}
+      onPress={() => navigation.navigate('Staff')}
+    />
+  );
 }
