@@ -21,6 +21,7 @@ export function CameraControls({ camera }: { camera: VideoCamera | null }) {
   const includeVoices = useRecorderState((state) => state.includeVoices);
   const hasCallAudio = useCallState((state) => state.phase === 'active' && state.suspensions.length === 0);
   const isMuted = useCallState((state) => state.muteState === 'muted' && !state.isListenOnly);
+  const voicesState = t(includeVoices ? 'voices.on' : 'voices.off');
 
   function toggleRecording() {
     if (phase === 'recording') recorder.stopRecording('user');
@@ -36,11 +37,11 @@ export function CameraControls({ camera }: { camera: VideoCamera | null }) {
           <CallActionButton
             overlay
             role="switch"
-            accessibilityHint={t('voices.hint')}
+            aria-label={t('voices.label', { state: voicesState })}
             aria-checked={includeVoices}
             icon={includeVoices ? 'people' : 'person-outline'}
             tone={includeVoices ? 'primary' : 'neutral'}
-            label={t(includeVoices ? 'voices.on' : 'voices.off')}
+            label={voicesState}
             onPress={() => recorder.setIncludeVoices(!includeVoices)}
           />
         </View>

@@ -3,7 +3,7 @@ export const camera = {
   startRecording: 'Start recording',
   stopRecording: 'Stop recording',
   switchLens: { back: 'Switch to front camera', front: 'Switch to back camera' },
-  voices: { hint: 'Friends’ voices in the video', on: 'Voices on', off: 'Voices off' },
+  voices: { label: '{{state}}. Friends’ voices in the video', on: 'Voices on', off: 'Voices off' },
   recordingTime: 'Recording, {{time}}',
   talking: '{{name}} is talking',
   talkingWithOthers: '{{name}} +{{otherCount}} are talking',

@@ -5,7 +5,7 @@ export const camera: typeof en = {
   startRecording: '録画を開始',
   stopRecording: '録画を停止',
   switchLens: { back: 'インカメラに切り替え', front: 'アウトカメラに切り替え' },
-  voices: { hint: '仲間の声を動画に入れる', on: '全員の声', off: '自分のみ' },
+  voices: { label: '{{state}}。仲間の声を動画に入れる', on: '全員の声', off: '自分のみ' },
   recordingTime: '録画中、{{time}}',
   talking: '{{name}}が話し中',
   talkingWithOthers: '{{name}}ほか{{otherCount}}人が話し中',
