@@ -5,7 +5,7 @@ import type { Recording } from '@/camera/types';
 import { Icon, Text } from '@/components/ui';
 import { formatDuration } from '@/lib/format';
 import { useRuntime } from '@/runtime/RuntimeContext';
-import { colors, radii, spacing } from '@/theme';
+import { colors, radii } from '@/theme';
 
 /** The first frame with the duration in its corner. */
 export function RecordingThumbnail({ recording, style }: { recording: Recording; style: StyleProp<ViewStyle> }) {

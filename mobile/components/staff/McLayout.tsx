@@ -6,7 +6,6 @@ import { Banner, Screen, ScreenHeader } from '@/components/ui';
 import { getResort, localizeName } from '@/lib/resortCatalog';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import type { Venue } from '@/staff/types';
-import { spacing } from '@/theme';
 
 import { SignOutButton } from './SignOutButton';
 import { StaffHeading } from './StaffHeading';
