@@ -45,7 +45,7 @@ export class CallAudio {
     },
     renderPlayback: (output) => {
       this.options.scheduler.tick();
-      if (!this.isClosed) this.playback.render(output, this.options.serverClock.getTimeMs());
+      if (!this.isClosed) this.playback.renderSamples(output, this.options.serverClock.getTimeMs());
     },
   };
 

@@ -75,7 +75,7 @@ export class CallSession {
   }
 
   /** With `snapshot`, the call starts from that member list and does not wait for the server. */
-  start(snapshot?: RoomSnapshot): void {
+  startSession(snapshot?: RoomSnapshot): void {
     void this.link.open({ isMember: snapshot !== undefined });
     if (!snapshot) return;
     this.room = snapshot.room;

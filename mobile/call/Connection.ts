@@ -78,7 +78,7 @@ export class Connection {
     const { network, scheduler } = this.options;
     let lastNetworkType: string | undefined;
     this.subscriptions = [
-      scheduler.setInterval(() => this.poll(), POLL_INTERVAL_MS),
+      scheduler.setInterval(() => this.checkSockets(), POLL_INTERVAL_MS),
       // "Offline" is ignored because the platform can be wrong. A new network only brings an attempt forward.
       network.subscribeToConnectivity(({ isOnline, type }) => {
         const networkType = isOnline ? type : 'none';
@@ -140,7 +140,7 @@ export class Connection {
     return this.options.listener.isLinkFast() && !this.isBackingOff() ? FAST_PACE : SLOW_PACE;
   }
 
-  private poll(): void {
+  private checkSockets(): void {
     this.joinedChannel?.runHeartbeat();
     const silenceMs = this.joinedChannel?.getSilenceMs() ?? Infinity;
     if (silenceMs >= RACE_AFTER_SILENCE_MS && !this.race) this.startRace();

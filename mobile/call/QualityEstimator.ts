@@ -47,7 +47,7 @@ export class QualityEstimator {
       this.slowSampleAtMs = nowMs;
       return true;
     }
-    // Exchanges that were in flight together share one hiccup, so only a later one confirms.
+    // Exchanges that were in flight together share one latency spike, so only a later one confirms.
     if (sentAtMs >= this.slowSampleAtMs) this.downgradeQuality(measuredQuality, nowMs);
     return false;
   }

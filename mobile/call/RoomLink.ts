@@ -73,7 +73,7 @@ export class RoomLink {
     });
   }
 
-  /** With `isMember`, a missing network is an outage to wait out instead of a failed join. */
+  /** With `isMember`, a missing network is an outage with unlimited retries instead of a failed join. */
   async open({ isMember }: { isMember: boolean }): Promise<void> {
     if (isMember) this.phase = 'member';
     else this.setDeadline(FIRST_JOIN_TIMEOUT_MS);

@@ -80,7 +80,7 @@ export interface CallEvents {
   voiceProduced: VoiceMessage;
   /** Emitted whether or not the server is connected. */
   peerMessageProduced: PeerMessage;
-  /** For measuring delay and loss. `memberId` is a participant id. */
+  /** For measuring delay and loss. */
   framePlayed: PlayedFrame;
   /** The microphone at 16 kHz, also while muted. Valid only during the event. */
   microphoneSamples: Float32Array;

@@ -165,7 +165,7 @@ describe('a recording that ends early is saved with its sound, and the notice sa
     ['callEnded', (phone) => phone.call.leaveCall()],
     ['background', ({ services }) => services.appState.setForeground(false)],
     ['interruption', ({ services }) => services.audio.setInterrupted(true)],
-    ['outOfMinutes', (phone) => phone.call.suspend('outOfMinutes')],
+    ['outOfMinutes', (phone) => phone.call.suspendAudio('outOfMinutes')],
     ['cameraStopped', ({ services }) => services.videoCamera.failRecording()],
   ])('%s', async (stopReason, endRecording) => {
     const { clock, host, startRecording } = await startCall(

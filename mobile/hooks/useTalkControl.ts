@@ -62,7 +62,7 @@ export function useTalkControl() {
 
   function handleTap() {
     if (mode === 'listenOnly') openSystemSettings();
-    else if (mode === 'onHold') void call.resume('interruption');
+    else if (mode === 'onHold') void call.resumeAudio('interruption');
     else call.toggleMute();
   }
 

@@ -17,7 +17,7 @@ async function setUpHub({ isStarted = true, isGranted = true } = {}) {
     title: name,
     body: '',
   }));
-  if (isStarted) hub.start();
+  if (isStarted) hub.startTask();
 
   /** Returns the list that collects the demand's fixes. */
   async function addDemand(name: LocationDemandName, overrides: Partial<LocationDemand> = {}) {

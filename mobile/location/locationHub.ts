@@ -44,7 +44,7 @@ export interface LocationHub {
   /** One coarse fix for use on the device. Null without permission or a position. */
   getCurrentFix(): Promise<LocationFix | null>;
   /** Call once, after every consumer has restored its demand; an earlier call would stop a task that is still needed. */
-  start(): void;
+  startTask(): void;
 }
 
 type HubServices = Pick<LocationServices, 'locationProvider'> & Pick<SystemServices, 'appState' | 'clock' | 'logError'>;
@@ -156,7 +156,7 @@ export async function createLocationHub(
         return null;
       }
     },
-    start() {
+    startTask() {
       isStarted = true;
       locationProvider.setFixHandler(dispatchFix);
       appState.subscribeToForeground((isForeground) => {

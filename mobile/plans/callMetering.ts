@@ -27,8 +27,8 @@ export function meterCalls({ call, speaker, i18n, services }: RuntimeWith<'call'
     const { phase, suspensions } = call.store.getState();
     const mustSuspend = phase === 'active' && meter.allowance.getState().isExhausted;
     if (mustSuspend === suspensions.includes('outOfMinutes')) return;
-    if (mustSuspend) call.store.getState().suspend('outOfMinutes');
-    else call.store.getState().resume('outOfMinutes');
+    if (mustSuspend) call.store.getState().suspendAudio('outOfMinutes');
+    else call.store.getState().resumeAudio('outOfMinutes');
   }
 
   function updateActivity(): void {

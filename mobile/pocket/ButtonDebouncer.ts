@@ -52,7 +52,7 @@ export class ButtonDebouncer {
   }
 
   /** Forgets a press whose release can no longer arrive. */
-  reset(): void {
+  discardPress(): void {
     this.cancelRelease?.();
     this.pressTimeMs = null;
   }

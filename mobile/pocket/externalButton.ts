@@ -65,7 +65,7 @@ export async function createExternalButton(dependencies: PocketDependencies): Pr
   }
 
   function releaseButton() {
-    debouncer.reset();
+    debouncer.discardPress();
     store.setState({ isHeld: false });
     call.store.getState().releaseExternalButton();
   }

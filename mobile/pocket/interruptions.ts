@@ -40,33 +40,33 @@ export function startInterruptionHandling({ services, call, i18n }: PocketDepend
   function scheduleRetry() {
     cancelRetry?.();
     if (isOnHold() && !isInterruptionInProgress) {
-      cancelRetry = call.scheduler.setTimeout(() => void resumeCall(), RESUME_RETRY_INTERVAL_MS);
+      cancelRetry = call.scheduler.setTimeout(() => void endHold(), RESUME_RETRY_INTERVAL_MS);
     }
   }
 
-  async function resumeCall() {
+  async function endHold() {
     isInterruptionInProgress = false;
     cancelRetry?.();
     if (!isOnHold()) return;
-    const hasResumed = await call.store.getState().resume('interruption');
+    const hasResumed = await call.store.getState().resumeAudio('interruption');
     // Another interruption began while the audio was restarting.
-    if (isInterruptionInProgress) return call.store.getState().suspend('interruption');
+    if (isInterruptionInProgress) return call.store.getState().suspendAudio('interruption');
     wasResumeRefused = !hasResumed && isOnHold();
     updateNotice();
     scheduleRetry();
   }
 
   audio.subscribeToInterruptions((isInterrupted) => {
-    if (!isInterrupted) return void resumeCall();
+    if (!isInterrupted) return void endHold();
     if (call.store.getState().phase === 'idle') return;
     isInterruptionInProgress = true;
     cancelRetry?.();
-    call.store.getState().suspend('interruption');
+    call.store.getState().suspendAudio('interruption');
   });
 
   appState.subscribeToForeground((isForeground) => {
     updateNotice();
-    if (isForeground) void resumeCall();
+    if (isForeground) void endHold();
   });
 
   call.store.subscribe((state, previousState) => {

@@ -15,7 +15,7 @@ export interface CameraRuntime {
   notices: StoreApi<{ notice: RecordingNotice | null }>;
 }
 
-export async function createCameraRuntime({ services, call }: RuntimeWith<'call' | 'plans'>): Promise<CameraRuntime> {
+export async function createCameraRuntime({ services, call }: RuntimeWith<'call'>): Promise<CameraRuntime> {
   const [settings, recordings] = await Promise.all([
     createPersistedStore(services, 'cameraSettings', { includeVoicesByDefault: true }),
     createPersistedStore(services, 'recordings', { recordings: [] as Recording[] }),

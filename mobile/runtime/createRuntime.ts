@@ -18,11 +18,11 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const plans = await createPlansRuntime({ ...core, call });
   const location = await createLocationRuntime({ ...core, call });
   const pocket = await createPocketRuntime({ ...core, call });
-  const camera = await createCameraRuntime({ ...core, call, plans });
+  const camera = await createCameraRuntime({ ...core, call });
   const resorts = await createResortsRuntime({ ...core, call, plans, location });
   const staff = await createStaffRuntime({ ...core, call, resorts });
   const direct = await createDirectRuntime({ ...core, call });
   // Started last, once every feature has restored its demand for positions.
-  location.hub.start();
+  location.hub.startTask();
   return { ...core, call, plans, location, pocket, camera, resorts, staff, direct };
 }

@@ -128,7 +128,7 @@ describe('members', () => {
   it('shows a member who takes a phone call as on hold', async () => {
     const { guest, runAndWait } = await showCall('Host');
 
-    await runAndWait(() => guest.call.suspend('interruption'));
+    await runAndWait(() => guest.call.suspendAudio('interruption'));
 
     expect(findButton('Guest, On hold')).toBeOnTheScreen();
   });

@@ -77,7 +77,7 @@ describe('Camera', () => {
 
   test('recording cannot start when the minutes have run out', async () => {
     const { host } = await openCamera();
-    await act(() => host.call.suspend('outOfMinutes'));
+    await act(() => host.call.suspendAudio('outOfMinutes'));
     expect(screen.getByRole('button', { name: 'Start recording' })).toBeDisabled();
   });
 });

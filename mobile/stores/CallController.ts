@@ -133,7 +133,7 @@ export class CallController {
     if (this.activeMembership) this.endMembership(this.activeMembership, null);
   }
 
-  async resumeCall(reason: SuspensionReason): Promise<boolean> {
+  async resumeAudio(reason: SuspensionReason): Promise<boolean> {
     if (!this.getState().suspensions.includes(reason)) return true;
     const { audio } = this;
     const { services } = this.dependencies;
@@ -180,7 +180,7 @@ export class CallController {
         onFailed: (error) => this.endMembership(membership, error),
       },
     });
-    membership.session.start(request.snapshot);
+    membership.session.startSession(request.snapshot);
   }
 
   /** Runs before the join, so that the join carries the mute state that fits the route. */

@@ -66,7 +66,7 @@ function createCallActions(controller: CallController, dependencies: CallDepende
     setRecording(isRecording) {
       if (controller.getState().phase === 'active') controller.updateState({ isRecording });
     },
-    suspend: (reason) => controller.updateState(applySuspension(controller.getState(), reason)),
-    resume: (reason) => controller.resumeCall(reason),
+    suspendAudio: (reason) => controller.updateState(applySuspension(controller.getState(), reason)),
+    resumeAudio: (reason) => controller.resumeAudio(reason),
   };
 }

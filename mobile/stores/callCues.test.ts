@@ -76,12 +76,12 @@ test('someone who joins during a recording hears its cue', async () => {
 test('a recording that starts during an interruption is announced after it', async () => {
   const { clock, host, guest } = await startPair();
   await clock.advanceTime(2000);
-  host.call.suspend('interruption');
+  host.call.suspendAudio('interruption');
   guest.call.setRecording(true);
   await clock.advanceTime(2000);
   host.services.audio.clearPlayback();
 
-  await host.call.resume('interruption');
+  await host.call.resumeAudio('interruption');
   await clock.advanceTime(300);
 
   expect(Math.max(...host.services.audio.getPlayback())).toBeGreaterThan(0.05);

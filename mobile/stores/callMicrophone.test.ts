@@ -229,7 +229,7 @@ describe('a suspension', () => {
     const { world, talker, listener, measureSpeechMs } = await startPair({ route: EARPHONES });
     listener.call.pressTalk();
 
-    talker.call.suspend('interruption');
+    talker.call.suspendAudio('interruption');
 
     expect(await measureSpeechMs()).toBe(0);
     expect(await world.measureSpeechMs(listener, talker)).toBe(0);
@@ -238,38 +238,38 @@ describe('a suspension', () => {
 
   test('restores the open microphone when it ends', async () => {
     const { talker, measureSpeechMs } = await startPair({ route: EARPHONES });
-    talker.call.suspend('interruption');
+    talker.call.suspendAudio('interruption');
 
-    await talker.call.resume('interruption');
+    await talker.call.resumeAudio('interruption');
 
     expect(await measureSpeechMs()).toBeGreaterThan(500);
   });
 
   test('for minutes restores the open microphone when the user gets more', async () => {
     const { talker } = await startPair({ route: EARPHONES });
-    talker.call.suspend('outOfMinutes');
+    talker.call.suspendAudio('outOfMinutes');
 
-    await talker.call.resume('outOfMinutes');
+    await talker.call.resumeAudio('outOfMinutes');
 
     expect(talker.call).toMatchObject({ suspensions: [], muteState: 'open' });
   });
 
   test('for minutes that ends while the phone is locked leaves the member muted', async () => {
     const { talker } = await startPair({ route: EARPHONES });
-    talker.call.suspend('outOfMinutes');
+    talker.call.suspendAudio('outOfMinutes');
     talker.services.appState.setForeground(false);
 
-    await talker.call.resume('outOfMinutes');
+    await talker.call.resumeAudio('outOfMinutes');
 
     expect(talker.call).toMatchObject({ suspensions: [], muteState: 'muted' });
   });
 
   test('continues when the system refuses to return the audio', async () => {
     const { talker } = await startPair();
-    talker.call.suspend('interruption');
+    talker.call.suspendAudio('interruption');
     talker.services.audio.isRestartRefused = true;
 
-    expect(await talker.call.resume('interruption')).toBe(false);
+    expect(await talker.call.resumeAudio('interruption')).toBe(false);
     expect(talker.call.suspensions).toEqual(['interruption']);
   });
 });

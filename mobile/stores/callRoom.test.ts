@@ -298,7 +298,7 @@ test('a member whom the host removes is told why and is not offered the room', a
   expect(host.call.members).toHaveLength(1);
 });
 
-test('a second instance of one device takes the call over without a fight', async () => {
+test('a second instance of one device replaces the first, which does not reconnect', async () => {
   const { world, clock, phones, code } = await startTestCall([{ name: 'Host' }]);
   const { storage, secureStorage } = phones[0].services;
   const second = await world.addPhone({ name: 'Host', storage, secureStorage });

@@ -71,9 +71,9 @@ export interface CallActions extends MicrophoneActions {
   /** Host only. Returns false when the server is unreachable. */
   removeMember(memberId: string): boolean;
   setRecording(isRecording: boolean): void;
-  suspend(reason: SuspensionReason): void;
+  suspendAudio(reason: SuspensionReason): void;
   /** Ending an interruption reopens the audio device. Resolves to false, and stays on hold, when that is refused. */
-  resume(reason: SuspensionReason): Promise<boolean>;
+  resumeAudio(reason: SuspensionReason): Promise<boolean>;
 }
 
 export type CallState = CallData & CallActions;

@@ -26,7 +26,7 @@ function createPlayback(codec = opus) {
     onFramePlayed: (frame) => playedFrames.push(frame),
     onTalkingChange: (...change) => talkingChanges.push(change),
   });
-  const pending: { memberId: string; packet: VoicePacket; timeMs: number }[] = [];
+  const pending: { participantId: string; packet: VoicePacket; timeMs: number }[] = [];
   let nowMs = 0;
 
   function encodeSignal(signal: SignalSource, frameCount: number, framePeriodMs = FRAME_DURATION_MS): VoicePacket[] {
@@ -38,8 +38,8 @@ function createPlayback(codec = opus) {
     });
   }
 
-  function sendPackets(memberId: string, packets: VoicePacket[], transitMs = TRANSIT_MS) {
-    pending.push(...packets.map((packet) => ({ memberId, packet, timeMs: packet.captureTimeMs + transitMs })));
+  function sendPackets(participantId: string, packets: VoicePacket[], transitMs = TRANSIT_MS) {
+    pending.push(...packets.map((packet) => ({ participantId, packet, timeMs: packet.captureTimeMs + transitMs })));
     pending.sort((first, second) => first.timeMs - second.timeMs);
   }
 
@@ -47,11 +47,11 @@ function createPlayback(codec = opus) {
     const output = new Float32Array(durationMs * SAMPLES_PER_MS);
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += BLOCK_DURATION_MS, nowMs += BLOCK_DURATION_MS) {
       while (pending.length > 0 && pending[0].timeMs <= nowMs) {
-        const { memberId, packet } = pending.shift()!;
-        pipeline.receivePacket(memberId, packet, nowMs);
+        const { participantId, packet } = pending.shift()!;
+        pipeline.receivePacket(participantId, packet, nowMs);
       }
       const offset = elapsedMs * SAMPLES_PER_MS;
-      pipeline.render(output.subarray(offset, offset + BLOCK_DURATION_MS * SAMPLES_PER_MS), nowMs);
+      pipeline.renderSamples(output.subarray(offset, offset + BLOCK_DURATION_MS * SAMPLES_PER_MS), nowMs);
     }
     return output;
   }

@@ -15,7 +15,7 @@ export const DEFAULT_MAX_AGE_MS = 900;
 const TALKING_HOLD_MS = 300;
 
 export interface PlayedFrame {
-  memberId: string;
+  participantId: string;
   sequence: number;
   captureTimeMs: number;
   /** When the frame was handed to the device, whose output queue adds to it. */
@@ -24,12 +24,12 @@ export interface PlayedFrame {
 
 export interface PlaybackPipelineOptions {
   codec: VoiceCodec;
-  onTalkingChange?(memberId: string, isTalking: boolean): void;
+  onTalkingChange?(participantId: string, isTalking: boolean): void;
   onFramePlayed?(frame: PlayedFrame): void;
 }
 
 interface MemberStream {
-  memberId: string;
+  participantId: string;
   jitterBuffer: JitterBuffer;
   decoder: VoiceDecoder;
   player: MemberPlayer;
@@ -39,7 +39,7 @@ interface MemberStream {
 
 /** Turns the members' packets, and cues, into one output signal. Every time is on the clock that members share. */
 export class PlaybackPipeline {
-  private readonly streamsByMemberId = new Map<string, MemberStream>();
+  private readonly streamsByParticipantId = new Map<string, MemberStream>();
   private readonly statistics = createPlayoutStatistics();
   private readonly cuePlayer = new CuePlayer();
   private readonly limiter = new Limiter();
@@ -49,16 +49,16 @@ export class PlaybackPipeline {
   constructor(private readonly options: PlaybackPipelineOptions) {}
 
   /** Accepts packets from any transport, in any order and any number of times. */
-  receivePacket(memberId: string, packet: VoicePacket, nowMs: number): void {
-    const stream = this.streamsByMemberId.get(memberId) ?? this.addStream(memberId);
+  receivePacket(participantId: string, packet: VoicePacket, nowMs: number): void {
+    const stream = this.streamsByParticipantId.get(participantId) ?? this.addStream(participantId);
     stream.jitterBuffer.insertPacket(packet, nowMs);
   }
 
   /** Overwrites `output` with the next samples. */
-  render(output: Float32Array, nowMs: number): void {
+  renderSamples(output: Float32Array, nowMs: number): void {
     output.fill(0);
     let hasVoice = false;
-    for (const stream of this.streamsByMemberId.values()) {
+    for (const stream of this.streamsByParticipantId.values()) {
       if (stream.player.mixInto(output, nowMs)) hasVoice = true;
       this.setTalking(stream, nowMs - stream.lastPlayoutTimeMs < TALKING_HOLD_MS);
     }
@@ -83,17 +83,17 @@ export class PlaybackPipeline {
 
   /** Drops all speech that has not been played yet. */
   clearVoices(): void {
-    for (const stream of this.streamsByMemberId.values()) {
+    for (const stream of this.streamsByParticipantId.values()) {
       stream.player.discardAudio();
       stream.lastPlayoutTimeMs = -Infinity;
       this.setTalking(stream, false);
     }
   }
 
-  removeMember(memberId: string): void {
-    const stream = this.streamsByMemberId.get(memberId);
+  removeMember(participantId: string): void {
+    const stream = this.streamsByParticipantId.get(participantId);
     if (!stream) return;
-    this.streamsByMemberId.delete(memberId);
+    this.streamsByParticipantId.delete(participantId);
     stream.decoder.release();
     this.setTalking(stream, false);
   }
@@ -103,24 +103,24 @@ export class PlaybackPipeline {
   }
 
   dispose(): void {
-    for (const memberId of this.streamsByMemberId.keys()) this.removeMember(memberId);
+    for (const participantId of this.streamsByParticipantId.keys()) this.removeMember(participantId);
   }
 
-  private addStream(memberId: string): MemberStream {
+  private addStream(participantId: string): MemberStream {
     const { statistics } = this;
     const jitterBuffer = new JitterBuffer({ getMaxAgeMs: () => this.maxAgeMs, statistics });
     const decoder = this.options.codec.createDecoder();
     const onPacketPlayed = (packet: VoicePacket, nowMs: number) => this.recordPlayout(stream, packet, nowMs);
     const player = new MemberPlayer({ jitterBuffer, decoder, statistics, onPacketPlayed });
     const stream: MemberStream = {
-      memberId,
+      participantId,
       jitterBuffer,
       decoder,
       player,
       lastPlayoutTimeMs: -Infinity,
       isTalking: false,
     };
-    this.streamsByMemberId.set(memberId, stream);
+    this.streamsByParticipantId.set(participantId, stream);
     return stream;
   }
 
@@ -128,12 +128,17 @@ export class PlaybackPipeline {
     stream.lastPlayoutTimeMs = nowMs;
     this.statistics.playedFrameCount++;
     this.statistics.maxPlayedAgeMs = Math.max(this.statistics.maxPlayedAgeMs, nowMs - captureTimeMs);
-    this.options.onFramePlayed?.({ memberId: stream.memberId, sequence, captureTimeMs, playoutTimeMs: nowMs });
+    this.options.onFramePlayed?.({
+      participantId: stream.participantId,
+      sequence,
+      captureTimeMs,
+      playoutTimeMs: nowMs,
+    });
   }
 
   private setTalking(stream: MemberStream, isTalking: boolean): void {
     if (isTalking === stream.isTalking) return;
     stream.isTalking = isTalking;
-    this.options.onTalkingChange?.(stream.memberId, isTalking);
+    this.options.onTalkingChange?.(stream.participantId, isTalking);
   }
 }
