@@ -69,6 +69,15 @@ describe('sharing', () => {
     expect(getLocationState(guest)).toEqual({ fixes: {}, route: [] });
   });
 
+  test('a switch to another room keeps neither the pins nor the route', async () => {
+    const { world, clock, guest } = await setUpCall();
+    await clock.advanceTime(2000);
+
+    await world.createRoom(guest);
+
+    expect(getLocationState(guest)).toEqual({ fixes: {}, route: [] });
+  });
+
   test('a fix less accurate than 100 m moves the pin but does not extend the route', async () => {
     const { clock, guest, getGuestFix } = await setUpCall();
     guest.services.locationProvider.accuracyM = 100.4;

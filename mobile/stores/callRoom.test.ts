@@ -287,6 +287,19 @@ describe('the last room', () => {
   });
 });
 
+test('a member whose expired slot was taken is told that the room is full and can try again', async () => {
+  const { world, clock, phones, code } = await startTestCall([{ name: 'Host' }, { name: 'Guest' }], 'free');
+  const [, guest] = phones;
+  guest.services.network.setSignal(false);
+  await clock.advanceTime(75_000);
+  await world.joinRoom(await world.addPhone({ name: 'Third' }), code);
+
+  guest.services.network.setSignal(true);
+  await clock.advanceTime(1000);
+
+  expect(guest.call).toMatchObject({ phase: 'idle', error: { reason: 'room_full' }, lastRoom: { code } });
+});
+
 test('a member whom the host removes is told why and is not offered the room', async () => {
   const { clock, phones } = await startTestCall([{ name: 'Host' }, { name: 'Guest' }]);
   const [host, guest] = phones;
