@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { hasErrorCode, UNREACHABLE_CODE, unwrapResponse } from '@/lib/api/errors';
 import type { paths } from '@/lib/api/schema.gen';
+import { runWithTimeout } from '@/lib/api/timeout';
 import type { RuntimeWith } from '@/runtime/types';
 
 import type { GuideClient } from './guideClient';
@@ -36,13 +37,15 @@ export function createCustomerPhotos({ services, call }: RuntimeWith<'call'>, gu
   }
 
   async function fetchJpeg(photoUrl: string): Promise<Uint8Array> {
-    const controller = new AbortController();
-    const cancelTimeout = call.scheduler.setTimeout(() => controller.abort(), DOWNLOAD_TIMEOUT_MS);
-    const options = { params: { path: { id: photoUrl.replace('/photos/', '') } }, signal: controller.signal };
-    const request = guide.sendRequest((headers) =>
-      unwrapResponse(binaryClient.GET('/photos/{id}', { ...options, headers, parseAs: 'arrayBuffer' })),
+    const params = { path: { id: photoUrl.replace('/photos/', '') } };
+    const body = await guide.sendRequest((headers) =>
+      unwrapResponse(
+        runWithTimeout(services.clock, DOWNLOAD_TIMEOUT_MS, (signal) =>
+          binaryClient.GET('/photos/{id}', { params, headers, signal, parseAs: 'arrayBuffer' }),
+        ),
+      ),
     );
-    return new Uint8Array(await request.finally(cancelTimeout));
+    return new Uint8Array(body);
   }
 
   async function downloadPhoto(photoUrl: string): Promise<void> {

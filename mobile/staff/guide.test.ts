@@ -49,6 +49,15 @@ it.each([
   expect(staff.customerPhotos.getState()).toHaveProperty([PHOTO_URL]);
 });
 
+it('retries a download whose body never ends', async () => {
+  const responses = [new Response(new ReadableStream()), new Response(FAKE_JPEG)];
+  const { clock, staff } = await startTour(() => responses.shift() as Response);
+
+  await clock.advanceTime(41_000);
+
+  expect(staff.customerPhotos.getState()).toHaveProperty([PHOTO_URL]);
+});
+
 it('drops the photo of a customer who leaves', async () => {
   const { clock, customer, staff } = await startTour();
 

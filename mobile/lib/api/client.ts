@@ -4,6 +4,7 @@ import type { CoreServices } from '@/services';
 
 import { unwrapResponse } from './errors';
 import type { paths } from './schema.gen';
+import { runWithTimeout } from './timeout';
 
 const CREDENTIALS_KEY = 'deviceCredentials';
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -35,19 +36,8 @@ export function createApi({ network, secureStorage, clock }: CoreServices): Api 
     return new Response(body || null, { status: response.status, headers: response.headers });
   }
 
-  /** Aborting is not enough: on Android, reading a body that was cut off or aborted never settles. */
   function fetchWithTimeout(request: Request): Promise<Response> {
-    const controller = new AbortController();
-    return new Promise((resolve, reject) => {
-      const cancelTimeout = clock.startInterval(() => {
-        cancelTimeout();
-        controller.abort();
-        reject(new Error(`no complete response within ${REQUEST_TIMEOUT_MS} ms`));
-      }, REQUEST_TIMEOUT_MS);
-      fetchWholeResponse(new Request(request, { signal: controller.signal }))
-        .finally(cancelTimeout)
-        .then(resolve, reject);
-    });
+    return runWithTimeout(clock, REQUEST_TIMEOUT_MS, (signal) => fetchWholeResponse(new Request(request, { signal })));
   }
 
   async function fetchWithDeviceToken(request: Request): Promise<Response> {
