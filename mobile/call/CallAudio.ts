@@ -12,6 +12,9 @@ import type { ServerClock } from './ServerClock';
 import { splitVoiceMessage, VoiceBatcher } from './VoiceBatcher';
 import { VOICE_PROFILES } from './voiceProfiles';
 
+/** Covers a cue that is already playing, the closing cue and the device's output queue. */
+const CLOSING_CUE_TIMEOUT_MS = 1500;
+
 export interface CallAudioOptions {
   services: Pick<CoreServices, 'audio' | 'codec' | 'logError'>;
   scheduler: Scheduler;
@@ -110,7 +113,15 @@ export class CallAudio {
     return this.capture.getLevel();
   }
 
+  /** Stops voice in both directions at once, and closes the device when a cue enqueued now has played. */
+  closeAfterCue(): void {
+    this.applySettings({ gate: 'closed', profile: this.profile, isReceiving: false });
+    this.options.scheduler.setTimeout(() => this.close(), CLOSING_CUE_TIMEOUT_MS);
+  }
+
+  /** Idempotent. */
   close(): void {
+    if (this.isClosed) return;
     this.capture.setGate('closed');
     this.isClosed = true;
     this.capture.dispose();

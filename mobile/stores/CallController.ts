@@ -52,6 +52,8 @@ export class CallController {
   /** Runs from the first join to the end of the call, also across a switch to another room. */
   audio: CallAudio | undefined;
 
+  /** May still hold the device, for its closing cue. */
+  private previousAudio: CallAudio | undefined;
   private activeMembership: Membership | null = null;
   /** Awaits the server's answer. It replaces `activeMembership` only when accepted, so a failed join ends no call. */
   private pendingMembership: Membership | null = null;
@@ -186,6 +188,7 @@ export class CallController {
   /** Runs before the join, so that the join carries the mute state that fits the route. */
   private async startAudio(membership: Membership): Promise<void> {
     const { services } = this.dependencies;
+    this.previousAudio?.close();
     const isListenOnly = (await services.permissions.requestPermission('microphone')) !== 'granted';
     if (this.pendingMembership !== membership) return;
     this.audio = new CallAudio({
@@ -225,9 +228,7 @@ export class CallController {
       return this.updateState({ error });
     }
 
-    const { audio } = this;
-    this.audio = undefined;
-    audio?.close();
+    this.closeAudio({ isCueEnabled: error !== null && membership === this.activeMembership });
     this.releaseMembership(membership, error);
     if (this.pendingMembership) this.releaseMembership(this.pendingMembership, null);
     serverClock.stopTracking();
@@ -237,6 +238,15 @@ export class CallController {
       error,
       lastRoom: history.getLastRoom(),
     });
+  }
+
+  /** The cue is the only notice that a pocketed phone gives of a call that ended by itself. */
+  private closeAudio({ isCueEnabled }: { isCueEnabled: boolean }): void {
+    if (isCueEnabled) this.playCue('callEnded');
+    this.previousAudio = this.audio;
+    this.audio = undefined;
+    if (isCueEnabled) this.previousAudio?.closeAfterCue();
+    else this.previousAudio?.close();
   }
 
   private releaseMembership(membership: Membership, error: CallError | null): void {

@@ -1,5 +1,6 @@
 import type { Cue } from '@/voice/cues';
 
+import { countCues } from '../../dev/fakes/countCues';
 import { EARPHONES, startTestCall, type TestPhone } from '../../dev/fakes/testCall';
 import { findCues } from './callCues';
 
@@ -97,4 +98,40 @@ test('a recorder who leaves ends the recording', async () => {
   await clock.advanceTime(0);
 
   expect(cues).toEqual(['recordingStop', 'memberLeft']);
+});
+
+describe('a call that the host ends for a member', () => {
+  async function removeGuest() {
+    const call = await startPair();
+    await call.clock.advanceTime(2000);
+    call.guest.services.audio.clearPlayback();
+    call.host.call.removeMember(call.host.findMember(call.guest)!.id);
+    await call.clock.advanceTime(0);
+    return call;
+  }
+
+  test('plays the whole closing cue', async () => {
+    const { clock, guest } = await removeGuest();
+
+    await clock.advanceTime(2000);
+
+    expect(countCues(guest.services.audio.getPlayback(), 'callEnded')).toBe(1);
+  });
+
+  test('releases the audio device after the cue', async () => {
+    const { clock, guest } = await removeGuest();
+
+    await clock.advanceTime(2000);
+
+    expect(guest.services.audio.isRunning).toBe(false);
+  });
+
+  test('does not stop the audio of a call that starts during the cue', async () => {
+    const { clock, guest } = await removeGuest();
+
+    void guest.call.createRoom('Guest');
+    await clock.advanceTime(3000);
+
+    expect(guest.services.audio.isRunning).toBe(true);
+  });
 });

@@ -11,6 +11,7 @@ export const CUE_HAPTICS: Partial<Record<Cue, HapticKind>> = {
   talkEnd: 'light',
   signalLost: 'warning',
   signalRestored: 'success',
+  callEnded: 'warning',
 };
 
 /** Deriving cues from the state plays each once, whichever message or transport caused the change. */

@@ -16,6 +16,7 @@ const CUE_NOTES = {
   memberLeft:     [[784, 80], [659, 80], [523, 160]],
   signalRestored: [[466, 130], [466, 130], [698, 220]],
   signalLost:     [[698, 130], [698, 130], [466, 220]],
+  callEnded:      [[622, 160], [523, 160], [415, 160], [311, 320]],
   recordingStart: [[1047, 90], [1047, 90], [1397, 240]],
   recordingStop:  [[1397, 240], [1047, 90], [1047, 90]],
 } as const satisfies Record<string, readonly Note[]>;
