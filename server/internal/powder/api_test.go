@@ -124,6 +124,16 @@ func TestLaterRefreshDownloadsOnlyTheNewHour(t *testing.T) {
 	assert.InDelta(t, 11+5, server.getWindow(12).Features[0].Properties.SnowCm, 0)
 }
 
+func TestRefreshDeletesHoursThatNoWindowUses(t *testing.T) {
+	server := startTestServer(t)
+	require.NoError(t, server.refreshEstimates())
+	server.Clock.Advance(24 * time.Hour)
+
+	require.NoError(t, server.refreshEstimates())
+
+	assert.EqualValues(t, 49, server.CountRows("amedas_hours"))
+}
+
 func TestRefreshReplacesACachedResponse(t *testing.T) {
 	server := startTestServer(t)
 	require.Empty(t, server.getWindow(24).Features)
