@@ -12,7 +12,7 @@ export interface BrowserSetup {
   route: AudioRoute;
   permissions: Partial<Record<PermissionKind, PermissionStatus>>;
   /** False models the production build, which has no store and no ads. */
-  isStoreConnected?: boolean;
+  isStoreConnected: boolean;
   /** The link that launched the app. */
   initialUrl: string | null;
   /** Audible text-to-speech. Tests turn it off. */
@@ -32,6 +32,7 @@ export function readSetup(): BrowserSetup {
     microphone: 'computer',
     route: { kind: 'speaker' },
     permissions: {},
+    isStoreConnected: true,
     initialUrl: null,
     hasSound: true,
     ...window.yamabikoSetup,

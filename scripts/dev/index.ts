@@ -35,7 +35,7 @@ function startBundler(apiPort: string, args: string[]): void {
   });
 }
 
-async function main(): Promise<void> {
+async function startDevelopmentServers(): Promise<void> {
   if (!findExecutable('go')) throw new Error('Go was not found: install Go 1.26 and add its bin directory to PATH.');
   const { PORT: apiPort, BROWSER_PORT: browserPort, PHONE_PORT: phonePort } = await readAvailablePorts(process.env);
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(0));
@@ -55,7 +55,7 @@ Yamabiko is starting.
 `);
 }
 
-main().catch((error: Error) => {
+startDevelopmentServers().catch((error: Error) => {
   console.error(error.message);
   process.exit(1);
 });

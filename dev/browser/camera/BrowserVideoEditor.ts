@@ -43,7 +43,7 @@ export class BrowserVideoEditor implements VideoEditor {
   }
 
   async addAudioTrack(videoUri: string, wavUri: string): Promise<string> {
-    if (this.isMixFailing) throw new Error('the panel made this mix fail');
+    if (this.isMixFailing) throw new Error('isMixFailing is set');
     const track = await openVideoTrack(videoUri);
     const videoSource = new EncodedVideoPacketSource(track.codec ?? 'avc');
     const audioSource = new AudioBufferSource({ codec: 'opus', bitrate: 64_000 });

@@ -2,10 +2,11 @@ import type { PlansServices } from '@/services/plans';
 
 import { AD_OUTCOMES, createFakePlansServices, PURCHASE_OUTCOMES } from '../../fakes/plans';
 import type { BrowserCore, BrowserFeature } from '../feature';
+import { readSetup } from '../setup';
 
 export function createBrowserPlans(core: BrowserCore) {
   const { billing, ads } = createFakePlansServices(core);
-  const isStoreConnected = window.yamabikoSetup?.isStoreConnected ?? true;
+  const { isStoreConnected } = readSetup();
   return {
     services: isStoreConnected ? { billing, ads } : { billing: null, ads: null },
     controls: { billing, ads },
