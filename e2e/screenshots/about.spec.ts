@@ -15,10 +15,12 @@ async function scrollToRow({ page }: Phone, row: Locator): Promise<void> {
 }
 
 test('About and licences', async ({ openPhone }) => {
-  const phone = await openPhone('Skier');
+  const phone = await openPhone('Skier', { platform: 'android' });
   await phone.page.getByRole('tab', { name: 'Settings' }).click();
   await phone.findButton('About').click();
   await captureScreen(phone, 'about');
+  await phone.page.getByRole('link', { name: /^Google Play services/ }).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'about-software');
 
   await phone.findButton(/^Open-source licences/).click();
   await captureScreen(phone, 'about-licenses');

@@ -5,8 +5,8 @@ import { LICENSE_NOTICES } from '@/lib/licenses';
 import { createFakeServices } from '../../dev/fakes/services';
 import { pressButton, renderApp } from '../../dev/jest/renderApp';
 
-async function openAbout() {
-  const services = await createFakeServices();
+async function openAbout(platform: 'ios' | 'android' = 'ios') {
+  const services = { ...(await createFakeServices()), platform };
   await renderApp(services, { displayName: 'Skier' });
   await fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
   await pressButton('About');
@@ -26,6 +26,18 @@ it('links Google Maps to its terms', async () => {
   await fireEvent.press(screen.getByRole('link', { name: /Google Maps/ }));
 
   expect(services.links.openedUrls).toEqual(['https://maps.google.com/help/terms_maps/']);
+});
+
+it('credits Google Play services on Android', async () => {
+  await openAbout('android');
+
+  expect(screen.getByRole('link', { name: /Google Play services/ })).toBeOnTheScreen();
+});
+
+it('does not mention Google Play services on iOS', async () => {
+  await openAbout('ios');
+
+  expect(screen.queryByText(/Google Play/)).not.toBeOnTheScreen();
 });
 
 it('lists a component with its licence', async () => {

@@ -7,11 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import { LinkRow } from '@/components/about/LinkRow';
 import { ListRow, Screen, ScreenHeader, Section, Text } from '@/components/ui';
 import { DATA_SOURCES, PROPRIETARY_SDKS } from '@/lib/credits';
+import { useRuntime } from '@/runtime/RuntimeContext';
 import { spacing } from '@/theme';
 
 export function AboutScreen() {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
+  const { platform } = useRuntime().services;
   const version = Constants.expoConfig?.version;
 
   return (
@@ -31,19 +33,34 @@ export function AboutScreen() {
         )}
       </View>
       <Section title={t('about.dataSources')}>
-        <Text color="textSecondary">{t('about.disclaimer')}</Text>
-        {DATA_SOURCES.map(({ id, url }) => (
-          <LinkRow key={id} title={t(`about.sources.${id}.name`)} subtitle={t(`about.sources.${id}.use`)} url={url} />
+        {DATA_SOURCES.map(({ id, icon, url }) => (
+          <LinkRow
+            key={id}
+            icon={icon}
+            title={t(`about.sources.${id}.name`)}
+            subtitle={t(`about.sources.${id}.use`)}
+            url={url}
+          />
         ))}
+        <Text variant="caption" color="textSecondary" style={styles.disclaimer}>
+          {t('about.disclaimer')}
+        </Text>
       </Section>
       <Section title={t('about.software')}>
         <ListRow
+          icon="document-text-outline"
           title={t('about.licenses.name')}
           subtitle={t('about.licenses.use')}
           onPress={() => navigation.navigate('Licenses')}
         />
-        {PROPRIETARY_SDKS.map(({ id, url }) => (
-          <LinkRow key={id} title={t(`about.sdks.${id}.name`)} subtitle={t(`about.sdks.${id}.use`)} url={url} />
+        {PROPRIETARY_SDKS[platform].map(({ id, icon, url }) => (
+          <LinkRow
+            key={id}
+            icon={icon}
+            title={t(`about.sdks.${id}.name`)}
+            subtitle={t(`about.sdks.${id}.use`)}
+            url={url}
+          />
         ))}
       </Section>
     </Screen>
@@ -52,5 +69,6 @@ export function AboutScreen() {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
+  disclaimer: { marginTop: spacing.md },
   mark: { width: 96, height: 96 },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { LinkRow } from '@/components/about/LinkRow';
-import { Screen, ScreenHeader, Text, useBottomInset } from '@/components/ui';
+import { Badge, Screen, ScreenHeader, Text, useBottomInset } from '@/components/ui';
 import { LICENSE_NOTICES, type LicenseNotice } from '@/lib/licenses';
 import type { RootRouteParams } from '@/navigation/routes';
 import { spacing } from '@/theme';
@@ -16,10 +16,10 @@ function LicenseHeading({ notice: { name, spdxId, url } }: { notice: LicenseNoti
       <Text role="heading" variant="headline" numeric>
         {name}
       </Text>
-      <Text color="primary" weight="semibold" numeric>
-        {spdxId}
-      </Text>
-      {url && <LinkRow title={t('licenses.source')} subtitle={new URL(url).hostname} url={url} />}
+      <Badge label={spdxId} style={styles.badge} />
+      {url && (
+        <LinkRow icon="code-slash-outline" title={t('licenses.source')} subtitle={new URL(url).hostname} url={url} />
+      )}
     </View>
   );
 }
@@ -50,6 +50,7 @@ export function LicenseScreen() {
 const styles = StyleSheet.create({
   screen: { paddingHorizontal: 0, paddingBottom: 0 },
   list: { paddingHorizontal: spacing.screen },
-  heading: { gap: spacing.xs, paddingTop: spacing.sm },
+  heading: { gap: spacing.sm, paddingTop: spacing.sm },
+  badge: { alignSelf: 'flex-start' },
   paragraph: { paddingTop: spacing.lg },
 });

@@ -26,7 +26,7 @@ export function LicensesScreen() {
         contentContainerStyle={[styles.list, { paddingBottom: bottomInset }]}
         ListHeaderComponent={<Text color="textSecondary">{t('licenses.introduction')}</Text>}
         renderSectionHeader={({ section }) => (
-          <Section title={t(`licenses.groups.${section.key}`)} detail={`${section.data.length}`} style={styles.group} />
+          <Section title={t(`licenses.groups.${section.key}`)} style={styles.group} />
         )}
         renderItem={({ item, index, section }) => (
           <ListRow

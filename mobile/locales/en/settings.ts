@@ -77,7 +77,7 @@ export const settings = {
   },
   about: {
     title: 'About',
-    meaning: '山彦: the echo of a voice in the mountains',
+    meaning: 'Japanese for a mountain echo',
     version: 'Version {{version}}',
     dataSources: 'Data sources',
     disclaimer:
@@ -96,13 +96,13 @@ export const settings = {
       googleMaps: { name: 'Google Maps', use: 'The map in calls, under Google’s terms' },
       googlePlayServices: {
         name: 'Google Play services',
-        use: 'Nearby Connections, location and QR scanning on Android, under Google’s terms',
+        use: 'Nearby Connections, location and QR scanning, under Google’s terms',
       },
     },
   },
   licenses: {
     title: 'Licences',
-    introduction: 'Yamabiko is built with this open-source software. Thank you to everyone who made it.',
+    introduction: 'Thank you to everyone who made this software.',
     groups: { components: 'Libraries and fonts', packages: 'Packages' },
     textTitle: 'Licence',
     source: 'Source code',

@@ -79,7 +79,7 @@ export const settings: typeof en = {
   },
   about: {
     title: 'アプリ情報',
-    meaning: '山彦 ― 山にこだまする声',
+    meaning: '山にこだまする声',
     version: 'バージョン {{version}}',
     dataSources: 'データの出典',
     disclaimer:
@@ -95,13 +95,13 @@ export const settings: typeof en = {
       googleMaps: { name: 'Google マップ', use: '通話中の地図。Google の規約が適用されます' },
       googlePlayServices: {
         name: 'Google Play 開発者サービス',
-        use: 'Androidでの近距離通信、位置情報、QRコードの読み取り。Google の規約が適用されます',
+        use: '近距離通信、位置情報、QRコードの読み取り。Google の規約が適用されます',
       },
     },
   },
   licenses: {
     title: 'ライセンス',
-    introduction: 'Yamabikoは以下のオープンソースソフトウェアを使用しています。ライセンスは英語の原文で表示します。',
+    introduction: 'ライセンスは英語の原文で表示します。',
     groups: { components: 'ライブラリとフォント', packages: 'パッケージ' },
     textTitle: 'ライセンス',
     source: 'ソースコード',
