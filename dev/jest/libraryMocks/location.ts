@@ -7,12 +7,18 @@ jest.mock('react-native-maps', () => {
       return createElement('MapView', { testID: 'googleMap', ...this.props });
     }
   }
+  class Marker extends Component {
+    redraw() {}
+    render() {
+      return createElement('Marker', this.props);
+    }
+  }
   return {
     __esModule: true,
     default: MapView,
     PROVIDER_GOOGLE: 'google',
     Circle: 'Circle',
-    Marker: 'Marker',
+    Marker,
     Polygon: 'Polygon',
     Polyline: 'Polyline',
   };

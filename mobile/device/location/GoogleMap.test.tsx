@@ -1,7 +1,7 @@
 import '../../../dev/jest/libraryMocks/location';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import MapView from 'react-native-maps';
+import MapView, { Marker } from 'react-native-maps';
 
 import { offsetCoordinate } from '@/lib/geometry';
 import { getViewportBounds } from '@/lib/map/projection';
@@ -123,4 +123,18 @@ test('a pin is redrawn only for a moment after its appearance changes', async ()
 
   await act(() => jest.advanceTimersByTime(1000));
   expect(isTracked()).toBe(false);
+});
+
+test("a pin's bitmap is redrawn when its appearance changes, and again once its photo has loaded", async () => {
+  jest.useFakeTimers();
+  const { updateProps } = await renderMap();
+  await act(() => jest.advanceTimersByTime(1000));
+  const redraw = jest.spyOn(Marker.prototype, 'redraw');
+
+  const photo = { uri: 'data:image/jpeg;base64,/9j/' };
+  await updateProps({ scene: { ...SCENE, pins: [{ ...SCENE.pins[0], photo }] } });
+  expect(redraw).toHaveBeenCalledTimes(1);
+
+  await act(() => jest.advanceTimersByTime(1500));
+  expect(redraw).toHaveBeenCalledTimes(2);
 });

@@ -4,6 +4,7 @@ import MapView, {
   type Camera,
   Circle,
   type LatLng,
+  type MapMarker,
   type MapMarkerProps,
   Marker,
   Polygon,
@@ -30,7 +31,7 @@ import { mapColors } from '@/theme/map';
 
 const TRANSITION_DURATION_MS = 320;
 const MARKER_SETTLE_MS = 500;
-const PHOTO_SETTLE_MS = 5000;
+const PHOTO_SETTLE_MS = 1500;
 /** Screen points of ground beyond each edge; it hides the light background of `mapType="none"`. */
 const GROUND_MARGIN = 8000;
 const PIN_ANCHOR = { x: 0.5, y: PIN_FRAME.anchorY / PIN_FRAME.height };
@@ -117,12 +118,18 @@ interface BitmapMarkerProps extends MapMarkerProps {
 
 /** A tracked marker is redrawn on every frame, so tracking lasts only until a new appearance has settled. */
 function BitmapMarker({ appearance, settleMs, ...markerProps }: BitmapMarkerProps) {
+  const markerRef = useRef<MapMarker>(null);
   const [settledAppearance, setSettledAppearance] = useState<string>();
   useEffect(() => {
-    const timeout = setTimeout(() => setSettledAppearance(appearance), settleMs);
+    // Android's tracking follows the marker's own props and layout only, not a child's colour or image.
+    markerRef.current?.redraw();
+    const timeout = setTimeout(() => {
+      markerRef.current?.redraw();
+      setSettledAppearance(appearance);
+    }, settleMs);
     return () => clearTimeout(timeout);
   }, [appearance, settleMs]);
-  return <Marker {...markerProps} tracksViewChanges={settledAppearance !== appearance} />;
+  return <Marker ref={markerRef} {...markerProps} tracksViewChanges={settledAppearance !== appearance} />;
 }
 
 /** Google Maps as a view only: no base map, search or directions. */
