@@ -14,14 +14,14 @@ const ICON_XML = `<vector xmlns:android="http://schemas.android.com/apk/res/andr
 </vector>
 `;
 
-/** Adds the drawable `ic_notification`. */
+/** Adds the drawable `notification_icon`, which is the name that expo-location's foreground service looks up. */
 export const withNotificationIcon: ConfigPlugin = (config) =>
   withDangerousMod(config, [
     'android',
     async (modConfig) => {
       const directory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src/main/res/drawable');
       await mkdir(directory, { recursive: true });
-      await writeFile(path.join(directory, 'ic_notification.xml'), ICON_XML);
+      await writeFile(path.join(directory, 'notification_icon.xml'), ICON_XML);
       return modConfig;
     },
   ]);

@@ -75,7 +75,7 @@ async function checkAndroidProject(): Promise<void> {
   );
 
   assertFileIncludes('android/gradle.properties', 'disableAudioapiStaticExternalLibs=true');
-  assertFileIncludes('android/app/src/main/res/drawable/ic_notification.xml', '<vector');
+  assertFileIncludes('android/app/src/main/res/drawable/notification_icon.xml', '<vector');
 }
 
 /** Prebuilds a copy, which leaves a developer's own ios/ and android/ directories alone. */

@@ -1,7 +1,10 @@
 import type * as ExpoLocation from 'expo-location';
 import type * as ExpoTaskManager from 'expo-task-manager';
+import type * as ReactNative from 'react-native';
 
 import type { LocationFix, LocationProvider } from '@/services/location';
+
+import { flushPromises } from '../../../dev/fakes/FakeClock';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: jest.fn() }));
 jest.mock('expo-location', () => ({
@@ -10,6 +13,7 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(async () => true),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
 }));
@@ -48,6 +52,14 @@ beforeEach(() => {
 function runTask(data: object | null, error: { code: number; message: string } | null = null) {
   const [taskName, executeTask] = TaskManager.defineTask.mock.calls[0];
   return executeTask({ data, error, executionInfo: { eventId: '1', taskName } });
+}
+
+async function closeQuickSettings() {
+  const { AppState } = jest.requireActual<typeof ReactNative>('react-native');
+  for (const [eventName, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+    if (eventName === 'focus') listener('active');
+  }
+  await flushPromises();
 }
 
 function createPermission(status: string, canAskAgain: boolean) {
@@ -106,6 +118,33 @@ test('in the background on Android without the background permission, the task i
   Location.getBackgroundPermissionsAsync.mockResolvedValue(createPermission('denied', true));
 
   await provider.startUpdates(OPTIONS);
+
+  expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a task that started while location was off starts again when the quick settings close', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+  await provider.startUpdates(OPTIONS);
+
+  await closeQuickSettings();
+
+  expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(2);
+});
+
+test('a task that receives fixes is left alone when the quick settings close', async () => {
+  await provider.startUpdates(OPTIONS);
+
+  await closeQuickSettings();
+
+  expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a stopped task stays stopped when location is switched on', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+  await provider.startUpdates(OPTIONS);
+  await provider.stopUpdates();
+
+  await closeQuickSettings();
 
   expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
 });

@@ -1,8 +1,11 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { AppState } from 'react-native';
 
+import { createTaskQueue } from '@/lib/taskQueue';
 import type { LocationFix, LocationProvider, LocationUpdateOptions } from '@/services/location';
 
+import { logError } from '../logError';
 import { enqueuePrompt, toPermissionStatus } from '../permissions';
 
 const TASK_NAME = 'yamabiko-location';
@@ -30,7 +33,7 @@ function convertLocation({ coords, timestamp }: Location.LocationObject): Locati
   return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy ?? -1, atMs: Math.round(timestamp) };
 }
 
-async function startUpdates({ intervalMs, accuracy, notification }: LocationUpdateOptions): Promise<void> {
+async function registerTask({ intervalMs, accuracy, notification }: LocationUpdateOptions): Promise<void> {
   const options: Location.LocationTaskOptions = {
     accuracy: accuracy === 'high' ? Location.Accuracy.High : Location.Accuracy.Low,
     timeInterval: intervalMs,
@@ -51,6 +54,28 @@ async function startUpdates({ intervalMs, accuracy, notification }: LocationUpda
     if (granted) await Location.startLocationUpdatesAsync(TASK_NAME, options);
   }
 }
+
+const enqueueTaskChange = createTaskQueue();
+/** Set while location is switched off: Android then registers the task, but never requests fixes for it. */
+let deferredOptions: LocationUpdateOptions | null = null;
+
+async function startUpdates(options: LocationUpdateOptions): Promise<void> {
+  deferredOptions = (await Location.hasServicesEnabledAsync()) ? null : options;
+  await registerTask(options);
+}
+
+async function stopUpdates(): Promise<void> {
+  deferredOptions = null;
+  // Not `hasStartedLocationUpdatesAsync`: this check must also work after the permission was revoked.
+  if (await TaskManager.isTaskRegisteredAsync(TASK_NAME)) await Location.stopLocationUpdatesAsync(TASK_NAME);
+}
+
+// Android's quick settings switch location on without sending the app to the background.
+AppState.addEventListener('focus', () => {
+  enqueueTaskChange(async () => {
+    if (deferredOptions) await startUpdates(deferredOptions);
+  }).catch((error: unknown) => logError('restarting the location task', error));
+});
 
 export const expoLocationProvider: LocationProvider = {
   async getPermissions() {
@@ -74,10 +99,7 @@ export const expoLocationProvider: LocationProvider = {
       }));
     return convertLocation(location);
   },
-  startUpdates,
-  async stopUpdates() {
-    // Not `hasStartedLocationUpdatesAsync`: this check must also work after the permission was revoked.
-    if (await TaskManager.isTaskRegisteredAsync(TASK_NAME)) await Location.stopLocationUpdatesAsync(TASK_NAME);
-  },
+  startUpdates: (options) => enqueueTaskChange(() => startUpdates(options)),
+  stopUpdates: () => enqueueTaskChange(stopUpdates),
   setFixHandler: (handler) => resolveFixHandler(handler),
 };

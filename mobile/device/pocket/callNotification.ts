@@ -58,7 +58,7 @@ export function createCallNotification(): LiveStatus {
           foregroundServiceTypes: serviceTypes,
           category: AndroidCategory.CALL,
           visibility: AndroidVisibility.PUBLIC,
-          smallIcon: 'ic_notification',
+          smallIcon: 'notification_icon',
           color: statusAppearances[microphone].color,
           ongoing: true,
           autoCancel: false,

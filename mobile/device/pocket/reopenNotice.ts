@@ -26,7 +26,7 @@ export const reopenNotice: ReopenNotice = {
       title,
       body: message,
       ios: { sound: 'default' },
-      android: { channelId: 'reopen', smallIcon: 'ic_notification', pressAction: { id: 'default' } },
+      android: { channelId: 'reopen', smallIcon: 'notification_icon', pressAction: { id: 'default' } },
     };
     await (delayMs === 0
       ? notifee.displayNotification(notification)
