@@ -151,3 +151,13 @@ test('a headset that connects after the stop does not reopen the microphone', as
 
   expect(nativeAudio).toMatchObject({ openRecorderCount: 0, openContextCount: 0, isSessionActive: false });
 });
+
+test('a stop leaves a session that a video player can use', async () => {
+  const { device, startAudio } = createDevice();
+  await startAudio();
+
+  await device.stopAudio();
+
+  const [category, , options] = NativeModules.AudioAPIModule.setAudioSessionOptions.mock.lastCall;
+  expect([category, options]).toEqual(['playback', []]);
+});

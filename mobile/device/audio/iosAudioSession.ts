@@ -12,7 +12,7 @@ const CAPTURE_OPTIONS: SessionOptions = {
   iosOptions: ['defaultToSpeaker', 'allowBluetoothHFP'],
   iosAllowHaptics: true,
 };
-const LISTEN_ONLY_OPTIONS: SessionOptions = { iosCategory: 'playback', iosMode: 'default', iosOptions: [] };
+const PLAYBACK_OPTIONS: SessionOptions = { iosCategory: 'playback', iosMode: 'default', iosOptions: [] };
 
 /** `category` is the raw value of an `AVAudioSession.Port`. */
 function toAudioRoute(output: AudioDeviceInfo | undefined): AudioRoute {
@@ -58,13 +58,15 @@ export function createIosAudioSession(): AudioSession {
     ...routeEvents,
     subscribeToInterruptions: interruptionEmitter.subscribe,
     async activate({ isCaptureEnabled }) {
-      AudioManager.setAudioSessionOptions(isCaptureEnabled ? CAPTURE_OPTIONS : LISTEN_ONLY_OPTIONS);
+      AudioManager.setAudioSessionOptions(isCaptureEnabled ? CAPTURE_OPTIONS : PLAYBACK_OPTIONS);
       await AudioManager.setAudioSessionActivity(true);
       isActive = true;
       await refreshRoute();
     },
     async deactivate() {
       isActive = false;
+      // expo-video keeps the session's options when it selects `playback`, which refuses those of a call.
+      AudioManager.setAudioSessionOptions(PLAYBACK_OPTIONS);
       await AudioManager.setAudioSessionActivity(false);
     },
   };
