@@ -33,15 +33,20 @@ export const nativeAudio = {
     this.emitEvent('audioReady', { buffer: createBuffer(samples, sampleRate), numFrames: samples.length, when: 0 });
   },
 
-  emitSelectedDevice(selectedAudioDevice: string) {
+  emitSelectedDevice(selectedAudioDevice: string, bluetoothDeviceClass = 0) {
     const availableAudioDeviceList = JSON.stringify(['SPEAKER_PHONE', 'EARPIECE', selectedAudioDevice]);
-    DeviceEventEmitter.emit('onAudioDeviceChanged', { availableAudioDeviceList, selectedAudioDevice });
+    DeviceEventEmitter.emit('onAudioDeviceChanged', {
+      availableAudioDeviceList,
+      selectedAudioDevice,
+      bluetoothDeviceClass,
+    });
   },
 
   reset() {
     listeners.clear();
     DeviceEventEmitter.removeAllListeners('onAudioDeviceChanged');
     DeviceEventEmitter.removeAllListeners('onAudioFocusChange');
+    DeviceEventEmitter.removeAllListeners('onAudioModeChanged');
     Object.assign(this, initialState, { enqueuedBlocks: [] });
   },
 };

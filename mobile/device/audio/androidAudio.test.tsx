@@ -10,6 +10,7 @@ import { createAndroidAudioSession } from './androidAudioSession';
 const { InCallManager } = NativeModules;
 const HEADSET = { id: '12', name: 'Headset', category: 'Bluetooth SCO' };
 const FOCUS_CODES = { GAIN: 1, LOSS: -1, LOSS_TRANSIENT: -2, LOSS_TRANSIENT_CAN_DUCK: -3 };
+const AUDIO_MODES = { NORMAL: 0, RINGTONE: 1, IN_CALL: 2, IN_COMMUNICATION: 3 };
 
 function createSession() {
   jest.clearAllMocks();
@@ -25,6 +26,10 @@ function createSession() {
 
 function changeFocus(change: keyof typeof FOCUS_CODES) {
   DeviceEventEmitter.emit('onAudioFocusChange', { eventText: `AUDIOFOCUS_${change}`, eventCode: FOCUS_CODES[change] });
+}
+
+function changeMode(mode: keyof typeof AUDIO_MODES) {
+  DeviceEventEmitter.emit('onAudioModeChanged', { audioMode: AUDIO_MODES[mode] });
 }
 
 test('a call starts on the loudspeaker and lets the screen turn off', async () => {
@@ -77,6 +82,46 @@ test('plugging and unplugging a headset changes the route', async () => {
   nativeAudio.emitSelectedDevice('SPEAKER_PHONE');
 
   expect(events).toEqual(['earphones', 'speaker']);
+});
+
+test.each([
+  ['car audio', 0x420, 'external'],
+  ['loudspeaker', 0x414, 'external'],
+  ['headset', 0x404, 'earphones'],
+  ['hands-free', 0x408, 'earphones'],
+  ['unknown', 0, 'earphones'],
+])('a Bluetooth device of the %s class (%d) is the route %s', async (_name, deviceClass, expectedKind) => {
+  const { events, activate } = createSession();
+  await activate();
+
+  nativeAudio.emitSelectedDevice('BLUETOOTH', deviceClass);
+
+  expect(events).toEqual([expectedKind]);
+});
+
+test("a phone call is one interruption while another app's music holds the focus", async () => {
+  const { events, activate } = createSession();
+  await activate();
+  changeFocus('LOSS');
+
+  changeMode('RINGTONE');
+  changeMode('IN_CALL');
+  changeMode('IN_COMMUNICATION');
+
+  expect(events).toEqual([true, false]);
+});
+
+test('an interruption lasts until both the mode and the focus have returned', async () => {
+  const { events, activate } = createSession();
+  await activate();
+  changeFocus('LOSS_TRANSIENT');
+  changeMode('IN_CALL');
+
+  changeMode('NORMAL');
+  expect(events).toEqual([true]);
+
+  changeFocus('GAIN');
+  expect(events).toEqual([true, false]);
 });
 
 test('a phone call is an interruption, and its use of the headset is no route change', async () => {
