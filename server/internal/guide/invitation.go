@@ -2,6 +2,8 @@ package guide
 
 import (
 	"context"
+	"crypto/tls"
+	"crypto/x509"
 	"errors"
 	"fmt"
 	"time"
@@ -50,6 +52,9 @@ type MailSettings struct {
 	Username string `env:"SMTP_USERNAME"`
 	Password string `env:"SMTP_PASSWORD"`
 	From     string `env:"SMTP_FROM"`
+
+	// rootCAs verifies the server's certificate. Nil selects the system's roots.
+	rootCAs *x509.CertPool
 }
 
 // Validate returns an error that names an invalid setting.
@@ -59,6 +64,10 @@ func (s MailSettings) Validate() error {
 	}
 	if tlsOptions[s.TLS] == nil {
 		return fmt.Errorf("SMTP_TLS must be starttls, implicit or none, received %q", s.TLS)
+	}
+	if s.TLS == "none" && s.Username != "" {
+		// go-mail would answer a CRAM-MD5, NTLM or SCRAM challenge, which exposes the password to offline guessing.
+		return errors.New(`SMTP_USERNAME requires SMTP_TLS starttls or implicit, received "none"`)
 	}
 	if err := mail.NewMsg().From(s.From); err != nil {
 		return fmt.Errorf("SMTP_FROM must be a mail address: %w", err)
@@ -70,7 +79,12 @@ func (s MailSettings) Validate() error {
 }
 
 func (s MailSettings) newClient() (*mail.Client, error) {
-	options := []mail.Option{tlsOptions[s.TLS], mail.WithPort(s.Port), mail.WithTimeout(mailTimeout)}
+	options := []mail.Option{
+		tlsOptions[s.TLS],
+		mail.WithTLSConfig(&tls.Config{ServerName: s.Host, RootCAs: s.rootCAs, MinVersion: tls.VersionTLS12}),
+		mail.WithPort(s.Port),
+		mail.WithTimeout(mailTimeout),
+	}
 	if s.Username != "" {
 		options = append(options,
 			mail.WithSMTPAuth(mail.SMTPAuthAutoDiscover), mail.WithUsername(s.Username), mail.WithPassword(s.Password))
