@@ -18,8 +18,11 @@ import (
 	"yamabiko/server/internal/jobs"
 )
 
-// statusCacheTimeToLive bounds how long a node serves a document after another node stores new data.
-const statusCacheTimeToLive = 5 * time.Second
+const (
+	// statusCacheTimeToLive bounds how long a node serves a document after another node stores new data.
+	statusCacheTimeToLive = 5 * time.Second
+	purgeInterval         = time.Hour
+)
 
 // ErrNotFound reports a resort ID that is not in the catalog.
 var ErrNotFound = apierror.New(http.StatusNotFound, "resort_not_found", "no resort has this id")
@@ -52,8 +55,10 @@ func (s *Service) RegisterRoutes(router *httpapi.Router) {
 	resortapi.RegisterHandlers(router.API, resortapi.NewStrictHandler(s, httpapi.StrictMiddleware))
 }
 
-// ScheduleJobs gives each source its own task, "resort:ingest:<source ID>", so that none delays another.
+// ScheduleJobs gives each source its own task, "resort:ingest:<source ID>", so that none delays another,
+// and schedules "resort:purge".
 func (s *Service) ScheduleJobs(runner *jobs.Runner) {
+	runner.Schedule("resort:purge", purgeInterval, s.deleteRetiredData)
 	for _, source := range s.sources {
 		runner.Schedule("resort:ingest:"+source.ID, source.PollInterval, func(ctx context.Context) error {
 			if err := s.ingestSource(ctx, source); err != nil {
@@ -63,6 +68,20 @@ func (s *Service) ScheduleJobs(runner *jobs.Runner) {
 			return nil
 		})
 	}
+}
+
+// deleteRetiredData deletes the rows of lifts and sources that only an earlier release knew.
+func (s *Service) deleteRetiredData(ctx context.Context) error {
+	var liftIDs, sourceIDs []string
+	for _, resort := range ListResorts() {
+		for _, lift := range resort.ListLifts() {
+			liftIDs = append(liftIDs, lift.ID)
+		}
+	}
+	for _, source := range s.sources {
+		sourceIDs = append(sourceIDs, source.ID)
+	}
+	return s.store.deleteUnlisted(ctx, liftIDs, sourceIDs)
 }
 
 // IngestAllSources reads every source once, continuing after a failure, and returns all failures.

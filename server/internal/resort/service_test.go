@@ -2,6 +2,7 @@ package resort_test
 
 import (
 	"bytes"
+	"context"
 	"io"
 	"net/http"
 	"slices"
@@ -145,6 +146,44 @@ func TestChangedSourceKeepsItsLastDataMarkedStaleAndAffectsNoOther(t *testing.T)
 	status := f.getStatus("niseko-united")
 	assert.True(t, status.SourceReports[0].Stale)
 	assert.Equal(t, "Hanazono", status.Report.Source.Name)
+}
+
+func TestLiftGoesStaleThirtyMinutesAfterItsLastConfirmation(t *testing.T) {
+	for age, expected := range map[time.Duration]bool{30*time.Minute - time.Second: false, 30 * time.Minute: true} {
+		t.Run(age.String(), func(t *testing.T) {
+			f := startFixture(t)
+			require.NoError(t, f.ingestSources())
+
+			f.Clock.Advance(age)
+
+			assert.Equal(t, expected, f.getNisekoLift("hanazono-1").Stale)
+		})
+	}
+}
+
+func TestPurgeDeletesOnlyTheRowsOfRetiredLiftsAndSources(t *testing.T) {
+	f := startFixture(t)
+	f.sites.SetNotice("kiroro", "Gondola opens at 10:00.")
+	require.NoError(t, f.ingestSources())
+	countRows := func() (rowCounts [3]int64) {
+		for index, model := range []any{&resort.Lift{}, &resort.Report{}, &resort.Notice{}} {
+			require.NoError(t, f.DB.Model(model).Count(&rowCounts[index]).Error)
+		}
+		return rowCounts
+	}
+	expected := countRows()
+	retired := resort.Source{ID: "retired", ResortID: "kiroro", Read: func(context.Context, time.Time) (resort.Reading, error) {
+		return resort.Reading{
+			Lifts:   []resort.Lift{{ID: "kiroro-retired", ResortID: "kiroro", Status: api.LiftStatusOpen}},
+			Reports: []resort.Report{{ResortID: "kiroro", UpdatedAt: f.Clock.Now()}},
+			Notices: []string{"This page has moved."},
+		}, nil
+	}}
+	require.NoError(t, f.Resort.Store.Ingest(t.Context(), retired, f.Clock.Now()))
+
+	require.NoError(t, f.Jobs.RunScheduledTask(t.Context(), "resort:purge"))
+
+	assert.Equal(t, expected, countRows())
 }
 
 func TestFailedPollIsNotRetried(t *testing.T) {

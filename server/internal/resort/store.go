@@ -70,6 +70,20 @@ func (s *Store) saveSourceData(ctx context.Context, sourceID string, lifts []Lif
 	})
 }
 
+// deleteUnlisted deletes the lifts that are not in liftIDs, and the reports and notices of sources not in sourceIDs.
+func (s *Store) deleteUnlisted(ctx context.Context, liftIDs, sourceIDs []string) error {
+	if _, err := gorm.G[Lift](s.db).Where("id NOT IN ?", liftIDs).Delete(ctx); err != nil {
+		return fmt.Errorf("delete unlisted lifts: %w", err)
+	}
+	if _, err := gorm.G[Report](s.db).Where("source_id NOT IN ?", sourceIDs).Delete(ctx); err != nil {
+		return fmt.Errorf("delete reports of unlisted sources: %w", err)
+	}
+	if _, err := gorm.G[Notice](s.db).Where("source_id NOT IN ?", sourceIDs).Delete(ctx); err != nil {
+		return fmt.Errorf("delete notices of unlisted sources: %w", err)
+	}
+	return nil
+}
+
 func insertRows[Row any](tx *gorm.DB, rows []Row, onConflict clause.OnConflict) error {
 	if len(rows) == 0 {
 		return nil

@@ -38,12 +38,35 @@ func TestMissingDocumentIsErrNotFound(t *testing.T) {
 	assert.ErrorIs(t, err, upstream.ErrNotFound)
 }
 
-func TestOversizedBodyIsRefused(t *testing.T) {
-	_, err := createClient(func(writer http.ResponseWriter, _ *http.Request) {
-		_, _ = io.WriteString(writer, strings.Repeat("x", upstream.MaxResponseBytes+1))
+func fetchBodyOfSize(t *testing.T, byteCount int) ([]byte, error) {
+	return createClient(func(writer http.ResponseWriter, _ *http.Request) {
+		_, _ = io.WriteString(writer, strings.Repeat("x", byteCount))
 	}).Fetch(t.Context(), pageURL)
+}
+
+func TestBodyOfFiveMebibytesIsAccepted(t *testing.T) {
+	body, err := fetchBodyOfSize(t, 5<<20)
+
+	require.NoError(t, err)
+	assert.Len(t, body, 5<<20)
+}
+
+func TestOversizedBodyIsRefused(t *testing.T) {
+	_, err := fetchBodyOfSize(t, 5<<20+1)
 
 	assert.ErrorIs(t, err, upstream.ErrResponseTooLarge)
+}
+
+func TestRequestIsCancelledAfterFifteenSeconds(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		startedAt := time.Now()
+
+		_, _ = createClient(func(_ http.ResponseWriter, request *http.Request) {
+			<-request.Context().Done()
+		}).Fetch(t.Context(), pageURL)
+
+		assert.Equal(t, 15*time.Second, time.Since(startedAt))
+	})
 }
 
 func TestStalledBodyTimesOut(t *testing.T) {
