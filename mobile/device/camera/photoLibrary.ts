@@ -2,13 +2,13 @@ import { Asset, getPermissionsAsync, requestPermissionsAsync } from 'expo-media-
 
 import type { PhotoLibrary } from '@/services/camera';
 
-import { toPermissionStatus } from '../permissions';
+import { enqueuePrompt, toPermissionStatus } from '../permissions';
 
 const IS_WRITE_ONLY = true;
 
 export const photoLibrary: PhotoLibrary = {
   getPermission: () => getPermissionsAsync(IS_WRITE_ONLY).then(toPermissionStatus),
-  requestPermission: () => requestPermissionsAsync(IS_WRITE_ONLY).then(toPermissionStatus),
+  requestPermission: () => enqueuePrompt(() => requestPermissionsAsync(IS_WRITE_ONLY)).then(toPermissionStatus),
   async saveVideo(videoUri) {
     await Asset.create(videoUri);
   },
