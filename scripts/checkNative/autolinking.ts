@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { REPOSITORY_ROOT } from '../lib/paths';
 import { DEV_PHONE_DIRECTORY, MOBILE_DIRECTORY, runCommand } from './commands';
+import { assertPackagesHaveNotices } from './notices';
 
 type LinkedModules = Record<string, { platforms: Record<string, Record<string, string>> } | undefined>;
 
@@ -13,9 +14,33 @@ export async function checkPatches(): Promise<void> {
   await runCommand('git', ['apply', '--reverse', '--check', ...patchPaths]);
 }
 
+async function runAutolinking<Output>(projectRoot: string, command: string, platform: string): Promise<Output> {
+  const args = [require.resolve('expo/bin/autolinking'), command, '--json', '--platform', platform];
+  return JSON.parse(await runCommand(process.execPath, args, projectRoot));
+}
+
 async function listLinkedModules(projectRoot: string, platform: 'ios' | 'android'): Promise<LinkedModules> {
-  const args = [require.resolve('expo/bin/autolinking'), 'react-native-config', '--json', '--platform', platform];
-  return JSON.parse(await runCommand(process.execPath, args, projectRoot)).dependencies;
+  return (await runAutolinking<{ dependencies: LinkedModules }>(projectRoot, 'react-native-config', platform))
+    .dependencies;
+}
+
+/** Gradle ignores the patch of an Expo module that it links prebuilt. */
+export async function checkCameraIsBuiltFromSource(): Promise<void> {
+  for (const projectRoot of [MOBILE_DIRECTORY, DEV_PHONE_DIRECTORY]) {
+    const { configuration } = await runAutolinking<{ configuration?: { buildFromSource: string[] } }>(
+      projectRoot,
+      'resolve',
+      'android',
+    );
+    assert(configuration?.buildFromSource.includes('expo-camera'), `${projectRoot}: buildFromSource lacks expo-camera`);
+  }
+}
+
+export async function checkExpoModuleNotices(): Promise<void> {
+  for (const platform of ['apple', 'android']) {
+    const modules = await runAutolinking<Record<string, { path: string }>>(MOBILE_DIRECTORY, 'search', platform);
+    assertPackagesHaveNotices(Object.values(modules).map((module) => module.path));
+  }
 }
 
 export async function checkAutolinking(): Promise<void> {

@@ -3,6 +3,7 @@ import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { DEV_PHONE_DIRECTORY, MOBILE_DIRECTORY, runExpo, WORK_DIRECTORY } from './commands';
+import { assertPackagesHaveNotices } from './notices';
 
 const MAX_BUNDLE_BYTES = 6_000_000;
 const DEV_SOURCE_PATTERN = /^\/dev\/|node_modules\/(libopus-wasm|react-native-web)\//;
@@ -45,6 +46,7 @@ export async function checkProductionBundles(): Promise<void> {
     assert(sourcePaths.includes('/mobile/device/index.ts'), `the ${platform} bundle lacks the device services`);
     const devSourcePaths = sourcePaths.filter((sourcePath) => DEV_SOURCE_PATTERN.test(sourcePath));
     assert(devSourcePaths.length === 0, `the ${platform} bundle contains ${devSourcePaths.join(', ')}`);
+    assertPackagesHaveNotices(sourcePaths);
     if (!canCompileBytecode) continue;
     console.log(`     ${platform} Hermes bundle: ${(byteCount / 1e6).toFixed(2)} MB`);
     assert(byteCount <= MAX_BUNDLE_BYTES, `the ${platform} bundle is ${byteCount} bytes, over ${MAX_BUNDLE_BYTES}`);

@@ -1,6 +1,6 @@
 import { mkdirSync, rmSync } from 'node:fs';
 
-import { checkAutolinking, checkPatches } from './autolinking';
+import { checkAutolinking, checkCameraIsBuiltFromSource, checkExpoModuleNotices, checkPatches } from './autolinking';
 import { checkDevelopmentBundle, checkProductionBundles } from './bundles';
 import { checkCodec } from './codec';
 import { WORK_DIRECTORY } from './commands';
@@ -10,8 +10,10 @@ type Check = [description: string, assertCheck: () => Promise<void>];
 
 const checks: Check[] = [
   ['The library patches are applied', checkPatches],
+  ['Gradle compiles the patched camera library', checkCameraIsBuiltFromSource],
   ['The C++ Opus codec passes its tests', checkCodec],
   ['Both projects link the native modules', checkAutolinking],
+  ['Every linked Expo module has a licence notice', checkExpoModuleNotices],
   ['The iOS and Android projects declare what the app uses', checkNativeProjects],
   ['The production bundles hold nothing from dev/ and fit the size limit', checkProductionBundles],
   ['The development build bundles', checkDevelopmentBundle],
