@@ -1,10 +1,10 @@
 import type { CallData } from '@/stores/callState';
 
 import { findMember } from '../support/call';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { EARPHONES } from '../support/Phone';
 import { captureScreen } from '../support/screenshots';
-import { buildMember, buildOwnMember, showCallState } from './callStates';
+import { buildMember, buildOwnMember, ROOM, showCallState } from './callStates';
 
 const GUESTS = [buildMember('Skier'), buildMember('Rider', { muteState: 'muted' })];
 const ON_SPEAKER = { muteState: 'ptt', earphones: false } as const;
@@ -20,12 +20,26 @@ const FULL_ROOM = [
   buildMember('Cyclist'),
   buildMember('Racer', ON_SPEAKER),
 ];
+const GUIDE_ROOM = { ...ROOM, maxMembers: 12, guideCompany: { id: 'company', name: 'Niseko Powder Tours' } };
 
 const CALL_STATES: Record<string, Partial<CallData>> = {
   alone: { members: [buildOwnMember(ON_SPEAKER)] },
   talking: {
     members: [buildOwnMember({ ...ON_SPEAKER, pttHeld: true }), ...GUESTS],
     pttHeld: true,
+    talkingParticipantIds: ['Host'],
+  },
+  'talking-offline': {
+    members: [buildOwnMember({ ...ON_SPEAKER, pttHeld: true }), ...GUESTS],
+    pttHeld: true,
+    connection: 'reconnecting',
+    isServerConnected: false,
+  },
+  earphones: {
+    members: [buildOwnMember(), ...GUESTS],
+    muteState: 'open',
+    audioRoute: { kind: 'earphones', name: 'Helmet Audio Chips Ultra 2.0' },
+    quality: 'fair',
     talkingParticipantIds: ['Host'],
   },
   reconnecting: {
@@ -50,6 +64,13 @@ const CALL_STATES: Record<string, Partial<CallData>> = {
   'on-hold': { members: [buildOwnMember({ status: { onHold: true } }), ...GUESTS], suspensions: ['interruption'] },
   'listen-only': { members: [buildOwnMember({ status: { listenOnly: true } }), ...GUESTS], isListenOnly: true },
   'twelve-members': { members: [buildOwnMember(ON_SPEAKER), ...FULL_ROOM], talkingParticipantIds: ['Skier'] },
+  'guide-three-members': { room: GUIDE_ROOM, members: [buildOwnMember(ON_SPEAKER), ...GUESTS] },
+  'guide-twelve-members': {
+    room: GUIDE_ROOM,
+    members: [buildOwnMember(), ...FULL_ROOM],
+    muteState: 'open',
+    audioRoute: EARPHONES,
+  },
 };
 
 test('Call states', async ({ openPhone }) => {
@@ -57,6 +78,19 @@ test('Call states', async ({ openPhone }) => {
   for (const [stateName, state] of Object.entries(CALL_STATES)) {
     await showCallState(phone, state);
     await captureScreen(phone, `call-${stateName}`);
+  }
+});
+
+test('The talk button is at least 184 points wide in every state at 320 × 568', async ({ openPhone }) => {
+  const phone = await openPhone('Host');
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+  const talkButton = phone.findButton(/^(Hold to talk|Mute me|Unmute|Resume|Open Settings)$/);
+
+  for (const [stateName, state] of Object.entries(CALL_STATES)) {
+    await showCallState(phone, state);
+    await expect
+      .poll(async () => (await talkButton.boundingBox())?.width, { message: `talk button width in ${stateName}` })
+      .toBeGreaterThanOrEqual(184);
   }
 });
 
@@ -70,12 +104,19 @@ test('Call sheets and the return-to-call bar', async ({ openPhone }) => {
   await captureScreen(phone, 'call-remove-member');
   await phone.findButton('Close').click();
 
+  await phone.page.evaluate(() => window.yamabiko.runtime.call.store.setState({ isServerConnected: false }));
+  await findMember(phone, 'カメラ係').click();
+  await captureScreen(phone, 'call-member-offline');
+  await phone.findButton('Close').click();
+
   await phone.findButton('Invite friends').click();
   await captureScreen(phone, 'call-invite');
   await phone.findButton('Close').click();
 
   await phone.findButton('Hide call').click();
   await captureScreen(phone, 'home-in-call');
+  await phone.page.evaluate(() => window.yamabiko.runtime.call.store.setState({ connection: 'reconnecting' }));
+  await captureScreen(phone, 'home-in-call-reconnecting');
 
   await phone.page.evaluate(() =>
     window.yamabiko.runtime.call.store.setState({ phase: 'idle', room: null, error: { reason: 'removed_from_room' } }),

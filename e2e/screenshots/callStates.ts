@@ -38,17 +38,19 @@ export function buildOwnMember(changes: MemberChanges = {}): CallMember {
   return buildMember('Host', { isSelf: true, isHost: true, ...changes });
 }
 
+export const ROOM: NonNullable<CallData['room']> = {
+  id: 'room',
+  code: 'K7M4QX',
+  planTier: 'day24',
+  maxMembers: 5,
+  metered: false,
+  directMode: false,
+  directKey: { version: 1, key: Buffer.alloc(32).toString('base64') },
+};
+
 const BASE_STATE: Partial<CallData> = {
   phase: 'active',
-  room: {
-    id: 'room',
-    code: 'K7M4QX',
-    planTier: 'day24',
-    maxMembers: 5,
-    metered: false,
-    directMode: false,
-    directKey: { version: 1, key: Buffer.alloc(32).toString('base64') },
-  },
+  room: ROOM,
   ownParticipantId: 'Host',
   connection: 'connected',
   isServerConnected: true,

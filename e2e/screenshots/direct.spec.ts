@@ -41,9 +41,24 @@ test('Direct Mode from off to linked, and resuming', async ({ openPhone }) => {
   await expect(host.findText('Searching')).toBeVisible();
   await captureScreen(host, 'direct-sheet-searching');
 
+  await host.page.getByRole('dialog').getByRole('switch').click();
+  await expect(host.findButton('Forget paired phones')).toBeVisible();
+  await captureScreen(host, 'direct-sheet-forget');
+
   await host.relaunchApp();
   await host.setSignal(false);
   await captureScreen(host, 'direct-resume');
+});
+
+test('Direct Mode alone, with the radio off', async ({ openPhone }) => {
+  const host = await openPhone('Host');
+  await startCall(host);
+  await host.page.evaluate(() => (window.yamabiko.direct.peerTransport.isRadioOff = true));
+
+  await switchDirectModeOn(host);
+  await captureScreen(host, 'direct-sheet-alone');
+  await closeSheet(host);
+  await captureScreen(host, 'direct-card-alone');
 });
 
 test('Direct Mode where it cannot work', async ({ openPhone }) => {

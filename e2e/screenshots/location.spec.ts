@@ -6,6 +6,7 @@ import { findPin, openMap, setPosition } from '../support/location';
 import type { Phone } from '../support/Phone';
 import { grantPlan } from '../support/plans';
 import { captureScreen } from '../support/screenshots';
+import { buildMember, buildOwnMember, showCallState } from './callStates';
 
 /** Runs, and all of Hakuba, appear only after `npm run build:map`. */
 const NISEKO = { lat: 42.8648, lng: 140.6905 };
@@ -114,6 +115,31 @@ test('Call Map without a position', async ({ openPhone }) => {
   await host.page.evaluate(() => window.yamabiko.location.setPermissions({ foreground: 'blocked' }));
   await expect(findPin(host, 'Skier')).toBeVisible();
   await captureScreen(host, 'map-permission-denied');
+
+  await host.page.evaluate(() => window.yamabiko.location.setPermissions({ foreground: 'granted' }));
+  await host.page.evaluate(() => window.yamabiko.location.setSwitchedOn(false));
+  await expect(host.findButton(/Try again/)).toBeVisible();
+  await captureScreen(host, 'map-location-off');
+
+  await host.page.evaluate((position) => window.yamabiko.location.setPosition(position, 900), NISEKO);
+  await host.page.evaluate(() => window.yamabiko.location.setSwitchedOn(true));
+  await expect(host.findText('Your location is rough')).toBeVisible();
+  await captureScreen(host, 'map-approximate');
+});
+
+test('Call Map with twelve members', async ({ openPhone }) => {
+  const host = await openPhone('Host');
+  const guests = Array.from({ length: 11 }, (_, index) => buildMember(`Skier ${index + 1}`));
+  await setPosition(host, null);
+  await showCallState(host, { members: [buildOwnMember({ muteState: 'ptt' }), ...guests] });
+  await openMap(host);
+
+  await stageMap(
+    host,
+    NISEKO,
+    guests.map((_, index) => ({ eastM: -70 * index, northM: 90 * (index % 4), ageS: 20 * index })),
+  );
+  await captureScreen(host, 'map-twelve-members');
 });
 
 test('Location settings', async ({ openPhone }) => {

@@ -9,6 +9,7 @@ import { InviteSheet } from '@/components/call/InviteSheet';
 import { LeaveCallAction } from '@/components/call/LeaveCallAction';
 import { MemberGrid } from '@/components/call/MemberGrid';
 import { TalkStage } from '@/components/call/TalkStage';
+import { useCallLayout } from '@/components/call/useCallLayout';
 import { CameraCallAction } from '@/components/camera/CameraCallAction';
 import { DirectModeCard } from '@/components/direct/DirectModeCard';
 import { DirectModeSheet } from '@/components/direct/DirectModeSheet';
@@ -17,11 +18,13 @@ import { OutOfMinutesPrompt } from '@/components/plans/OutOfMinutesPrompt';
 import { InfoCallAction } from '@/components/resorts/InfoCallAction';
 import { FacePhotoSheet } from '@/components/staff/FacePhotoSheet';
 import { GuideCallCard } from '@/components/staff/GuideCallCard';
-import { Screen, ScrollRegion, useIsCompactHeight, useIsLargeText } from '@/components/ui';
+import { Screen, ScrollRegion } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
+import { useGuideRole } from '@/hooks/useStaff';
 import { spacing } from '@/theme';
 
-const MAX_MEMBERS_IN_ONE_ROW = 5;
+/** A larger room is a guide's, far over Direct Mode's limit, and its members need the card's height. */
+const MAX_MEMBER_COUNT_WITH_DIRECT_CARD = 5;
 
 /** Removes this screen, and every screen opened from it, when the call ends. */
 function useCloseWhenCallEnds(): void {
@@ -44,17 +47,16 @@ function useCloseWhenCallEnds(): void {
 export function CallScreen() {
   const code = useCallState((state) => state.room?.code);
   const isOutOfMinutes = useCallState((state) => state.suspensions.includes('outOfMinutes'));
-  const hasSeveralMemberRows = useCallState((state) => state.members.length > MAX_MEMBERS_IN_ONE_ROW);
-  const isCompact = useIsCompactHeight();
-  const isLargeText = useIsLargeText();
+  const hasDirectCard = useCallState((state) => state.members.length <= MAX_MEMBER_COUNT_WITH_DIRECT_CARD);
+  const hasGuideCard = useGuideRole() !== null;
+  const { isDense } = useCallLayout();
   const [isInviteVisible, setIsInviteVisible] = useState(false);
   useCloseWhenCallEnds();
 
   if (!code) return null;
 
-  // The talk button never scrolls, because a scroll view would cancel a hold. Where space is short, the cards do.
-  const isSpaceShort = isCompact || isLargeText;
-  const isDirectCardPinned = !isSpaceShort && !hasSeveralMemberRows;
+  // The talk button never scrolls, because a scroll view would cancel a hold. A second card scrolls with the members.
+  const isDirectCardPinned = hasDirectCard && !hasGuideCard && !(isDense && isOutOfMinutes);
   const showInvite = () => setIsInviteVisible(true);
 
   return (
@@ -64,7 +66,7 @@ export function CallScreen() {
       header={<CallHeader code={code} onInvite={showInvite} />}
       footer={
         <>
-          {!isSpaceShort && <GuideCallCard />}
+          <GuideCallCard />
           {isDirectCardPinned && <DirectModeCard />}
           <View style={styles.actions}>
             <MapCallAction />
@@ -75,15 +77,14 @@ export function CallScreen() {
         </>
       }
     >
+      <CallBadges />
       <ScrollRegion fill={isOutOfMinutes}>
-        {isOutOfMinutes && isSpaceShort && <OutOfMinutesPrompt />}
-        <CallBadges />
-        {isSpaceShort && <GuideCallCard />}
+        {isOutOfMinutes && isDense && <OutOfMinutesPrompt />}
         <MemberGrid onInvite={showInvite} />
-        {isOutOfMinutes && !isSpaceShort && <OutOfMinutesPrompt />}
-        {!isDirectCardPinned && <DirectModeCard />}
+        {isOutOfMinutes && !isDense && <OutOfMinutesPrompt />}
+        {hasDirectCard && !isDirectCardPinned && <DirectModeCard />}
       </ScrollRegion>
-      <View style={styles.notice}>
+      <View style={[styles.notice, isDense && styles.denseNotice]}>
         <CallNotice />
       </View>
       {!isOutOfMinutes && <TalkStage />}
@@ -97,5 +98,7 @@ export function CallScreen() {
 const styles = StyleSheet.create({
   content: { gap: 0, paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
   notice: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
-  actions: { flexDirection: 'row', justifyContent: 'space-around' },
+  // The region above ends in padding, which a dense layout cannot spare.
+  denseNotice: { marginTop: -spacing.sm },
+  actions: { flexDirection: 'row', justifyContent: 'space-around', marginHorizontal: -spacing.sm },
 });

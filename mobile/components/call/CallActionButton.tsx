@@ -1,7 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName, SpringPressable, type SpringPressableProps, Text } from '@/components/ui';
-import { applyOpacity, colors, getToneColor, radii, type Tone, touchTargets } from '@/theme';
+import {
+  Icon,
+  type IconName,
+  SpringPressable,
+  type SpringPressableProps,
+  Text,
+  useIsCompactHeight,
+} from '@/components/ui';
+import { applyOpacity, colors, getToneColor, radii, spacing, type Tone, touchTargets } from '@/theme';
 
 interface CallActionButtonProps extends Omit<SpringPressableProps, 'children'> {
   icon: IconName;
@@ -23,9 +30,15 @@ export function CallActionButton({
   ...pressableProps
 }: CallActionButtonProps) {
   const toneColor = getToneColor(tone);
+  const isCompact = useIsCompactHeight();
 
   return (
-    <SpringPressable aria-label={label} pressedScale={0.92} style={[styles.button, style]} {...pressableProps}>
+    <SpringPressable
+      aria-label={label}
+      pressedScale={0.92}
+      style={[styles.button, isCompact && styles.compact, style]}
+      {...pressableProps}
+    >
       <View
         style={[
           styles.circle,
@@ -43,7 +56,13 @@ export function CallActionButton({
           style={{ transform: [{ rotate: `${iconRotation}deg` }] }}
         />
       </View>
-      <Text variant="caption" weight="semibold" align="center" maxScale={1.25} selectable={false}>
+      <Text
+        variant={isCompact ? 'footnote' : 'caption'}
+        weight="semibold"
+        align="center"
+        maxScale={isCompact ? 1.15 : 1.25}
+        selectable={false}
+      >
         {label}
       </Text>
     </SpringPressable>
@@ -52,6 +71,7 @@ export function CallActionButton({
 
 const styles = StyleSheet.create({
   button: { minWidth: touchTargets.callControl, maxWidth: 100, alignItems: 'center', gap: 6 },
+  compact: { gap: spacing.xxs },
   circle: {
     width: touchTargets.callControl,
     height: touchTargets.callControl,

@@ -6,6 +6,9 @@ import { useCallState } from '@/hooks/useCall';
 import type { AudioRoute } from '@/services/audio';
 import { spacing, type Tone } from '@/theme';
 
+import { StatusLabel } from './StatusLabel';
+import { useCallLayout } from './useCallLayout';
+
 const SIGNAL_APPEARANCES = {
   good: { icon: 'cellular', tone: 'success' },
   fair: { icon: 'cellular', tone: 'warning' },
@@ -25,27 +28,30 @@ export function CallBadges() {
   const signal = useCallState((state) => (state.connection === 'connected' ? state.quality : state.connection));
   const audioRoute = useCallState((state) => state.audioRoute);
   const recorders = useCallState((state) => state.members).filter((member) => member.recording && !member.isSelf);
-  const [firstRecorder] = recorders;
+  const { isDense } = useCallLayout();
+  const Status = isDense ? StatusLabel : Badge;
+
+  function getRecordingLabel(): string {
+    if (isDense) return t('status.recording');
+    if (recorders.length === 1) return t('recordingByOne', { name: recorders[0].displayName });
+    return t('recordingBySeveral', { memberCount: recorders.length });
+  }
 
   return (
-    <View style={styles.badges}>
-      <Badge label={t(`signal.${signal}`)} {...SIGNAL_APPEARANCES[signal]} />
-      <Badge icon={ROUTE_ICONS[audioRoute.kind]} label={audioRoute.name ?? t(`route.${audioRoute.kind}`)} />
-      {firstRecorder && (
-        <Badge
-          icon="videocam"
-          tone="error"
-          label={
-            recorders.length === 1
-              ? t('recordingByOne', { name: firstRecorder.displayName })
-              : t('recordingBySeveral', { memberCount: recorders.length })
-          }
-        />
-      )}
+    <View style={[styles.badges, isDense ? styles.oneLine : styles.wrapped]}>
+      <Status label={t(`signal.${signal}`)} {...SIGNAL_APPEARANCES[signal]} />
+      <View style={styles.route}>
+        <Status icon={ROUTE_ICONS[audioRoute.kind]} label={audioRoute.name ?? t(`route.${audioRoute.kind}`)} />
+      </View>
+      {recorders.length > 0 && <Status icon="videocam" tone="error" label={getRecordingLabel()} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
+  badges: { flexDirection: 'row', justifyContent: 'center', paddingHorizontal: spacing.md },
+  oneLine: { gap: spacing.md },
+  wrapped: { flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.xs },
+  // A device's name can be of any length.
+  route: { flexShrink: 1 },
 });

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CallError } from '@/call/types';
-import { Button, Sheet, Text } from '@/components/ui';
 import { describeCallError } from '@/components/room/describeCallError';
+import { Banner, Button, Sheet } from '@/components/ui';
 import { useRuntime } from '@/runtime/RuntimeContext';
 
 /** Explains, on whichever screen is showing, why a call ended without the user leaving it. */
@@ -24,10 +24,7 @@ export function CallEndedSheet() {
   const { message, hint } = describeCallError(error, t);
   return (
     <Sheet visible title={t('callEnded')} onClose={() => setError(null)}>
-      <Text variant="bodyLarge" weight="semibold">
-        {message}
-      </Text>
-      <Text color="textSecondary">{hint}</Text>
+      <Banner icon="exit-outline" title={message} message={hint} />
       <Button label={t('common:ok')} onPress={() => setError(null)} />
     </Sheet>
   );

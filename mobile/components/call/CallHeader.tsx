@@ -16,7 +16,7 @@ export function CallHeader({ code, onInvite }: { code: string; onInvite: () => v
       backLabel={t('minimize')}
       center={
         <>
-          <Text role="heading" variant="subheadline" numeric tabular maxScale={1.2} style={styles.code}>
+          <Text role="heading" variant="subheadline" numeric tabular maxScale={1.1} style={styles.code}>
             {formatRoomCode(code)}
           </Text>
           <Text variant="caption" color="textSecondary" align="center" maxScale={1.2}>

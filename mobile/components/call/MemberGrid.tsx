@@ -1,85 +1,81 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Icon, SpringPressable, Text, useFontScale, useIsCompactHeight } from '@/components/ui';
+import { useFontScale } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
-import { colors, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { MemberSheet } from './MemberSheet';
-import { MemberTile, TILE_MAX_TEXT_SCALE, type TileSize } from './MemberTile';
+import { InviteTile, MemberTile } from './MemberTile';
+import { useCallLayout } from './useCallLayout';
 
-const MIN_TILE_WIDTH = 70;
-const MAX_TILE_WIDTH = 100;
+const GRID_MARGIN = spacing.sm;
+/** At a text scale of 1. */
+const TILE_WIDTHS = { denseMinimum: 50, minimum: 68, maximum: 100 } as const;
 
-/** Spreads the tiles evenly over the fewest rows, so that 5 on a narrow phone are 3 and 2, not 4 and 1. */
-function useTileSize(tileCount: number): TileSize {
-  const gridWidth = useWindowDimensions().width - 2 * spacing.screen;
-  const textScale = Math.min(useFontScale(), TILE_MAX_TEXT_SCALE);
-  const isCompact = useIsCompactHeight();
-  const rowCount = Math.ceil(tileCount / Math.floor(gridWidth / (MIN_TILE_WIDTH * textScale)));
-  const columnCount = Math.ceil(tileCount / rowCount);
+function useTileLayout(tileCount: number) {
+  const { isDense, maxTextScale } = useCallLayout();
+  const gridWidth = useWindowDimensions().width - 2 * GRID_MARGIN;
+  const textScale = Math.min(useFontScale(), maxTextScale);
+  const minWidth = (isDense ? TILE_WIDTHS.denseMinimum : TILE_WIDTHS.minimum) * textScale;
+  const maxColumnCount = Math.floor(gridWidth / minWidth);
 
-  return {
-    width: Math.floor(Math.min(gridWidth / columnCount, rowCount === 1 ? MAX_TILE_WIDTH * textScale : Infinity)),
-    avatarSize: rowCount > 1 || isCompact ? 44 : 54,
-  };
-}
-
-function InviteTile({ width, avatarSize, onPress }: TileSize & { onPress: () => void }) {
-  const { t } = useTranslation('call');
-
-  return (
-    <SpringPressable onPress={onPress} style={[styles.inviteTile, { width }]}>
-      <View style={[styles.inviteCircle, { width: avatarSize, height: avatarSize }]}>
-        <Icon name="add" size={26} color="primary" />
-      </View>
-      <Text weight="semibold" color="primary" maxScale={TILE_MAX_TEXT_SCALE}>
-        {t('invite.add')}
-      </Text>
-    </SpringPressable>
-  );
+  if (tileCount <= maxColumnCount) {
+    const width = Math.floor(Math.min(gridWidth / tileCount, TILE_WIDTHS.maximum * textScale));
+    return { size: isDense ? 'small' : 'regular', width } as const;
+  }
+  // A dense layout has one row, where half a tile at the edge shows that it scrolls. Other rows are of equal length.
+  const rowCount = Math.ceil(tileCount / maxColumnCount);
+  const columnCount = isDense ? Math.min(maxColumnCount, 5) - 0.6 : Math.ceil(tileCount / rowCount);
+  return { size: 'small', width: Math.floor(gridWidth / columnCount) } as const;
 }
 
 export function MemberGrid({ onInvite }: { onInvite: () => void }) {
+  const { isDense } = useCallLayout();
   const members = useCallState((state) => state.members);
   const [selectedParticipantId, setSelectedParticipantId] = useState<string | null>(null);
   const selectedMember = members.find(({ participantId }) => participantId === selectedParticipantId);
   const selfFirstMembers = [...members].sort((first, second) => Number(second.isSelf) - Number(first.isSelf));
   const isAlone = members.length <= 1;
-  const tileSize = useTileSize(isAlone ? 2 : members.length);
+  const tileLayout = useTileLayout(isAlone ? 2 : members.length);
 
-  return (
-    <View style={styles.grid}>
+  const tiles = (
+    <>
       {selfFirstMembers.map((member) => (
         <MemberTile
           key={member.participantId}
           member={member}
           onPress={() => setSelectedParticipantId(member.participantId)}
-          {...tileSize}
+          {...tileLayout}
         />
       ))}
-      {isAlone && <InviteTile onPress={onInvite} {...tileSize} />}
+      {isAlone && <InviteTile onPress={onInvite} {...tileLayout} />}
+    </>
+  );
+
+  return (
+    <View style={styles.fullWidth}>
+      {isDense ? (
+        <ScrollView horizontal alwaysBounceHorizontal={false} indicatorStyle="white" contentContainerStyle={styles.row}>
+          {tiles}
+        </ScrollView>
+      ) : (
+        <View style={[styles.row, styles.wrapped]}>{tiles}</View>
+      )}
       {selectedMember && <MemberSheet member={selectedMember} onClose={() => setSelectedParticipantId(null)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: {
+  fullWidth: { marginHorizontal: -spacing.screen },
+  // The top padding holds the talking ring.
+  row: {
+    flexGrow: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'center',
-    rowGap: spacing.md,
+    paddingHorizontal: GRID_MARGIN,
     paddingTop: spacing.sm,
   },
-  inviteTile: { alignItems: 'center', gap: spacing.sm },
-  inviteCircle: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    borderWidth: 1.5,
-    borderStyle: 'dashed',
-    borderColor: colors.primary,
-  },
+  wrapped: { flexWrap: 'wrap', rowGap: spacing.md },
 });

@@ -1,46 +1,17 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CallMember } from '@/call/types';
-import { Badge, Button, ListRow, Sheet, Text } from '@/components/ui';
-import { useCallActions, useCallState } from '@/hooks/useCall';
+import { Badge, ListRow, Sheet } from '@/components/ui';
+import { useCallState } from '@/hooks/useCall';
 import { useMemberStatus } from '@/hooks/useMemberStatus';
 import { formatClockTime } from '@/lib/format';
 import { spacing } from '@/theme';
 
 import { MemberAvatar } from './MemberAvatar';
+import { RemoveMemberAction } from './RemoveMemberAction';
 
-export function RemoveMemberAction({ member, onRemoved }: { member: CallMember; onRemoved: () => void }) {
-  const { t } = useTranslation(['call', 'common']);
-  const call = useCallActions();
-  const isServerConnected = useCallState((state) => state.isServerConnected);
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function removeMember() {
-    call.removeMember(member.id);
-    onRemoved();
-  }
-
-  if (!isServerConnected) return <Text color="textSecondary">{t('remove.offline')}</Text>;
-  if (!isConfirming) {
-    return (
-      <Button
-        variant="secondary"
-        icon="person-remove-outline"
-        label={t('remove.action')}
-        onPress={() => setIsConfirming(true)}
-      />
-    );
-  }
-  return (
-    <>
-      <Text role="alert">{t('remove.question', { name: member.displayName })}</Text>
-      <Button variant="destructive" label={t('remove.confirm')} onPress={removeMember} />
-      <Button variant="secondary" label={t('common:cancel')} onPress={() => setIsConfirming(false)} />
-    </>
-  );
-}
+export { RemoveMemberAction };
 
 export function MemberSheet({ member, onClose }: { member: CallMember; onClose: () => void }) {
   const { t } = useTranslation('call');
@@ -54,6 +25,8 @@ export function MemberSheet({ member, onClose }: { member: CallMember; onClose: 
         title={label}
         subtitle={description}
         divider={false}
+        maxScale={1.4}
+        style={styles.status}
       />
       <View style={styles.badges}>
         {member.isHost && <Badge icon="star" tone="primary" label={t('status.host')} />}
@@ -72,5 +45,6 @@ export function MemberSheet({ member, onClose }: { member: CallMember; onClose: 
 }
 
 const styles = StyleSheet.create({
+  status: { paddingVertical: spacing.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -4,37 +4,40 @@ import { StyleSheet, View } from 'react-native';
 import type { CallMember } from '@/call/types';
 import { Icon, type IconName, SpringPressable, Text } from '@/components/ui';
 import { useMemberStatus } from '@/hooks/useMemberStatus';
-import { type ColorName, colors, getToneColorName, radii, spacing } from '@/theme';
+import { colors, getToneColorName, radii, spacing, type Tone } from '@/theme';
 
 import { MemberAvatar } from './MemberAvatar';
+import { StatusLabel } from './StatusLabel';
+import { useCallLayout } from './useCallLayout';
 
-export const TILE_MAX_TEXT_SCALE = 1.4;
+const TILE_SIZES = {
+  regular: { avatarSize: 54, avatarGap: spacing.sm, nameVariant: 'body' },
+  small: { avatarSize: 38, avatarGap: spacing.xs, nameVariant: 'caption' },
+} as const;
 
-export interface TileSize {
+interface TileProps {
+  size: keyof typeof TILE_SIZES;
+  /** A long status widens the tile beyond this; a long name is truncated to it. */
   width: number;
-  avatarSize: number;
+  onPress: () => void;
 }
 
-function AvatarMarker({ icon, color, corner }: { icon: IconName; color: ColorName; corner: 'top' | 'bottom' }) {
+function AvatarMarker({ icon, tone, corner }: { icon: IconName; tone: Tone; corner: 'top' | 'bottom' }) {
   return (
-    <View style={[styles.marker, { [corner]: -4 }]}>
-      <Icon name={icon} size={13} color={color} />
+    <View style={[styles.marker, { [corner]: -3 }]}>
+      <Icon name={icon} size={12} color={getToneColorName(tone)} />
     </View>
   );
 }
 
-interface MemberTileProps extends TileSize {
-  member: CallMember;
-  onPress: () => void;
-}
-
-export function MemberTile({ member, width, avatarSize, onPress }: MemberTileProps) {
+export function MemberTile({ member, size, width, onPress }: TileProps & { member: CallMember }) {
   const { t } = useTranslation(['call', 'common']);
+  const { maxTextScale } = useCallLayout();
   const { status, icon, tone, label, isPresent } = useMemberStatus(member);
+  const { avatarSize, avatarGap, nameVariant } = TILE_SIZES[size];
   const name = member.isSelf ? t('common:you') : member.displayName;
-  const colorName = getToneColorName(tone);
-  // The longer labels need the tile's full width, so their icon moves onto the avatar.
-  const isIconInline = isPresent && status !== 'listenOnly';
+  // Where the label needs the tile's full width, its icon moves onto the avatar.
+  const isIconInline = size === 'regular' && isPresent && status !== 'listenOnly';
 
   return (
     <SpringPressable
@@ -42,32 +45,49 @@ export function MemberTile({ member, width, avatarSize, onPress }: MemberTilePro
       onPress={onPress}
       style={[styles.tile, { minWidth: width }]}
     >
-      <View style={styles.avatar}>
+      <View style={{ marginBottom: avatarGap }}>
         <MemberAvatar member={member} size={avatarSize} isInactive={!isPresent} />
-        {member.recording && <AvatarMarker icon="videocam" color="error" corner="top" />}
-        {!isIconInline && <AvatarMarker icon={icon} color={colorName} corner="bottom" />}
+        {member.recording && <AvatarMarker icon="videocam" tone="error" corner="top" />}
+        {!isIconInline && <AvatarMarker icon={icon} tone={tone} corner="bottom" />}
       </View>
-      <Text weight="semibold" numberOfLines={1} maxScale={TILE_MAX_TEXT_SCALE} style={{ maxWidth: width - spacing.sm }}>
+      <Text
+        variant={nameVariant}
+        weight="semibold"
+        numberOfLines={1}
+        maxScale={maxTextScale}
+        style={{ maxWidth: width - 2 * spacing.xxs }}
+      >
         {name}
       </Text>
-      <View style={styles.status}>
-        {isIconInline && <Icon name={icon} size={12} color={colorName} />}
-        <Text variant="footnote" weight="semibold" color={colorName} maxScale={TILE_MAX_TEXT_SCALE}>
-          {label}
-        </Text>
+      <StatusLabel icon={isIconInline ? icon : undefined} label={label} tone={tone} />
+    </SpringPressable>
+  );
+}
+
+export function InviteTile({ size, width, onPress }: TileProps) {
+  const { t } = useTranslation('call');
+  const { maxTextScale } = useCallLayout();
+  const { avatarSize, avatarGap, nameVariant } = TILE_SIZES[size];
+
+  return (
+    <SpringPressable onPress={onPress} style={[styles.tile, { width }]}>
+      <View style={[styles.inviteCircle, { width: avatarSize, height: avatarSize, marginBottom: avatarGap }]}>
+        <Icon name="add" size={avatarSize / 2} color="primary" />
       </View>
+      <Text variant={nameVariant} weight="semibold" color="primary" maxScale={maxTextScale}>
+        {t('invite.add')}
+      </Text>
     </SpringPressable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center' },
-  avatar: { marginBottom: spacing.sm },
+  tile: { alignItems: 'center', paddingHorizontal: spacing.xxs },
   marker: {
     position: 'absolute',
-    right: -6,
-    width: 24,
-    height: 24,
+    right: -9,
+    width: 22,
+    height: 22,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
@@ -75,5 +95,12 @@ const styles = StyleSheet.create({
     borderColor: colors.background,
     backgroundColor: colors.surfaceRaised,
   },
-  status: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  inviteCircle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.primary,
+  },
 });

@@ -1,52 +1,42 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { Button, Orb, OrbStage, SpringPressable, useIsCompactHeight } from '@/components/ui';
+import { Button, Orb, SpringPressable } from '@/components/ui';
 import { useCallActions, useCallState } from '@/hooks/useCall';
 import { useTalkControl } from '@/hooks/useTalkControl';
-import { useRuntime } from '@/runtime/RuntimeContext';
 import { radii, spacing } from '@/theme';
 
 import { CallActionButton } from './CallActionButton';
+import { useCallLayout } from './useCallLayout';
+import { useMicrophoneLevel } from './useMicrophoneLevel';
 
-const LEVEL_POLL_INTERVAL_MS = 60;
+const ORB_SIZES = { minimum: 184, preferred: 200, maximum: 232 } as const;
+/** The height that each ring adds to the orb, above and below together. */
+const RING_HEIGHT = 26;
+const TALKING_RING_COUNT = 3;
 
-/** Writes the level to a shared value, so that the rings move without a React render. */
-function useMicrophoneLevel(isTransmitting: boolean): SharedValue<number> {
-  const { call, services } = useRuntime();
-  const isVisible = useIsFocused();
-  const level = useSharedValue(0);
-
-  useEffect(() => {
-    if (!isTransmitting || !isVisible) return;
-    const stopPolling = services.clock.startInterval(() => {
-      if (!services.appState.isForeground()) return;
-      level.set(withTiming(call.getMicrophoneLevel(), { duration: LEVEL_POLL_INTERVAL_MS }));
-    }, LEVEL_POLL_INTERVAL_MS);
-    return () => {
-      stopPolling();
-      level.set(withTiming(0));
-    };
-  }, [isTransmitting, isVisible, call, services, level]);
-
-  return level;
+/** The orb gets its preferred size before its rings get any room, and grows further once two rings fit. */
+function getOrbSize(stageHeight: number, maxSize: number): number {
+  const sizeWithoutRings = Math.min(ORB_SIZES.preferred, stageHeight);
+  return Math.round(Math.min(maxSize, Math.max(sizeWithoutRings, stageHeight - 2 * RING_HEIGHT)));
 }
 
-/** The Call screen's large talk or mute button, with "Mute all" beside it when earphones are in. */
+/** The Call screen's large talk or mute button, with "Mute all" next to it when earphones are in. */
 export function TalkStage() {
   const { t } = useTranslation('call');
   const call = useCallActions();
-  const isCompact = useIsCompactHeight();
+  const { isDense } = useCallLayout();
   const { mode, label, icon, tone, gesture, pressableProps } = useTalkControl();
   const isSpeaking = useCallState(({ talkingParticipantIds, ownParticipantId }) =>
     talkingParticipantIds.some((participantId) => participantId === ownParticipantId),
   );
   const isTransmitting = mode === 'talking' || mode === 'open';
   const level = useMicrophoneLevel(isTransmitting);
+  const [stageHeight, setStageHeight] = useState<number>(ORB_SIZES.preferred);
+
   const canMuteAll = mode === 'open' || mode === 'muted';
+  const orbSize = getOrbSize(stageHeight, canMuteAll ? ORB_SIZES.preferred : ORB_SIZES.maximum);
   const muteAllProps = {
     icon: 'volume-mute-outline',
     label: t('talk.muteAll'),
@@ -54,32 +44,51 @@ export function TalkStage() {
     onPress: () => call.muteAll(),
   } as const;
 
+  function getRingCount(): number {
+    const fittingRingCount = Math.round((stageHeight - orbSize) / RING_HEIGHT);
+    // A live microphone always has one ring to show its level.
+    if (mode === 'talking') return Math.max(1, Math.min(TALKING_RING_COUNT, fittingRingCount + 1));
+    if (mode === 'open') return 1;
+    return mode === 'ready' ? Math.min(1, fittingRingCount) : 0;
+  }
+
   return (
     <>
-      <OrbStage minSize={isCompact ? 116 : 150} maxSize={canMuteAll ? 204 : 232}>
-        {(size) => (
-          <View style={styles.controls}>
-            <SpringPressable key={gesture} style={styles.orbButton} {...pressableProps}>
-              <Orb
-                size={size}
-                icon={icon}
-                label={label}
-                tone={mode === 'open' && isSpeaking ? 'transmitting' : tone}
-                ringCount={mode === 'talking' ? 3 : Number(isTransmitting || mode === 'ready')}
-                level={level}
-              />
-            </SpringPressable>
-            {canMuteAll && isCompact && <CallActionButton {...muteAllProps} />}
-          </View>
-        )}
-      </OrbStage>
-      {canMuteAll && !isCompact && <Button variant="secondary" style={styles.muteAll} {...muteAllProps} />}
+      <View
+        style={[styles.stage, { minHeight: isDense ? ORB_SIZES.minimum : ORB_SIZES.preferred }]}
+        onLayout={({ nativeEvent: { layout } }) => {
+          // A screen that is covered by another one can report an empty layout.
+          if (layout.height > 0) setStageHeight(layout.height);
+        }}
+      >
+        <View style={styles.controls}>
+          <SpringPressable key={gesture} style={styles.orbButton} {...pressableProps}>
+            <Orb
+              size={orbSize}
+              icon={icon}
+              label={label}
+              tone={mode === 'open' && isSpeaking ? 'transmitting' : tone}
+              ringCount={getRingCount()}
+              level={level}
+            />
+          </SpringPressable>
+          {canMuteAll && isDense && <CallActionButton {...muteAllProps} />}
+        </View>
+      </View>
+      {canMuteAll && !isDense && <Button variant="secondary" style={styles.muteAll} {...muteAllProps} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+  stage: { flexGrow: 1 },
+  controls: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+  },
   orbButton: { borderRadius: radii.pill },
-  muteAll: { alignSelf: 'center', minWidth: 200, marginBottom: spacing.md },
+  muteAll: { alignSelf: 'center', minWidth: ORB_SIZES.preferred, marginTop: spacing.sm, marginBottom: spacing.xs },
 });

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MemberAvatar } from '@/components/call/MemberAvatar';
-import { Badge, Button, ListRow, Text, useIsCompactHeight, useIsLargeText } from '@/components/ui';
+import { MemberRow } from '@/components/call/MemberRow';
+import { StatusLabel } from '@/components/call/StatusLabel';
+import { Button, Card, Text } from '@/components/ui';
 import type { DirectMember } from '@/hooks/useDirectMode';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import { spacing } from '@/theme';
 
-const AVATAR_SIZE = 40;
-
-const BADGES = {
+const LINK_APPEARANCES = {
   idle: null,
   unpaired: null,
   unsupported: { key: 'networkOnly', icon: 'cellular', tone: 'neutral' },
@@ -17,18 +17,13 @@ const BADGES = {
   peerOff: { key: 'peerOff', icon: 'power', tone: 'neutral' },
   searching: { key: 'searching', icon: 'search', tone: 'primary' },
   awaitingPeer: { key: 'awaitingPeer', icon: 'time-outline', tone: 'warning' },
-  linked: { key: 'linked', icon: 'checkmark', tone: 'success' },
+  linked: { key: 'linked', icon: 'checkmark-circle', tone: 'success' },
 } as const;
 
 export function DirectMemberRow({ member, linkState, isPaired, pairingCode }: DirectMember) {
   const { t } = useTranslation('direct');
   const { controller } = useRuntime().direct;
-  const isCompact = useIsCompactHeight();
-  const isBadgeBelowName = useIsLargeText() || isCompact;
-  const badgeStyle = BADGES[linkState];
-  const badge = badgeStyle && (
-    <Badge label={t(`badge.${badgeStyle.key}`)} icon={badgeStyle.icon} tone={badgeStyle.tone} />
-  );
+  const appearance = LINK_APPEARANCES[linkState];
 
   function getSubtitle(): string {
     if (linkState === 'idle' || linkState === 'searching' || linkState === 'linked') {
@@ -39,43 +34,37 @@ export function DirectMemberRow({ member, linkState, isPaired, pairingCode }: Di
 
   return (
     <View>
-      <ListRow
-        leading={<MemberAvatar member={member} size={AVATAR_SIZE} />}
-        title={member.displayName}
+      <MemberRow
+        avatar={<MemberAvatar member={member} size={40} />}
+        name={member.displayName}
         subtitle={getSubtitle()}
-        trailing={!isBadgeBelowName && badge}
-        divider={false}
+        trailing={
+          appearance && (
+            <StatusLabel label={t(`link.${appearance.key}`)} icon={appearance.icon} tone={appearance.tone} />
+          )
+        }
       />
-      <View style={styles.details}>
-        {(linkState === 'unpaired' || linkState === 'awaitingPeer') && (
-          <Text variant="title" color="primary" numeric style={styles.code}>
+      {(linkState === 'unpaired' || linkState === 'awaitingPeer') && (
+        <Card tone="primary" style={styles.pairing}>
+          <Text variant="title" color="primary" align="center" maxScale={1} numeric style={styles.code}>
             {pairingCode}
           </Text>
-        )}
-        {linkState === 'unpaired' && (
-          <Button
-            size="small"
-            label={t('member.pair')}
-            aria-label={t('member.pairWith', { name: member.displayName })}
-            onPress={() => controller.pairWithMember(member.participantId)}
-            style={styles.pairButton}
-          />
-        )}
-        {isBadgeBelowName && badge}
-      </View>
+          {linkState === 'unpaired' && (
+            <Button
+              label={t('member.pair')}
+              aria-label={t('member.pairWith', { name: member.displayName })}
+              onPress={() => controller.pairWithMember(member.participantId)}
+              style={styles.pairButton}
+            />
+          )}
+        </Card>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    marginLeft: AVATAR_SIZE + spacing.md,
-  },
-  code: { letterSpacing: 4 },
-  pairButton: { minWidth: 112 },
+  pairing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  code: { flexGrow: 1, letterSpacing: 4 },
+  pairButton: { flexGrow: 1, minWidth: 112 },
 });

@@ -27,7 +27,7 @@ it('is off at first', async () => {
 it('is disabled, with the reason, on an unsupported phone', async () => {
   await showCall({ prepareServices: ({ peerTransport }) => (peerTransport.hasHardware = false) }, { name: 'Guest' });
   expect(getCardSwitch()).toBeDisabled();
-  expect(screen.getByText('This phone doesn’t support it')).toBeOnTheScreen();
+  expect(screen.getByText('Not available on this phone')).toBeOnTheScreen();
 });
 
 it('turns off, with an explanation, when a fourth member joins', async () => {
@@ -37,7 +37,7 @@ it('turns off, with an explanation, when a fourth member joins', async () => {
   await act(async () => world.joinRoom(await world.addPhone({ name: 'Fourth' }), code));
 
   expect(getCardSwitch()).not.toBeChecked();
-  expect(screen.getByText('Off: works with up to 3 people')).toBeOnTheScreen();
+  expect(screen.getByText('Off: up to 3 people only')).toBeOnTheScreen();
 });
 
 it('shows a member on the other platform as reachable only by network', async () => {

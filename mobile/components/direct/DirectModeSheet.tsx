@@ -2,10 +2,12 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { MEMBER_ROW_MAX_TEXT_SCALE } from '@/components/call/MemberRow';
 import { Banner, Button, Card, Section, Sheet, SwitchRow, Text, useToast } from '@/components/ui';
 import { useDirectMode } from '@/hooks/useDirectMode';
 import { useSystemActions } from '@/hooks/useSystemActions';
 import { useRuntime } from '@/runtime/RuntimeContext';
+import { colors, spacing } from '@/theme';
 
 import { DirectMemberRow } from './DirectMemberRow';
 
@@ -40,9 +42,6 @@ export function DirectModeSheet() {
 
   return (
     <Sheet visible={isSheetVisible} onClose={() => setSheetVisible(false)} title={t('title')}>
-      <Text color="textSecondary" maxScale={1.4}>
-        {t('sheet.introduction')}
-      </Text>
       <Card style={styles.switchCard}>
         <SwitchRow
           title={t('switchLabel')}
@@ -51,7 +50,7 @@ export function DirectModeSheet() {
           disabled={unavailableReason !== null}
           onValueChange={changeSwitch}
           divider={false}
-          maxScale={1.4}
+          maxScale={MEMBER_ROW_MAX_TEXT_SCALE}
         />
       </Card>
       {problem && (
@@ -67,14 +66,16 @@ export function DirectModeSheet() {
           {otherMembers.map((directMember) => (
             <DirectMemberRow key={directMember.member.participantId} {...directMember} />
           ))}
-          {otherMembers.length === 0 && <Text color="textSecondary">{t('status.alone')}</Text>}
+          {otherMembers.length === 0 && (
+            <Text color="textSecondary" maxScale={MEMBER_ROW_MAX_TEXT_SCALE} style={styles.alone}>
+              {t('status.alone')}
+            </Text>
+          )}
         </Section>
       )}
-      {hasLocalNetworkHint && (
-        <Text variant="caption" color="textSecondary">
-          {t('problem.localNetwork')}
-        </Text>
-      )}
+      <Text variant="caption" color="textSecondary" maxScale={MEMBER_ROW_MAX_TEXT_SCALE} style={styles.footnote}>
+        {t(hasLocalNetworkHint ? 'problem.localNetwork' : 'sheet.explanation')}
+      </Text>
       {hasPairings && !isActive && (
         <Button variant="plain" size="small" label={t('sheet.forget')} onPress={forgetPairings} />
       )}
@@ -84,4 +85,6 @@ export function DirectModeSheet() {
 
 const styles = StyleSheet.create({
   switchCard: { paddingVertical: 0 },
+  alone: { paddingVertical: spacing.sm },
+  footnote: { paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.divider },
 });

@@ -43,6 +43,7 @@ export function DirectResumeCard() {
           subtitle={t('resume.subtitle', { code: formatRoomCode(saved.room.code) })}
           disabled={isResuming}
           divider={false}
+          maxScale={1.3}
           onPress={() => void resumeRoom()}
         />
       </Card>

@@ -10,6 +10,13 @@ interface DirectSummary {
   name?: string;
 }
 
+/** In order of priority. */
+const MEMBER_SUMMARIES = [
+  { linkState: 'unpaired', status: 'unpaired', tone: 'warning' },
+  { linkState: 'awaitingPeer', status: 'awaitingPeer', tone: 'primary' },
+  { linkState: 'linked', status: 'partlyLinked', tone: 'success' },
+] as const;
+
 /** Picks the one fact that the card shows: whatever needs the user comes first. */
 export function summarizeDirectMode({
   isActive,
@@ -25,9 +32,10 @@ export function summarizeDirectMode({
   if (!isActive) return { status: 'off', tone: 'neutral' };
   if (otherMembers.length === 0) return { status: 'alone', tone: 'primary' };
   if (otherMembers.every(({ linkState }) => linkState === 'linked')) return { status: 'linked', tone: 'success' };
-  if (findName('unpaired')) return { status: 'unpaired', tone: 'warning', name: findName('unpaired') };
-  if (findName('awaitingPeer')) return { status: 'awaitingPeer', tone: 'primary', name: findName('awaitingPeer') };
-  if (findName('linked')) return { status: 'partlyLinked', tone: 'success', name: findName('linked') };
+  for (const { linkState, status, tone } of MEMBER_SUMMARIES) {
+    const name = findName(linkState);
+    if (name) return { status, tone, name };
+  }
   return findName('searching', 'peerOff')
     ? { status: 'searching', tone: 'primary' }
     : { status: 'nobodyCompatible', tone: 'neutral' };

@@ -8,18 +8,18 @@ import { clampZoom, type MapCamera, type Size, type Viewport } from '@/lib/map/p
 import { colors, radii, spacing, touchTargets } from '@/theme';
 import { mapColors } from '@/theme/map';
 
-/** On a shorter map the zoom buttons would cover too much of it. */
-const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 400;
+/** On a shorter map the zoom buttons and the scale would cover too much of it. */
+const MIN_HEIGHT_FOR_CONTROLS = 400;
 const GOOGLE_LOGO_WIDTH = 76;
 const SMALL_TEXT_HEIGHT = 16;
 
-function hasZoomButtons({ height }: Size): boolean {
-  return height >= MIN_HEIGHT_FOR_ZOOM_BUTTONS;
+function hasControls({ height }: Size): boolean {
+  return height >= MIN_HEIGHT_FOR_CONTROLS;
 }
 
 /** The height that the footer covers on a map of `size`. */
 export function getFooterHeight(size: Size): number {
-  return spacing.sm + (hasZoomButtons(size) ? touchTargets.minimum : SMALL_TEXT_HEIGHT);
+  return spacing.sm + (hasControls(size) ? touchTargets.minimum : SMALL_TEXT_HEIGHT);
 }
 
 interface MapFooterProps {
@@ -40,16 +40,23 @@ export function MapFooter({ viewport, credits, hasGoogleLogo, onCameraChange }: 
   return (
     <View style={styles.footer}>
       <View style={[styles.legal, hasGoogleLogo && { marginLeft: GOOGLE_LOGO_WIDTH }]}>
-        <View aria-hidden style={[styles.scale, { width: cell.size }]}>
-          <Text variant="caption" color="textSecondary" numberOfLines={1} style={[styles.smallText, styles.scaleText]}>
-            {formatDistance(cell.distanceM)}
-          </Text>
-        </View>
+        {hasControls(viewport) && (
+          <View aria-hidden style={[styles.scale, { width: cell.size }]}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              style={[styles.smallText, styles.scaleText]}
+            >
+              {formatDistance(cell.distanceM)}
+            </Text>
+          </View>
+        )}
         <Text variant="caption" color="textSecondary" style={styles.smallText}>
           {credits ? `${t('map.attribution')} · ${credits}` : t('map.attribution')}
         </Text>
       </View>
-      {hasZoomButtons(viewport) && (
+      {hasControls(viewport) && (
         <View style={styles.zoomButtons}>
           <IconButton icon="add" label={t('map.zoomIn')} onPress={() => changeZoom(1)} />
           <IconButton icon="remove" label={t('map.zoomOut')} onPress={() => changeZoom(-1)} />

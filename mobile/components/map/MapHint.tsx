@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { OutOfMinutesBanner } from '@/components/plans/OutOfMinutesBanner';
-import { Banner } from '@/components/ui';
+import { Banner, useIsCompactHeight, useIsLargeText } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
 import { useSystemActions } from '@/hooks/useSystemActions';
 import { MAX_ROUTE_ACCURACY_M } from '@/location/callLocation';
@@ -31,6 +31,8 @@ export function MapHint({ ownFix }: { ownFix: LocationFix | undefined }) {
   const isReconnecting = useCallState((state) => state.connection === 'reconnecting');
   const isOutOfMinutes = useCallState((state) => state.suspensions.includes('outOfMinutes'));
   const { openSystemSettings } = useSystemActions();
+  const isCompact = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
 
   function getHintName(): HintName | null {
     if (isReconnecting) return 'reconnecting';
@@ -58,14 +60,17 @@ export function MapHint({ ownFix }: { ownFix: LocationFix | undefined }) {
     // Android's quick settings switch location on without an app event; a request reads the status again.
     switchedOff: { label: t('common:retry'), onPress: requestPermission },
   };
+  const action = actions[hintName];
+  // Two lines at most where the map is short: the action says what to do by itself.
+  const isMessageHidden = action !== undefined && (isCompact || isLargeText);
 
   return (
     <View style={styles.backing}>
       <Banner
         {...HINT_STYLES[hintName]}
         title={t(`hint.${hintName}.title`)}
-        message={t(`hint.${hintName}.message`)}
-        action={actions[hintName]}
+        message={isMessageHidden ? undefined : t(`hint.${hintName}.message`)}
+        action={action}
       />
     </View>
   );

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { MemberAvatar } from '@/components/call/MemberAvatar';
-import { type AvatarProps, ListRow } from '@/components/ui';
+import { MemberRow } from '@/components/call/MemberRow';
+import type { AvatarProps } from '@/components/ui';
 import type { MemberLocation } from '@/location/memberLocations';
 import { describeMemberLocation } from '@/location/memberText';
-import { spacing } from '@/theme';
 
 import { MemberOffset } from './MemberOffset';
 
@@ -23,19 +22,13 @@ export function MemberLocationRow({ location, divider, subtitle, avatar, onPress
   const { member, position, offset } = location;
 
   return (
-    <ListRow
-      title={member.displayName}
+    <MemberRow
+      name={member.displayName}
       subtitle={subtitle ?? describeMemberLocation(t, i18n.language, location)}
-      leading={<MemberAvatar member={member} size={38} isInactive={position?.isStale ?? false} {...avatar} />}
-      trailing={offset ? <MemberOffset offset={offset} /> : <View />}
+      avatar={<MemberAvatar member={member} size={38} isInactive={position?.isStale ?? false} {...avatar} />}
+      trailing={offset && <MemberOffset offset={offset} />}
       divider={divider}
-      maxScale={1.3}
-      style={styles.row}
       onPress={onPress}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.sm },
-});

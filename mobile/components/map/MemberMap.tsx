@@ -19,10 +19,11 @@ import { SceneMap } from './SceneMap';
 
 const HEADER_FADE_COLORS = [
   applyOpacity(mapColors.ground, 0.96),
-  applyOpacity(mapColors.ground, 0.8),
+  applyOpacity(mapColors.ground, 0.9),
   applyOpacity(mapColors.ground, 0),
 ] as const;
-const HEADER_FADE_HEIGHT = 68;
+const HEADER_FADE_LOCATIONS = [0, 0.7, 1] as const;
+const HEADER_FADE_HEIGHT = 64;
 
 /** The member that the camera follows, or everyone. */
 export function useMapFocus() {
@@ -63,7 +64,11 @@ export function MemberMap({ title, locations, pins, focus, onPinPress, children 
         accessibilityLabel={t('map.label')}
         onPinPress={onPinPress}
       />
-      <LinearGradient colors={HEADER_FADE_COLORS} style={[styles.fade, { height: paddingTop + HEADER_FADE_HEIGHT }]} />
+      <LinearGradient
+        colors={HEADER_FADE_COLORS}
+        locations={HEADER_FADE_LOCATIONS}
+        style={[styles.fade, { height: paddingTop + HEADER_FADE_HEIGHT }]}
+      />
       <View
         style={[styles.header, { paddingTop }]}
         onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
@@ -98,5 +103,5 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: mapColors.ground },
   fade: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   header: { position: 'absolute', top: 0, left: 0, right: 0, gap: spacing.xs, pointerEvents: 'box-none' },
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  actions: { flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.sm },
 });

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MEMBER_ROW_MAX_TEXT_SCALE } from '@/components/call/MemberRow';
 import { Icon, Text } from '@/components/ui';
 import { formatDistance } from '@/lib/formatDistance';
 import { getCompassPoint } from '@/lib/geometry';
 import type { MemberLocation } from '@/location/memberLocations';
-import { spacing } from '@/theme';
 
 /** Closer than this, the error of two fixes makes a direction meaningless. */
 const MIN_DIRECTION_DISTANCE_M = 15;
@@ -20,7 +20,7 @@ export function MemberOffset({ offset }: { offset: NonNullable<MemberLocation['o
 
   if (distanceM < MIN_DIRECTION_DISTANCE_M) {
     return (
-      <Text weight="bold" color="success" maxScale={1.3}>
+      <Text weight="bold" color="success" maxScale={MEMBER_ROW_MAX_TEXT_SCALE}>
         {t('member.nearby')}
       </Text>
     );
@@ -32,25 +32,22 @@ export function MemberOffset({ offset }: { offset: NonNullable<MemberLocation['o
       aria-label={`${formatDistance(distanceM)} ${t(`direction.${compassPoint}`)}`}
       style={styles.offset}
     >
-      <Text variant="bodyLarge" weight="bold" maxScale={1.3}>
+      <Text weight="bold" maxScale={MEMBER_ROW_MAX_TEXT_SCALE} numeric>
         {formatDistance(distanceM)}
       </Text>
-      <View style={styles.direction}>
-        <Icon
-          name="navigate"
-          size={20}
-          color="primary"
-          style={{ transform: [{ rotate: `${bearingDegrees - ICON_BEARING_DEGREES}deg` }] }}
-        />
-        <Text variant="caption" weight="semibold" color="textSecondary" maxScale={1}>
-          {t(`compass.${compassPoint}`)}
-        </Text>
-      </View>
+      <Text variant="caption" weight="semibold" color="textSecondary" maxScale={1.1}>
+        {t(`compass.${compassPoint}`)}
+      </Text>
+      <Icon
+        name="navigate"
+        size={18}
+        color="primary"
+        style={{ transform: [{ rotate: `${bearingDegrees - ICON_BEARING_DEGREES}deg` }] }}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  offset: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  direction: { minWidth: 28, alignItems: 'center' },
+  offset: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

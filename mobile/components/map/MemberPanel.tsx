@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { MEMBER_ROW_MAX_TEXT_SCALE } from '@/components/call/MemberRow';
 import { TalkControl } from '@/components/call/TalkControl';
 import { ListRow } from '@/components/ui';
 import type { MemberLocation } from '@/location/memberLocations';
@@ -25,7 +26,13 @@ export function MemberPanel({ locations, onMemberPress }: MemberPanelProps) {
       footer={<TalkControl variant="pill" />}
     >
       {locations.length === 0 && (
-        <ListRow icon="people-outline" title={t('alone.title')} subtitle={t('alone.message')} divider={false} />
+        <ListRow
+          icon="people-outline"
+          title={t('alone.title')}
+          subtitle={t('alone.message')}
+          maxScale={MEMBER_ROW_MAX_TEXT_SCALE}
+          divider={false}
+        />
       )}
       {locations.map((location, index) => (
         <MemberLocationRow

@@ -1,4 +1,4 @@
-import { type Box, doBoxesOverlap, estimateTextWidth, isBoxInside } from '@/lib/map/boxes';
+import { type Box, createSquareBox, doBoxesOverlap, estimateTextWidth, isBoxInside } from '@/lib/map/boxes';
 import type { Point, Projection } from '@/lib/map/projection';
 import type { MapPin, MapShapes } from '@/lib/map/scene';
 
@@ -14,12 +14,15 @@ export const PIN_METRICS = {
 } as const;
 
 const PIN_SPACING = 3;
-const SEARCH_STEP = 16;
-const SEARCH_RING_COUNT = 20;
+const SEARCH_STEP = 12;
+/** Rather than move farther than this from its position, a pin loses its caption. */
+const MAX_CAPTIONED_DISPLACEMENT = 140;
+const MAX_DISPLACEMENT = 340;
 /** Closer than this, an avatar would hide its own leader. */
 const MIN_DISPLACEMENT = 34;
 /** Offsets from the preferred direction, nearest first. */
-const SEARCH_ANGLES = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6].map((step) => (step * Math.PI) / 6);
+const SEARCH_ANGLES = Array.from({ length: 24 }, (_, index) => ((-1) ** index * Math.ceil(index / 2) * Math.PI) / 12);
+const UNBOUNDED_BOX: Box = { left: -Infinity, top: -Infinity, right: Infinity, bottom: Infinity };
 
 export interface PinLayout {
   pins: MapPin[];
@@ -31,10 +34,7 @@ export function getPinBox({ avatarName, title, detail, isCaptionHidden }: MapPin
   const { avatarSize, spotSize, captionGap, captionHeight, captionPadding, captionFontSize, maxTitleWidth } =
     PIN_METRICS;
   const radius = (avatarName === undefined ? spotSize : avatarSize) / 2;
-  if (isCaptionHidden) {
-    const extent = radius + PIN_SPACING;
-    return { left: x - extent, right: x + extent, top: y - extent, bottom: y + extent };
-  }
+  if (isCaptionHidden) return createSquareBox({ x, y }, radius + PIN_SPACING);
   const textWidth =
     Math.min(maxTitleWidth, estimateTextWidth(title, captionFontSize)) +
     (detail ? estimateTextWidth(` ·${detail}`, captionFontSize) : 0);
@@ -47,40 +47,38 @@ export function getPinBox({ avatarName, title, detail, isCaptionHidden }: MapPin
   };
 }
 
-/** The nearest point at which `pin` overlaps no box, inside `visibleBox` when there is one. */
-function findFreePoint(pin: MapPin, origin: Point, occupiedBoxes: Box[], visibleBox: Box): Point {
-  const findOverlap = (point: Point) => {
-    const pinBox = getPinBox(pin, point);
-    return occupiedBoxes.find((box) => doBoxesOverlap(box, pinBox));
-  };
-  const obstacle = findOverlap(origin);
-  if (!obstacle) return origin;
+/** The nearest point at which `pin` lies inside `boundary` and overlaps none of `occupiedBoxes`. */
+function findFreePoint(pin: MapPin, origin: Point, occupiedBoxes: Box[], boundary: Box): Point | null {
+  const originBox = getPinBox(pin, origin);
+  const findObstacle = (pinBox: Box) => occupiedBoxes.find((box) => doBoxesOverlap(box, pinBox));
+  const isFree = (pinBox: Box) => isBoxInside(pinBox, boundary) && !findObstacle(pinBox);
+  if (isFree(originBox)) return origin;
 
   // Moving away from the obstacle preserves who is on which side.
-  const pinBox = getPinBox(pin, origin);
-  const preferredAngle = Math.atan2(pinBox.top - obstacle.top, origin.x - (obstacle.left + obstacle.right) / 2);
-  let hiddenPoint: Point | undefined;
-  for (let ringIndex = 0; ringIndex < SEARCH_RING_COUNT; ringIndex++) {
-    const distance = MIN_DISPLACEMENT + ringIndex * SEARCH_STEP;
+  const obstacle = findObstacle(originBox) ?? originBox;
+  const preferredAngle = Math.atan2(originBox.top - obstacle.top, origin.x - (obstacle.left + obstacle.right) / 2);
+  const maxDistance = pin.isCaptionHidden ? MAX_DISPLACEMENT : MAX_CAPTIONED_DISPLACEMENT;
+  for (let distance = MIN_DISPLACEMENT; distance <= maxDistance; distance += SEARCH_STEP) {
     for (const angleOffset of SEARCH_ANGLES) {
       const angle = preferredAngle + angleOffset;
       const point = { x: origin.x + distance * Math.cos(angle), y: origin.y + distance * Math.sin(angle) };
-      if (findOverlap(point)) continue;
-      if (isBoxInside(getPinBox(pin, point), visibleBox) || !doBoxesOverlap(pinBox, visibleBox)) return point;
-      hiddenPoint ??= point;
+      if (isFree(getPinBox(pin, point))) return point;
     }
   }
-  return hiddenPoint ?? origin;
+  return null;
 }
 
-/** Moves overlapping pins apart and ties each moved pin to its true position. */
-export function layOutPins(pins: readonly MapPin[], projection: Projection, visibleBox: Box): PinLayout {
+/** Lays out `pins` in order. A pin that finds no free point stays at its position, and `hasOverflow` is true. */
+function separatePins(pins: readonly MapPin[], projection: Projection, visibleBox: Box) {
   const layout: PinLayout = { pins: [], leaders: { areas: [], lines: [], dots: [] }, boxes: [] };
+  let hasOverflow = false;
   for (const pin of pins) {
     const origin = projection.toPoint(pin.coordinate);
-    const point = findFreePoint(pin, origin, layout.boxes, visibleBox);
-    layout.boxes.push(getPinBox(pin, point));
-    if (point === origin) {
+    const isInView = isBoxInside(createSquareBox(origin, 0), visibleBox);
+    const point = findFreePoint(pin, origin, layout.boxes, isInView ? visibleBox : UNBOUNDED_BOX);
+    hasOverflow ||= point === null;
+    layout.boxes.push(getPinBox(pin, point ?? origin));
+    if (point === null || point === origin) {
       layout.pins.push(pin);
       continue;
     }
@@ -90,5 +88,18 @@ export function layOutPins(pins: readonly MapPin[], projection: Projection, visi
     layout.leaders.lines.push({ id, path: [pin.coordinate, coordinate], color, opacity: 0.9, width: 2 });
     layout.leaders.dots.push({ id, coordinate: pin.coordinate, color, radius: 4.5 });
   }
-  return layout;
+  return { layout, hasOverflow };
+}
+
+/**
+ * Moves pins apart and wholly into `visibleBox`, and ties each moved pin to its true position.
+ * Until they all fit, pins lose their captions, the last one first.
+ */
+export function layOutPins(pins: readonly MapPin[], projection: Projection, visibleBox: Box): PinLayout {
+  const { layout, hasOverflow } = separatePins(pins, projection, visibleBox);
+  const lastCaptionedPin = pins.filter((pin) => !pin.isCaptionHidden).at(-1);
+  if (!hasOverflow || !lastCaptionedPin) return layout;
+
+  const smallerPins = pins.map((pin) => (pin === lastCaptionedPin ? { ...pin, isCaptionHidden: true } : pin));
+  return layOutPins(smallerPins, projection, visibleBox);
 }

@@ -4,9 +4,9 @@ import { type Coordinate, getBounds, getBoundsAround, offsetCoordinate } from '@
 import { mapColors } from '@/theme/map';
 
 import { countSceneShapes } from '../../../dev/fakes/mapScene';
-import { doBoxesOverlap } from './boxes';
+import { doBoxesOverlap, isBoxInside } from './boxes';
 import { composeScene } from './composeScene';
-import { getPinBox } from './pinLayout';
+import { getPinBox, layOutPins } from './pinLayout';
 import { createProjection, fitCamera, getCameraOfBounds, getViewportBounds, type Viewport } from './projection';
 import { buildRouteLines } from './routeLines';
 import type { MapOverlay, MapPin } from './scene';
@@ -126,6 +126,31 @@ describe('pins', () => {
       }),
       { seed: 1, numRuns: 40 },
     );
+  });
+
+  test('12 pins stay clear of the header and the attribution of a 320-point phone', () => {
+    const visibleBox = { left: 0, top: 80, right: 320, bottom: 270 };
+    const projection = createProjection({ width: 320, height: 294, center: TOKYO, zoom: 14 });
+    const offset = fc.tuple(fc.integer({ min: -500, max: 500 }), fc.integer({ min: -400, max: 200 }));
+    fc.assert(
+      fc.property(fc.array(offset, { minLength: 12, maxLength: 12 }), (offsets) => {
+        const pins = offsets.map(([eastM, northM], index) =>
+          createPin(`Member ${index}`, offsetCoordinate(TOKYO, eastM, northM)),
+        );
+        const { boxes } = layOutPins(pins, projection, visibleBox);
+        expect(boxes.filter((box) => !isBoxInside(box, visibleBox))).toEqual([]);
+      }),
+      { seed: 1, numRuns: 40 },
+    );
+  });
+
+  test('the last pin loses its caption first where the captions do not fit', () => {
+    const projection = createProjection({ width: 200, height: 120, center: TOKYO, zoom: 14 });
+    const pins = [createPin('A', TOKYO), createPin('B', TOKYO)];
+
+    const layout = layOutPins(pins, projection, { left: 0, top: 0, right: 200, bottom: 120 });
+
+    expect(layout.pins.filter((pin) => pin.isCaptionHidden).map(({ id }) => id)).toEqual(['B']);
   });
 
   test('a displaced pin is tied to its true position', () => {

@@ -62,8 +62,9 @@ export const call = {
   },
   remove: {
     action: 'Remove from room',
-    question: 'Remove {{name}}? They won’t be able to rejoin this room.',
+    question: 'Remove {{name}}?',
+    consequence: 'They won’t be able to rejoin this room.',
     confirm: 'Remove',
-    offline: 'You can remove people once you have signal again.',
+    offline: 'Removing someone needs signal',
   },
 };

@@ -1,23 +1,24 @@
 export const direct = {
   title: 'Direct Mode',
   switchLabel: 'Use Direct Mode',
+  shortOffStatus: 'Talk with no signal',
   status: {
     off: 'Talk with no signal, up to 3 people',
-    unsupported: 'This phone doesn’t support it',
-    tooManyMembers: 'Off: works with up to 3 people',
-    permission: 'Needs permission to find phones',
+    unsupported: 'Not available on this phone',
+    tooManyMembers: 'Off: up to 3 people only',
+    permission: 'Tap to allow nearby devices',
     radio: 'Turn on Wi-Fi and Bluetooth',
     alone: 'Starts when a friend joins',
-    nobodyCompatible: 'Nobody here can connect directly',
-    searching: 'Looking for friends nearby…',
-    unpaired: '{{name}} is nearby. Tap to pair',
-    awaitingPeer: 'Waiting for {{name}} to pair',
+    nobodyCompatible: 'No other phone can use it',
+    searching: 'Looking for friends…',
+    unpaired: 'Tap to pair with {{name}}',
+    awaitingPeer: 'Waiting for {{name}}',
     partlyLinked: 'Connected to {{name}}',
     linked: 'Connected to everyone',
   },
   turnedOff: 'Direct Mode is off: it only works with up to 3 people',
   sheet: {
-    introduction:
+    explanation:
       'Nearby phones talk straight to each other, so the call goes on with no signal. Each friend turns it on. Out of range, the call uses the network again.',
     requirement: 'Keep Wi-Fi and Bluetooth on',
     members: 'In this room',
@@ -25,7 +26,7 @@ export const direct = {
     forgotten: 'Paired phones forgotten',
   },
   problem: {
-    permission: { title: 'Allow nearby devices', message: 'Your phone also needs location access to find them.' },
+    permission: { title: 'Allow nearby devices', message: 'Finding them also needs location access.' },
     radio: { title: 'Can’t look for phones', message: 'Turn on Wi-Fi and Bluetooth, and allow nearby devices.' },
     localNetwork: 'Can’t find them? Move closer, and allow Local Network for Yamabiko in Settings.',
   },
@@ -40,7 +41,7 @@ export const direct = {
     pair: 'Pair',
     pairWith: 'Pair with {{name}}',
   },
-  badge: {
+  link: {
     networkOnly: 'Network only',
     peerOff: 'Off',
     searching: 'Searching',
@@ -49,7 +50,7 @@ export const direct = {
   },
   resume: {
     title: 'Resume with Direct Mode',
-    subtitle: 'Room {{code}}, no signal needed',
+    subtitle: '{{code}} · no signal needed',
     failed: 'Couldn’t resume the room. Try again.',
   },
 };

@@ -36,12 +36,12 @@ export const location = {
   alone: { title: 'Just you so far', message: 'Friends show up here when they join.' },
   hint: {
     reconnecting: { title: 'Reconnecting…', message: 'Showing last known places' },
-    notShared: { title: 'Friends can’t see you', message: 'Location is off for Yamabiko.' },
-    switchedOff: { title: 'Friends can’t see you', message: 'Turn on location in your phone’s settings.' },
-    searching: { title: 'Finding your location…', message: 'It works best outdoors.' },
+    notShared: { title: 'Friends can’t see you', message: 'Location is off for Yamabiko' },
+    switchedOff: { title: 'Friends can’t see you', message: 'Turn on your phone’s location' },
+    searching: { title: 'Finding your location…', message: 'It works best outdoors' },
     approximate: {
       title: 'Your location is rough',
-      message: 'Your route is paused. Check that precise location is on.',
+      message: 'Your route needs precise location',
     },
     allow: 'Share my location',
   },

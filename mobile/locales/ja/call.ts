@@ -58,8 +58,9 @@ export const call: typeof en = {
   },
   remove: {
     action: 'ルームから外す',
-    question: '{{name}}さんを外しますか？このルームには再参加できなくなります。',
+    question: '{{name}}さんを外しますか？',
+    consequence: '再参加はできなくなります。',
     confirm: '外す',
-    offline: '電波が戻ると、メンバーを外せるようになります。',
+    offline: '圏外ではメンバーを外せません',
   },
 };
