@@ -49,7 +49,7 @@ export function CallScreen() {
   const isOutOfMinutes = useCallState((state) => state.suspensions.includes('outOfMinutes'));
   const hasDirectCard = useCallState((state) => state.members.length <= MAX_MEMBER_COUNT_WITH_DIRECT_CARD);
   const hasGuideCard = useGuideRole() !== null;
-  const { isDense } = useCallLayout();
+  const { isDense, isNoticeInHeader } = useCallLayout();
   const [isInviteVisible, setIsInviteVisible] = useState(false);
   useCloseWhenCallEnds();
 
@@ -84,9 +84,11 @@ export function CallScreen() {
         {isOutOfMinutes && !isDense && <OutOfMinutesPrompt />}
         {hasDirectCard && !isDirectCardPinned && <DirectModeCard />}
       </ScrollRegion>
-      <View style={[styles.notice, isDense && styles.denseNotice]}>
-        <CallNotice />
-      </View>
+      {!isNoticeInHeader && (
+        <View style={styles.notice}>
+          <CallNotice />
+        </View>
+      )}
       {!isOutOfMinutes && <TalkStage />}
       <InviteSheet code={code} visible={isInviteVisible} onClose={() => setIsInviteVisible(false)} />
       <DirectModeSheet />
@@ -98,7 +100,5 @@ export function CallScreen() {
 const styles = StyleSheet.create({
   content: { gap: 0, paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
   notice: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
-  // The region above ends in padding, which a dense layout cannot spare.
-  denseNotice: { marginTop: -spacing.sm },
   actions: { flexDirection: 'row', justifyContent: 'space-around', marginHorizontal: -spacing.sm },
 });

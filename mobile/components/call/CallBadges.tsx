@@ -49,9 +49,9 @@ export function CallBadges() {
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', justifyContent: 'center', paddingHorizontal: spacing.md },
+  badges: { flexDirection: 'row', justifyContent: 'center', paddingHorizontal: spacing.lg },
   oneLine: { gap: spacing.md },
-  wrapped: { flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.xs },
+  wrapped: { flexWrap: 'wrap', gap: spacing.sm, paddingVertical: spacing.xs },
   // A device's name can be of any length.
   route: { flexShrink: 1 },
 });

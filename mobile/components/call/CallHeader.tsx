@@ -6,27 +6,36 @@ import { IconButton, ScreenHeader, Text } from '@/components/ui';
 import { formatRoomCode } from '@/lib/format';
 
 import { CallTimer } from './CallTimer';
+import { HeaderNotice } from './HeaderNotice';
+import { useCallLayout } from './useCallLayout';
+import { useCallNotice } from './useCallNotice';
+
+function RoomSummary({ code }: { code: string }) {
+  return (
+    <>
+      <Text role="heading" variant="subheadline" numeric tabular maxScale={1.1} style={styles.code}>
+        {formatRoomCode(code)}
+      </Text>
+      <Text variant="caption" color="textSecondary" align="center" maxScale={1.1}>
+        <Text variant="caption" color="textSecondary" maxScale={1.1} numeric tabular>
+          <CallTimer />
+        </Text>
+        <CallAllowance />
+      </Text>
+    </>
+  );
+}
 
 export function CallHeader({ code, onInvite }: { code: string; onInvite: () => void }) {
   const { t } = useTranslation('call');
+  const { isNoticeInHeader } = useCallLayout();
+  const notice = useCallNotice();
 
   return (
     <ScreenHeader
       backIcon="chevron-down"
       backLabel={t('minimize')}
-      center={
-        <>
-          <Text role="heading" variant="subheadline" numeric tabular maxScale={1.1} style={styles.code}>
-            {formatRoomCode(code)}
-          </Text>
-          <Text variant="caption" color="textSecondary" align="center" maxScale={1.2}>
-            <Text variant="caption" color="textSecondary" maxScale={1.2} numeric tabular>
-              <CallTimer />
-            </Text>
-            <CallAllowance />
-          </Text>
-        </>
-      }
+      center={notice && isNoticeInHeader ? <HeaderNotice {...notice} /> : <RoomSummary code={code} />}
       right={<IconButton icon="qr-code-outline" label={t('invite.title')} onPress={onInvite} />}
     />
   );

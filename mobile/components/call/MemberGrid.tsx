@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useFontScale } from '@/components/ui';
+import { useFontScale, useIsCompactHeight } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
 import { spacing } from '@/theme';
 
@@ -11,25 +11,31 @@ import { useCallLayout } from './useCallLayout';
 
 const GRID_MARGIN = spacing.sm;
 /** At a text scale of 1. */
-const TILE_WIDTHS = { denseMinimum: 50, minimum: 68, maximum: 100 } as const;
+const TILE_WIDTHS = { minSmall: 50, minRegular: 68, max: 100 } as const;
+const MAX_TILE_COUNT_IN_ONE_ROW = 5;
+const WRAPPED_COLUMN_COUNT = 4;
+/** The part of a tile that shows at the edge of a row that scrolls. */
+const PARTIAL_TILE_RATIO = 0.4;
 
 function useTileLayout(tileCount: number) {
   const { isDense, maxTextScale } = useCallLayout();
+  const isCompact = useIsCompactHeight();
   const gridWidth = useWindowDimensions().width - 2 * GRID_MARGIN;
   const textScale = Math.min(useFontScale(), maxTextScale);
-  const minWidth = (isDense ? TILE_WIDTHS.denseMinimum : TILE_WIDTHS.minimum) * textScale;
-  const maxColumnCount = Math.floor(gridWidth / minWidth);
+  const fittingTileCount = Math.min(
+    MAX_TILE_COUNT_IN_ONE_ROW,
+    Math.floor(gridWidth / (TILE_WIDTHS.minSmall * textScale)),
+  );
 
-  if (tileCount <= maxColumnCount) {
-    const width = Math.floor(Math.min(gridWidth / tileCount, TILE_WIDTHS.maximum * textScale));
-    return { size: isDense ? 'small' : 'regular', width } as const;
+  if (tileCount > fittingTileCount) {
+    const columnCount = isDense ? fittingTileCount - 1 + PARTIAL_TILE_RATIO : WRAPPED_COLUMN_COUNT;
+    return { size: 'small', width: Math.floor(gridWidth / columnCount) } as const;
   }
-  // A dense layout has one row, where half a tile at the edge shows that it scrolls. Other rows are of equal length.
-  const rowCount = Math.ceil(tileCount / maxColumnCount);
-  const columnCount = isDense ? Math.min(maxColumnCount, 5) - 0.6 : Math.ceil(tileCount / rowCount);
-  return { size: 'small', width: Math.floor(gridWidth / columnCount) } as const;
+  const width = Math.floor(Math.min(gridWidth / tileCount, TILE_WIDTHS.max * textScale));
+  return { size: isCompact || width < TILE_WIDTHS.minRegular * textScale ? 'small' : 'regular', width } as const;
 }
 
+/** The members in rows, or in one row that scrolls sideways when the layout is dense. */
 export function MemberGrid({ onInvite }: { onInvite: () => void }) {
   const { isDense } = useCallLayout();
   const members = useCallState((state) => state.members);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CallMember } from '@/call/types';
 import { Icon, type IconName, SpringPressable, Text } from '@/components/ui';
+import { useCallState } from '@/hooks/useCall';
 import { useMemberStatus } from '@/hooks/useMemberStatus';
 import { colors, getToneColorName, radii, spacing, type Tone } from '@/theme';
 
@@ -12,7 +13,7 @@ import { useCallLayout } from './useCallLayout';
 
 const TILE_SIZES = {
   regular: { avatarSize: 54, avatarGap: spacing.sm, nameVariant: 'body' },
-  small: { avatarSize: 38, avatarGap: spacing.xs, nameVariant: 'caption' },
+  small: { avatarSize: 38, avatarGap: 6, nameVariant: 'caption' },
 } as const;
 
 interface TileProps {
@@ -34,6 +35,8 @@ export function MemberTile({ member, size, width, onPress }: TileProps & { membe
   const { t } = useTranslation(['call', 'common']);
   const { maxTextScale } = useCallLayout();
   const { status, icon, tone, label, isPresent } = useMemberStatus(member);
+  const isReconnecting = useCallState((state) => state.connection === 'reconnecting');
+  const isUnreachable = isReconnecting && !member.isSelf && !member.isDirect;
   const { avatarSize, avatarGap, nameVariant } = TILE_SIZES[size];
   const name = member.isSelf ? t('common:you') : member.displayName;
   // Where the label needs the tile's full width, its icon moves onto the avatar.
@@ -46,7 +49,7 @@ export function MemberTile({ member, size, width, onPress }: TileProps & { membe
       style={[styles.tile, { minWidth: width }]}
     >
       <View style={{ marginBottom: avatarGap }}>
-        <MemberAvatar member={member} size={avatarSize} isInactive={!isPresent} />
+        <MemberAvatar member={member} size={avatarSize} isInactive={!isPresent || isUnreachable} />
         {member.recording && <AvatarMarker icon="videocam" tone="error" corner="top" />}
         {!isIconInline && <AvatarMarker icon={icon} tone={tone} corner="bottom" />}
       </View>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, Orb, SpringPressable } from '@/components/ui';
 import { useCallActions, useCallState } from '@/hooks/useCall';
@@ -14,7 +14,9 @@ import { useMicrophoneLevel } from './useMicrophoneLevel';
 const ORB_SIZES = { minimum: 184, preferred: 200, maximum: 232 } as const;
 /** The height that each ring adds to the orb, above and below together. */
 const RING_HEIGHT = 26;
-const TALKING_RING_COUNT = 3;
+const MAX_RING_COUNT = 3;
+/** The width that "Mute all" and the margins take beside the orb. */
+const SIDE_BUTTON_WIDTH = 132;
 
 /** The orb gets its preferred size before its rings get any room, and grows further once two rings fit. */
 function getOrbSize(stageHeight: number, maxSize: number): number {
@@ -27,6 +29,7 @@ export function TalkStage() {
   const { t } = useTranslation('call');
   const call = useCallActions();
   const { isDense } = useCallLayout();
+  const windowWidth = useWindowDimensions().width;
   const { mode, label, icon, tone, gesture, pressableProps } = useTalkControl();
   const isSpeaking = useCallState(({ talkingParticipantIds, ownParticipantId }) =>
     talkingParticipantIds.some((participantId) => participantId === ownParticipantId),
@@ -36,21 +39,16 @@ export function TalkStage() {
   const [stageHeight, setStageHeight] = useState<number>(ORB_SIZES.preferred);
 
   const canMuteAll = mode === 'open' || mode === 'muted';
-  const orbSize = getOrbSize(stageHeight, canMuteAll ? ORB_SIZES.preferred : ORB_SIZES.maximum);
+  const maxOrbSize = canMuteAll ? Math.min(ORB_SIZES.preferred, windowWidth - SIDE_BUTTON_WIDTH) : ORB_SIZES.maximum;
+  const orbSize = getOrbSize(stageHeight, maxOrbSize);
+  // The first ring fits in the padding of the stage's neighbours.
+  const fittingRingCount = Math.min(MAX_RING_COUNT, 1 + Math.floor((stageHeight - orbSize) / RING_HEIGHT));
   const muteAllProps = {
     icon: 'volume-mute-outline',
     label: t('talk.muteAll'),
     haptic: false,
     onPress: () => call.muteAll(),
   } as const;
-
-  function getRingCount(): number {
-    const fittingRingCount = Math.round((stageHeight - orbSize) / RING_HEIGHT);
-    // A live microphone always has one ring to show its level.
-    if (mode === 'talking') return Math.max(1, Math.min(TALKING_RING_COUNT, fittingRingCount + 1));
-    if (mode === 'open') return 1;
-    return mode === 'ready' ? Math.min(1, fittingRingCount) : 0;
-  }
 
   return (
     <>
@@ -68,7 +66,7 @@ export function TalkStage() {
               icon={icon}
               label={label}
               tone={mode === 'open' && isSpeaking ? 'transmitting' : tone}
-              ringCount={getRingCount()}
+              ringCount={mode === 'talking' ? fittingRingCount : Number(mode === 'open' || mode === 'ready')}
               level={level}
             />
           </SpringPressable>
@@ -90,5 +88,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-evenly',
   },
   orbButton: { borderRadius: radii.pill },
-  muteAll: { alignSelf: 'center', minWidth: ORB_SIZES.preferred, marginTop: spacing.sm, marginBottom: spacing.xs },
+  muteAll: { alignSelf: 'center', minWidth: ORB_SIZES.preferred, marginTop: spacing.md, marginBottom: spacing.xs },
 });

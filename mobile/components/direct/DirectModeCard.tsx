@@ -1,11 +1,10 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { CallCard } from '@/components/call/CallCard';
 import { useCallLayout } from '@/components/call/useCallLayout';
-import { Card, Icon, SpringPressable, Switch, Text, useIsLargeText, useToast } from '@/components/ui';
+import { Switch, useToast } from '@/components/ui';
 import { type DirectModeView, useDirectMode } from '@/hooks/useDirectMode';
-import { getToneColorName, spacing, touchTargets } from '@/theme';
 
 import { summarizeDirectMode } from './summarizeDirectMode';
 
@@ -27,53 +26,24 @@ export function DirectModeCard() {
   const { t } = useTranslation('direct');
   const view = useDirectMode();
   const { status, tone, name } = summarizeDirectMode(view);
-  const { isDense, maxTextScale } = useCallLayout();
-  const isLargeText = useIsLargeText();
+  const { isDense } = useCallLayout();
   useTurnedOffToast(view);
 
   return (
-    <Card tone={tone === 'warning' ? tone : 'neutral'} style={[styles.card, isDense && styles.denseCard]}>
-      <SpringPressable
-        pressedScale={0.985}
-        style={[styles.summary, isDense && styles.denseSummary]}
-        onPress={() => view.setSheetVisible(true)}
-      >
-        {!isLargeText && <Icon name="wifi" size={isDense ? 18 : 22} color={getToneColorName(tone)} />}
-        <View style={styles.text}>
-          <Text variant={isDense ? 'caption' : 'body'} weight="semibold" maxScale={maxTextScale}>
-            {t('title')}
-          </Text>
-          <Text
-            variant={isDense ? 'footnote' : 'caption'}
-            color="textSecondary"
-            maxScale={maxTextScale}
-            numberOfLines={1}
-          >
-            {isDense && status === 'off' ? t('shortOffStatus') : t(`status.${status}`, { name })}
-          </Text>
-        </View>
-      </SpringPressable>
-      <Switch
-        aria-label={t('switchLabel')}
-        value={view.isActive}
-        disabled={view.unavailableReason !== null}
-        onValueChange={view.changeSwitch}
-      />
-    </Card>
+    <CallCard
+      icon="wifi"
+      tone={tone}
+      title={t('title')}
+      subtitle={isDense && status === 'off' ? t('shortOffStatus') : t(`status.${status}`, { name })}
+      onPress={() => view.setSheetVisible(true)}
+      trailing={
+        <Switch
+          aria-label={t('switchLabel')}
+          value={view.isActive}
+          disabled={view.unavailableReason !== null}
+          onValueChange={view.changeSwitch}
+        />
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 0 },
-  denseCard: { paddingHorizontal: spacing.md },
-  summary: {
-    flex: 1,
-    minHeight: touchTargets.minimum,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.sm,
-  },
-  denseSummary: { gap: spacing.sm, paddingVertical: spacing.xs },
-  text: { flex: 1 },
-});

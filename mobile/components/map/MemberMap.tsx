@@ -22,7 +22,7 @@ const HEADER_FADE_COLORS = [
   applyOpacity(mapColors.ground, 0.9),
   applyOpacity(mapColors.ground, 0),
 ] as const;
-const HEADER_FADE_LOCATIONS = [0, 0.7, 1] as const;
+const HEADER_FADE_LOCATIONS = [0, 0.8, 1] as const;
 const HEADER_FADE_HEIGHT = 64;
 
 /** The member that the camera follows, or everyone. */
@@ -46,10 +46,10 @@ interface MemberMapProps {
 /** A full screen with the call's members and this phone's route on the map. */
 export function MemberMap({ title, locations, pins, focus, onPinPress, children }: MemberMapProps) {
   const { t } = useTranslation('location');
-  const paddingTop = Math.max(useSafeAreaInsets().top, spacing.sm);
+  const headerTop = Math.max(useSafeAreaInsets().top, spacing.sm);
   const route = useStore(useRuntime().location.callLocation, (state) => state.route);
   const lines = useMemo(() => buildRouteLines(route), [route]);
-  const [headerHeight, setHeaderHeight] = useState(paddingTop);
+  const [headerHeight, setHeaderHeight] = useState(0);
   const focusedPin = pins.find(({ id }) => id === focus.participantId);
   const framedCoordinates = (focusedPin ? [focusedPin] : pins).map(({ coordinate }) => coordinate);
   const ownLocation = locations.find(({ member }) => member.isSelf);
@@ -60,17 +60,17 @@ export function MemberMap({ title, locations, pins, focus, onPinPress, children 
         overlay={{ lines, pins }}
         focus={framedCoordinates.length > 0 ? getBounds(framedCoordinates) : null}
         focusKey={focus.requestCount}
-        insets={{ top: headerHeight }}
+        insets={{ top: headerTop + headerHeight }}
         accessibilityLabel={t('map.label')}
         onPinPress={onPinPress}
       />
       <LinearGradient
         colors={HEADER_FADE_COLORS}
         locations={HEADER_FADE_LOCATIONS}
-        style={[styles.fade, { height: paddingTop + HEADER_FADE_HEIGHT }]}
+        style={[styles.fade, { height: headerTop + HEADER_FADE_HEIGHT }]}
       />
       <View
-        style={[styles.header, { paddingTop }]}
+        style={[styles.header, { top: headerTop }]}
         onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
       >
         <ScreenHeader
@@ -102,6 +102,6 @@ export function MemberMap({ title, locations, pins, focus, onPinPress, children 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: mapColors.ground },
   fade: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
-  header: { position: 'absolute', top: 0, left: 0, right: 0, gap: spacing.xs, pointerEvents: 'box-none' },
+  header: { position: 'absolute', left: 0, right: 0, gap: spacing.xs, pointerEvents: 'box-none' },
   actions: { flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.sm },
 });

@@ -6,6 +6,7 @@ import { Icon, Text } from '@/components/ui';
 import { formatDistance } from '@/lib/formatDistance';
 import { getCompassPoint } from '@/lib/geometry';
 import type { MemberLocation } from '@/location/memberLocations';
+import { spacing } from '@/theme';
 
 /** Closer than this, the error of two fixes makes a direction meaningless. */
 const MIN_DIRECTION_DISTANCE_M = 15;
@@ -35,7 +36,14 @@ export function MemberOffset({ offset }: { offset: NonNullable<MemberLocation['o
       <Text weight="bold" maxScale={MEMBER_ROW_MAX_TEXT_SCALE} numeric>
         {formatDistance(distanceM)}
       </Text>
-      <Text variant="caption" weight="semibold" color="textSecondary" maxScale={1.1}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="textSecondary"
+        maxScale={1.1}
+        align="center"
+        style={styles.compassPoint}
+      >
         {t(`compass.${compassPoint}`)}
       </Text>
       <Icon
@@ -49,5 +57,7 @@ export function MemberOffset({ offset }: { offset: NonNullable<MemberLocation['o
 }
 
 const styles = StyleSheet.create({
-  offset: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  offset: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // Keeps the distances of a list in one column.
+  compassPoint: { minWidth: 28 },
 });

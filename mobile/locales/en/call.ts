@@ -56,7 +56,7 @@ export const call = {
     reconnectingDirectDetail: 'Only nearby friends can hear you',
     onHoldDetail: 'Another app has the audio',
     listenOnly: 'Listening only',
-    listenOnlyDetail: 'Allow the microphone to talk',
+    listenOnlyDetail: 'Allow the mic to talk',
     mutedAll: '{{name}} muted everyone',
     mutedAllBySelf: 'You muted everyone',
   },

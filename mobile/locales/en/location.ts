@@ -37,11 +37,11 @@ export const location = {
   hint: {
     reconnecting: { title: 'Reconnecting…', message: 'Showing last known places' },
     notShared: { title: 'Friends can’t see you', message: 'Location is off for Yamabiko' },
-    switchedOff: { title: 'Friends can’t see you', message: 'Turn on your phone’s location' },
+    switchedOff: { title: 'Location is off', message: 'Turn it on in your phone’s settings' },
     searching: { title: 'Finding your location…', message: 'It works best outdoors' },
     approximate: {
       title: 'Your location is rough',
-      message: 'Your route needs precise location',
+      message: 'Turn on precise location',
     },
     allow: 'Share my location',
   },

@@ -34,7 +34,7 @@ export const location: typeof en = {
     searching: { title: '現在地を確認中…', message: '屋外でお試しください' },
     approximate: {
       title: '位置が不正確です',
-      message: '「正確な位置情報」をオンに',
+      message: '正確な位置情報をオンに',
     },
     allow: '位置を共有する',
   },
