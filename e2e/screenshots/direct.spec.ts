@@ -50,15 +50,23 @@ test('Direct Mode from off to linked, and resuming', async ({ openPhone }) => {
   await captureScreen(host, 'direct-resume');
 });
 
-test('Direct Mode alone, with the radio off', async ({ openPhone }) => {
+test('Direct Mode alone, then with the radio off', async ({ openPhone }) => {
   const host = await openPhone('Host');
-  await startCall(host);
+  const code = await startCall(host);
   await host.page.evaluate(() => (window.yamabiko.direct.peerTransport.isRadioOff = true));
 
   await switchDirectModeOn(host);
   await captureScreen(host, 'direct-sheet-alone');
+
+  await joinRoom(await openPhone('Guest'), code);
+  await expect(host.findText('Can’t look for phones')).toBeVisible();
+  await captureScreen(host, 'direct-sheet-radio-off');
   await closeSheet(host);
-  await captureScreen(host, 'direct-card-alone');
+  await captureScreen(host, 'direct-card-radio-off');
+
+  await host.page.evaluate(() => window.yamabiko.runtime.direct.pairings.setState({ isSupported: false }));
+  await host.findButton(/Direct Mode/).click();
+  await captureScreen(host, 'direct-sheet-unsupported');
 });
 
 test('Direct Mode where it cannot work', async ({ openPhone }) => {

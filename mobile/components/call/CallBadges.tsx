@@ -30,20 +30,30 @@ export function CallBadges() {
   const recorders = useCallState((state) => state.members).filter((member) => member.recording && !member.isSelf);
   const { isDense } = useCallLayout();
   const Status = isDense ? StatusLabel : Badge;
-
-  function getRecordingLabel(): string {
-    if (isDense) return t('status.recording');
-    if (recorders.length === 1) return t('recordingByOne', { name: recorders[0].displayName });
-    return t('recordingBySeveral', { memberCount: recorders.length });
-  }
+  const hasRecorder = recorders.length > 0;
 
   return (
     <View style={[styles.badges, isDense ? styles.oneLine : styles.wrapped]}>
       <Status label={t(`signal.${signal}`)} {...SIGNAL_APPEARANCES[signal]} />
-      <View style={styles.route}>
-        <Status icon={ROUTE_ICONS[audioRoute.kind]} label={audioRoute.name ?? t(`route.${audioRoute.kind}`)} />
-      </View>
-      {recorders.length > 0 && <Status icon="videocam" tone="error" label={getRecordingLabel()} />}
+      {/* One line holds two labels, and a recording matters more than the route. */}
+      {!(isDense && hasRecorder) && (
+        <View style={styles.shrinkable}>
+          <Status icon={ROUTE_ICONS[audioRoute.kind]} label={audioRoute.name ?? t(`route.${audioRoute.kind}`)} />
+        </View>
+      )}
+      {hasRecorder && (
+        <View style={styles.shrinkable}>
+          <Status
+            icon="videocam"
+            tone="error"
+            label={
+              recorders.length === 1
+                ? t('recordingByOne', { name: recorders[0].displayName })
+                : t('recordingBySeveral', { memberCount: recorders.length })
+            }
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -52,6 +62,6 @@ const styles = StyleSheet.create({
   badges: { flexDirection: 'row', justifyContent: 'center', paddingHorizontal: spacing.lg },
   oneLine: { gap: spacing.md },
   wrapped: { flexWrap: 'wrap', gap: spacing.sm, paddingVertical: spacing.xs },
-  // A device's name can be of any length.
-  route: { flexShrink: 1 },
+  // A device's or a member's name can be wider than the line.
+  shrinkable: { flexShrink: 1 },
 });

@@ -65,6 +65,6 @@ export const call = {
     question: 'Remove {{name}}?',
     consequence: 'They won’t be able to rejoin this room.',
     confirm: 'Remove',
-    offline: 'Removing someone needs signal',
+    offline: 'Can’t remove without signal',
   },
 };

@@ -34,7 +34,7 @@ export const direct = {
     paired: 'Paired',
     notPaired: 'Not paired yet',
     unsupported: 'Their phone doesn’t support it',
-    otherPlatform: 'iPhone and Android can’t connect directly',
+    otherPlatform: 'iPhone and Android can’t pair',
     peerOff: 'Hasn’t turned it on',
     unpaired: 'Same number on their phone?',
     awaitingPeer: 'Ask them to tap Pair',

@@ -37,7 +37,7 @@ export const location = {
   hint: {
     reconnecting: { title: 'Reconnecting…', message: 'Showing last known places' },
     notShared: { title: 'Friends can’t see you', message: 'Location is off for Yamabiko' },
-    switchedOff: { title: 'Location is off', message: 'Turn it on in your phone’s settings' },
+    switchedOff: { title: 'Turn on location', message: 'Friends can’t see you' },
     searching: { title: 'Finding your location…', message: 'It works best outdoors' },
     approximate: {
       title: 'Your location is rough',

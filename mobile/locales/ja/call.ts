@@ -37,7 +37,7 @@ export const call: typeof en = {
   },
   statusDescription: {
     talking: 'マイクの音声を送っています。',
-    open: 'イヤホンを使用中で、マイクはオンです。',
+    open: 'イヤホン使用中。マイクはオンです。',
     muted: '通話は聞こえています。マイクはオフです。',
     ptt: '通話は聞こえています。ボタンを押して話します。',
     listenOnly: '通話は聞こえていますが、マイクが許可されていません。',

@@ -20,17 +20,16 @@ export const direct: typeof en = {
   },
   turnedOff: 'ダイレクトモードは3人までのため、オフになりました。',
   sheet: {
-    explanation:
-      '近くのスマホ同士が直接つながり、圏外でも通話を続けられます。全員がオンにしてください。離れると自動でネットワークに戻ります。',
+    explanation: '全員がオンにすると、近くのスマホと直接つながり、圏外でも話せます。離れると通常の通信に戻ります。',
     requirement: 'Wi-FiとBluetoothが必要',
     members: 'メンバー',
     forget: 'ペアリングをすべて解除',
     forgotten: 'ペアリングを解除しました',
   },
   problem: {
-    permission: { title: '許可が必要です', message: '「付近のデバイス」と「位置情報」を許可してください。' },
+    permission: { title: '許可が必要です', message: '付近のデバイスと位置情報を許可してください。' },
     radio: { title: '端末を探せません', message: 'Wi-FiとBluetoothをオンにし、付近のデバイスを許可してください。' },
-    localNetwork: '見つからないときは、近づいたうえで、設定でYamabikoのローカルネットワークを許可してください。',
+    localNetwork: '見つからないときは、近づいて、設定で「ローカルネットワーク」を許可してください。',
   },
   member: {
     paired: 'ペアリング済み',

@@ -30,7 +30,7 @@ export const location: typeof en = {
   hint: {
     reconnecting: { title: '再接続中…', message: '最後の位置を表示中' },
     notShared: { title: '位置情報がオフ', message: '仲間の地図に表示されません' },
-    switchedOff: { title: '位置情報がオフ', message: '端末の設定でオンに' },
+    switchedOff: { title: '位置情報をオンに', message: '仲間の地図に表示されません' },
     searching: { title: '現在地を確認中…', message: '屋外でお試しください' },
     approximate: {
       title: '位置が不正確です',
@@ -41,21 +41,20 @@ export const location: typeof en = {
   always: {
     title: '画面オフでも位置を共有',
     subtitle: '通話中に「常に許可」の位置情報を使います',
-    sheetTitle: '画面オフでも地図に表示',
+    sheetTitle: '画面オフでも共有',
     explanation:
-      'スマホをポケットに入れたままでも仲間があなたを見つけられ、ルートも途切れません。この設定は通話中だけ有効で、電池の消費が増えます。\n\n次の確認画面で「常に許可」を選んでください。',
+      '通話中は、ポケットの中でも位置を共有し、ルートを記録します。電池の消費が増えます。\n\n次の画面で「常に許可」を選んでください。',
     continue: '続ける',
     refused: '「常に許可」になっていません。端末の設定から変更できます。',
   },
   deleteData: {
     title: 'データを削除',
-    sheetTitle: 'データを削除しますか？',
-    explanation:
-      'ルート、最後の位置、顔写真をサーバーから削除します。プランと動画は残ります。この操作は取り消せません。',
+    sheetTitle: 'データの削除',
+    explanation: 'ルート、最後の位置、顔写真をサーバーから完全に削除します。プランと動画は残ります。',
     leavesCall: '参加中の通話からは退出します。',
     confirm: '削除する',
     done: 'データを削除しました',
-    offline: 'サーバーに接続できません。電波のある場所でもう一度お試しください。',
+    offline: '電波のある場所でお試しください。',
     failed: 'データを削除できませんでした。もう一度お試しください。',
   },
   notification: {
