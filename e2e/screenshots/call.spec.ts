@@ -61,7 +61,11 @@ const CALL_STATES: Record<string, Partial<CallData>> = {
     connection: 'direct',
     talkingParticipantIds: ['Skier'],
   },
-  'on-hold': { members: [buildOwnMember({ status: { onHold: true } }), ...GUESTS], suspensions: ['interruption'] },
+  'direct-partly': {
+    members: [buildOwnMember(ON_SPEAKER), buildMember('Skier', { isDirect: true }), buildMember('Rider')],
+    connection: 'reconnecting',
+    isServerConnected: false,
+  },
   'listen-only': { members: [buildOwnMember({ status: { listenOnly: true } }), ...GUESTS], isListenOnly: true },
   'twelve-members': { members: [buildOwnMember(ON_SPEAKER), ...FULL_ROOM], talkingParticipantIds: ['Skier'] },
   'guide-three-members': { room: GUIDE_ROOM, members: [buildOwnMember(ON_SPEAKER), ...GUESTS] },
@@ -81,10 +85,20 @@ test('Call states', async ({ openPhone }) => {
   }
 });
 
+test('Call on hold', async ({ openPhone }) => {
+  const phone = await openPhone('Host');
+  await showCallState(phone, { members: [buildOwnMember(ON_SPEAKER), ...GUESTS] });
+
+  await phone.page.evaluate(() => window.yamabiko.audio.setInterrupted(true));
+
+  await expect(phone.findButton('Resume')).toBeVisible();
+  await captureScreen(phone, 'call-on-hold');
+});
+
 test('The talk button is at least 184 points wide in every state at 320 × 568', async ({ openPhone }) => {
   const phone = await openPhone('Host');
   await phone.page.setViewportSize({ width: 320, height: 568 });
-  const talkButton = phone.findButton(/^(Hold to talk|Mute me|Unmute|Resume|Open Settings)$/);
+  const talkButton = phone.findButton(/^(Hold to talk|Mute me|Unmute|Open Settings)$/);
 
   for (const [stateName, state] of Object.entries(CALL_STATES)) {
     await showCallState(phone, state);

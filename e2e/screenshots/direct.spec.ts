@@ -64,7 +64,7 @@ test('Direct Mode alone, then with the radio off', async ({ openPhone }) => {
   await closeSheet(host);
   await captureScreen(host, 'direct-card-radio-off');
 
-  await host.page.evaluate(() => window.yamabiko.runtime.direct.pairings.setState({ isSupported: false }));
+  await host.page.evaluate(() => window.yamabiko.runtime.direct.pairings.setState({ identity: null }));
   await host.findButton(/Direct Mode/).click();
   await captureScreen(host, 'direct-sheet-unsupported');
 });

@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
-    paddingVertical: 0,
+    paddingVertical: spacing.xxs,
   },
   titleLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },

@@ -41,8 +41,13 @@ export function TalkStage() {
   const canMuteAll = mode === 'open' || mode === 'muted';
   const maxOrbSize = canMuteAll ? Math.min(ORB_SIZES.preferred, windowWidth - SIDE_BUTTON_WIDTH) : ORB_SIZES.maximum;
   const orbSize = getOrbSize(stageHeight, maxOrbSize);
-  // The first ring fits in the padding of the stage's neighbours.
-  const fittingRingCount = Math.min(MAX_RING_COUNT, 1 + Math.floor((stageHeight - orbSize) / RING_HEIGHT));
+  const fittingRingCount = Math.floor((stageHeight - orbSize) / RING_HEIGHT);
+  // A live microphone shows its level with one more ring, which reaches into the padding of the stage's neighbours.
+  const ringCounts: Partial<Record<typeof mode, number>> = {
+    ready: Math.min(1, fittingRingCount),
+    open: 1,
+    talking: Math.min(MAX_RING_COUNT, fittingRingCount + 1),
+  };
   const muteAllProps = {
     icon: 'volume-mute-outline',
     label: t('talk.muteAll'),
@@ -66,7 +71,7 @@ export function TalkStage() {
               icon={icon}
               label={label}
               tone={mode === 'open' && isSpeaking ? 'transmitting' : tone}
-              ringCount={mode === 'talking' ? fittingRingCount : Number(mode === 'open' || mode === 'ready')}
+              ringCount={ringCounts[mode] ?? 0}
               level={level}
             />
           </SpringPressable>

@@ -50,7 +50,7 @@ export const call: typeof en = {
     reconnecting: '再接続中…',
     reconnectingDetail: '声はまだ届きません',
     reconnectingDirectDetail: '近くの仲間にだけ届きます',
-    onHoldDetail: 'ほかのアプリが音声を使用中',
+    onHoldDetail: 'ほかのアプリが使用中',
     listenOnly: '聞くだけ',
     listenOnlyDetail: '話すにはマイクを許可',
     mutedAll: '{{name}}さんが全員をミュート',
