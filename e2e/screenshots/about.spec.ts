@@ -14,12 +14,19 @@ async function scrollToRow({ page }: Phone, row: Locator): Promise<void> {
   await row.scrollIntoViewIfNeeded();
 }
 
+/** Each variant has another layout, which moves the row. */
+async function keepInView(row: Locator): Promise<void> {
+  await row.evaluate((element) =>
+    new ResizeObserver(() => element.scrollIntoView({ block: 'center' })).observe(element),
+  );
+}
+
 test('About and licences', async ({ openPhone }) => {
   const phone = await openPhone('Skier', { platform: 'android' });
   await phone.page.getByRole('tab', { name: 'Settings' }).click();
   await phone.findButton('About').click();
   await captureScreen(phone, 'about');
-  await phone.page.getByRole('link', { name: /^Google Play services/ }).scrollIntoViewIfNeeded();
+  await keepInView(phone.page.getByRole('link', { name: /^Google Play services/ }));
   await captureScreen(phone, 'about-software');
 
   await phone.findButton(/^Open-source licences/).click();
