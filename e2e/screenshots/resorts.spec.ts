@@ -35,10 +35,7 @@ test('Resorts tab', async ({ openPhone }) => {
   await phone.findButton(/change resort$/).click();
   await captureScreen(phone, 'resorts-picker');
   await phone.findButton('Close').click();
-  await phone
-    .findText('Grand Hirafu')
-    .first()
-    .evaluate((heading) => heading.scrollIntoView());
+  await phone.page.getByRole('heading', { name: 'Grand Hirafu' }).evaluate((heading) => heading.scrollIntoView());
   await captureScreen(phone, 'resorts-lifts');
   await phone.findText('Snow and weather').evaluate((heading) => heading.scrollIntoView());
   await captureScreen(phone, 'resorts-weather');

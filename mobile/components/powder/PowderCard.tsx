@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Skeleton, Stat, Text, useIsCompactHeight, useIsLargeText } from '@/components/ui';
 import { usePowderView } from '@/hooks/usePowderView';
 import { useSelectedResort } from '@/hooks/useSelectedResort';
-import type { Size } from '@/lib/map/projection';
 import { DEFAULT_POWDER_WINDOW } from '@/lib/powder/estimate';
 import { getPowderResortId } from '@/lib/powder/resorts';
 import { getResort } from '@/lib/resortCatalog';
@@ -21,7 +19,6 @@ export function PowderCard() {
   const isLargeText = useIsLargeText();
   const resortId = getPowderResortId(useSelectedResort().id);
   const { estimate, layer, failure, isLoading, isStale, observedTime } = usePowderView(resortId, DEFAULT_POWDER_WINDOW);
-  const [previewSize, setPreviewSize] = useState<Size | null>(null);
   const resort = t(`resorts.${resortId}`);
 
   function getCaption(): string {
@@ -61,15 +58,7 @@ export function PowderCard() {
         </View>
       </View>
       {layer ? (
-        <View
-          aria-hidden
-          style={{ width: isCompact || isLargeText ? '32%' : '44%' }}
-          onLayout={({ nativeEvent: { layout } }) => setPreviewSize({ width: layout.width, height: layout.height })}
-        >
-          <View style={StyleSheet.absoluteFill}>
-            {previewSize && <PowderPreview resortId={resortId} layer={layer} {...previewSize} />}
-          </View>
-        </View>
+        <PowderPreview resortId={resortId} layer={layer} style={{ width: isCompact || isLargeText ? '32%' : '44%' }} />
       ) : (
         <View style={styles.icon}>
           <Icon name={failure && !estimate ? 'cloud-offline-outline' : 'snow-outline'} size={32} color="primary" />

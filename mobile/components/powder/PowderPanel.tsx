@@ -32,7 +32,7 @@ export function PowderPanel({ view, windowHours, onWindowChange }: PowderPanelPr
           tabIndex={0}
           alwaysBounceVertical={false}
           indicatorStyle="white"
-          contentContainerStyle={{ gap: isCompact ? spacing.xs : spacing.md }}
+          contentContainerStyle={{ gap: isCompact ? spacing.sm : spacing.md }}
         >
           <PowderLegend />
           <Text variant={isCompact ? 'footnote' : 'caption'} color="textSecondary" maxScale={isCompact ? 1.3 : 1.5}>

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { GridShapes } from '@/components/map/GridShapes';
@@ -11,9 +12,10 @@ import { colors } from '@/theme';
 /** Negative, so that the bands overflow three edges of the card. */
 const FIT_INSETS = { top: -48, bottom: -14, left: 0, right: -24 };
 
-interface PowderPreviewProps extends Size {
+interface PowderPreviewProps {
   resortId: ResortId;
   layer: PowderLayer;
+  style: StyleProp<ViewStyle>;
 }
 
 function buildLiftLines(resortId: ResortId): MapLine[] {
@@ -23,16 +25,22 @@ function buildLiftLines(resortId: ResortId): MapLine[] {
 }
 
 /** The colour bands under the resort's lifts, with no labels and no gestures. */
-export function PowderPreview({ resortId, layer, width, height }: PowderPreviewProps) {
+export function PowderPreview({ resortId, layer, style }: PowderPreviewProps) {
+  const [size, setSize] = useState<Size | null>(null);
   const shapes = useMemo(() => ({ areas: layer.areas, lines: buildLiftLines(resortId), dots: [] }), [layer, resortId]);
-  const viewport = useMemo(
-    () => ({ width, height, ...fitCamera(layer.bounds, { width, height }, FIT_INSETS) }),
-    [layer, width, height],
-  );
+  const viewport = useMemo(() => size && { ...size, ...fitCamera(layer.bounds, size, FIT_INSETS) }, [layer, size]);
 
   return (
-    <Svg width={width} height={height} testID="powderPreview">
-      <GridShapes shapes={shapes} viewport={viewport} />
-    </Svg>
+    <View
+      aria-hidden
+      style={style}
+      onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
+    >
+      {viewport && (
+        <Svg width={viewport.width} height={viewport.height} testID="powderPreview" style={StyleSheet.absoluteFill}>
+          <GridShapes shapes={shapes} viewport={viewport} />
+        </Svg>
+      )}
+    </View>
   );
 }

@@ -9,7 +9,7 @@ import { useRuntime } from '@/runtime/RuntimeContext';
 import { LocationOffBanner } from './LocationOffBanner';
 import { LocationSendingSheet } from './LocationSendingSheet';
 
-export function AnnouncementsRow() {
+export function AnnouncementsRow({ maxScale }: { maxScale?: number }) {
   const { t } = useTranslation('resorts');
   const { resorts } = useRuntime();
   const { isLocationSendingOn, areAnnouncementsOn, canLocate } = useResortPreferences();
@@ -22,6 +22,7 @@ export function AnnouncementsRow() {
         icon="megaphone-outline"
         title={t('announcements.title')}
         subtitle={t(areAnnouncementsOn && isExhausted ? 'announcements.exhausted' : 'announcements.detail')}
+        maxScale={maxScale}
         value={areAnnouncementsOn}
         onValueChange={(isOn) => (isLocationSendingOn ? resorts.setAnnouncements(isOn) : setIsSheetVisible(true))}
       />

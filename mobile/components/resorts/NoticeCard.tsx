@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Card, Icon, SpringPressable, Text } from '@/components/ui';
+import { Badge, Card, Icon, SpringPressable, Text, TextScaleLimit } from '@/components/ui';
 import { useListen } from '@/hooks/useListen';
 import { useResortTime } from '@/hooks/useResortTime';
 import { localizeName, type Resort } from '@/lib/resortCatalog';
@@ -36,18 +36,20 @@ export function NoticeCard({ resort, notice }: { resort: Resort; notice: ResortN
           {notice.text}
         </Text>
       )}
-      <View style={styles.footer}>
-        <Icon name="warning" size={16} color="warning" />
-        <View style={styles.origin}>
-          <Text variant="caption" weight="semibold" color="textSecondary" maxScale={1.2}>
-            {area ? localizeName(area.name, i18n.language) : t('notice.label')}
-          </Text>
-          <Text variant="caption" color="textSecondary" maxScale={1.2}>
-            {formatTime(notice.firstSeenAt)}
-          </Text>
+      <TextScaleLimit maxScale={1.15}>
+        <View style={styles.footer}>
+          <Icon name="warning" size={16} color="warning" />
+          <View style={styles.origin}>
+            <Text variant="caption" weight="semibold" color="textSecondary">
+              {area ? localizeName(area.name, i18n.language) : t('notice.label')}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {formatTime(notice.firstSeenAt)}
+            </Text>
+          </View>
+          <Badge tone="primary" icon={listen.icon} label={listen.label} onPress={listen.toggleSpeech} />
         </View>
-        <Badge tone="primary" icon={listen.icon} label={listen.label} onPress={listen.toggleSpeech} />
-      </View>
+      </TextScaleLimit>
     </Card>
   );
 }

@@ -60,7 +60,7 @@ export function ResortDetails({ resort, result }: { resort: Resort; result: Reso
           action={{ label: t('footer.statusPage'), onPress: () => openUrl(resort.statusPageUrl) }}
         />
       )}
-      <AnnouncementsRow />
+      <AnnouncementsRow maxScale={1.6} />
       {resort.areas.map((area) => (
         <AreaLifts key={area.id} area={area} resortLifts={status.lifts} />
       ))}

@@ -12,7 +12,7 @@ const NISEKO_AVALANCHE_URL = 'https://niseko.nadare.info/';
 function LinkRow({ title, url }: { title: string; url: string }) {
   const { openUrl } = useSystemActions();
   const icon = <Icon name="open-outline" size={18} color="primary" />;
-  return <ListRow role="link" title={title} trailing={icon} onPress={() => openUrl(url)} />;
+  return <ListRow role="link" title={title} trailing={icon} maxScale={1.6} onPress={() => openUrl(url)} />;
 }
 
 export function ResortFooter({ resort }: { resort: Resort }) {
@@ -22,10 +22,10 @@ export function ResortFooter({ resort }: { resort: Resort }) {
     <View>
       <LinkRow title={t('footer.statusPage')} url={resort.statusPageUrl} />
       {resort.id.startsWith('niseko-') && <LinkRow title={t('footer.avalanche')} url={NISEKO_AVALANCHE_URL} />}
-      <Text variant="caption" color="textSecondary" style={styles.note}>
+      <Text variant="caption" color="textSecondary" maxScale={1.6} style={styles.note}>
         {t('footer.disclaimer')}
       </Text>
-      <Text variant="footnote" color="textSecondary" style={styles.note}>
+      <Text variant="footnote" color="textSecondary" maxScale={1.6} style={styles.note}>
         {t('footer.credit')}
       </Text>
     </View>

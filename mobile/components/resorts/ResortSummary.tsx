@@ -91,11 +91,11 @@ export function ResortSummary({ resort, status }: ResortSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { marginVertical: spacing.xs },
+  summary: { gap: spacing.xxs, marginVertical: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
   figures: {
     flex: 1,
-    maxWidth: 300,
+    paddingRight: spacing.xs,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',

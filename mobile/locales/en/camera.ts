@@ -39,7 +39,7 @@ export const camera = {
     empty: {
       title: 'No videos yet',
       message: 'Tap Camera during a call to film the run with your friends’ voices.',
-      messageInCall: 'Go back and tap the red button to film the run.',
+      messageInCall: 'Go back and tap the red button to film.',
     },
     libraryOff: { title: 'Photo library is off', message: 'Videos stay only in Yamabiko.' },
     status: {

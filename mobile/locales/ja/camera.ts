@@ -41,9 +41,9 @@ export const camera: typeof en = {
     empty: {
       title: '動画がありません',
       message: '通話中に「カメラ」をタップすると、仲間の声と一緒に撮影できます。',
-      messageInCall: 'カメラに戻って、赤いボタンで撮影しましょう。',
+      messageInCall: 'カメラの赤いボタンで撮影できます。',
     },
-    libraryOff: { title: '写真への保存がオフ', message: '動画はアプリ内だけに残ります。' },
+    libraryOff: { title: '写真への保存がオフ', message: 'アプリ内だけに残ります。' },
     status: {
       mixing: '音声を追加中…',
       mixFailed: '音声が未追加',

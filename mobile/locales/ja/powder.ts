@@ -11,7 +11,7 @@ export const powder: typeof en = {
   window: '{{hours}}時間',
   legend: '色は0〜5、5〜15、15〜30、30センチ以上を表します',
   disclaimer: 'すでに降った雪の推定です。予報や雪崩の危険度ではありません。',
-  disclaimerWithTime: '{{disclaimer}}{{time}} 更新',
+  disclaimerWithTime: '{{disclaimer}}{{time}}更新',
   loading: '降雪量を読み込み中…',
   missing: {
     title_one: '{{count}}時間分の観測なし',
