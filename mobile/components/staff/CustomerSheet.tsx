@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MemberAvatar } from '@/components/call/MemberAvatar';
-import { RemoveMemberAction } from '@/components/call/MemberSheet';
+import { RemoveMemberAction } from '@/components/call/RemoveMemberAction';
 import { MemberOffset } from '@/components/map/MemberOffset';
 import { Button, Sheet, Text, useIsCompactHeight } from '@/components/ui';
 import { useCustomerPhotos } from '@/hooks/useStaff';
