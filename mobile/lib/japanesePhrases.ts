@@ -14,8 +14,8 @@ const PHRASE_BOUNDARIES = [
   // After punctuation and before an opening bracket.
   '(?<=[、。！？：・／])',
   '(?=[「（])',
-  // Where hiragana ends, except after an honorific prefix (お試し) and inside a compound (読み取る).
-  `(?<=[${HIRAGANA}])(?<![おご]|もう|[${KANJI}][きぎしちびみりえけげせめれ])(?=[${KATAKANA}${KANJI}A-Za-z0-9+])`,
+  // Where hiragana ends, except after a prefix or determiner (お試し, この端末) and inside a compound (読み取る).
+  `(?<=[${HIRAGANA}])(?<![おご]|もう|あと|[こそ]の|[${KANJI}][きぎしちびみりえけげせめれ])(?=[${KATAKANA}${KANJI}A-Za-z0-9+])`,
   // Before an honorific prefix and around もう一度.
   `(?<=[${HIRAGANA}])(?=[おご][${KANJI}])`,
   '(?=もう一度)|(?<=もう一度)',
@@ -23,8 +23,8 @@ const PHRASE_BOUNDARIES = [
   '(?<=を)',
   `(?<=[${KATAKANA}${KANJI}a-z](?:[はがもに]|[にで]は))(?![はもうりっらるれ])(?=[${HIRAGANA}]{3})`,
   // Before an auxiliary that would make the phrase longer than a line of large text.
-  `(?<=[${HIRAGANA}])(?=ください|できま|なりま|かもしれ)`,
-  `(?<=[${KATAKANA}${KANJI}]{2})(?=できま|しました|されま|されてい|していま)`,
+  `(?<=[${HIRAGANA}])(?=ください|できま|なりま|ここ)`,
+  `(?<=[${KATAKANA}${KANJI}]{2})(?=できま|かもしれ|しました|されま|されてい|していま)`,
   // Between the nouns of a long compound (アカウント|登録).
   `(?<=[${KATAKANA}]{4})(?=[${KANJI}]{2})`,
   `(?<=[${KANJI}]{2})(?=[${KATAKANA}]{4})`,

@@ -31,7 +31,11 @@ export function FloatingTabBar({ state, navigation, insets, blurTarget }: Floati
 
   return (
     <View style={styles.container} onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}>
-      <LinearGradient colors={[applyOpacity(colors.background, 0), colors.background]} style={styles.fade} />
+      <LinearGradient
+        colors={[applyOpacity(colors.background, 0), colors.background]}
+        locations={[0, 0.75]}
+        style={styles.fade}
+      />
       <ReturnToCallBar />
       <BlurView
         tint="dark"

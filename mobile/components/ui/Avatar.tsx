@@ -20,7 +20,7 @@ export interface AvatarProps {
 /** Decorative: the name must also be present as text or in the parent's label. */
 export function Avatar({ name, size = 44, color = colors.primary, ringColor, photo }: AvatarProps) {
   return (
-    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor: color }]}>
+    <View aria-hidden testID="avatar" style={[styles.avatar, { width: size, height: size, backgroundColor: color }]}>
       {ringColor && (
         <View
           style={[styles.ring, { borderColor: ringColor, boxShadow: `0 0 16px ${applyOpacity(ringColor, 0.55)}` }]}

@@ -6,6 +6,9 @@ import { spacing } from '@/theme';
 import { Icon } from './Icon';
 import { Text, useTypography } from './Text';
 
+/** Keeps the field and its error in view together above the keyboard. */
+const MAX_TEXT_SCALE = 1.5;
+
 interface FieldErrorProps {
   message: string;
   /** What to do next. */
@@ -13,7 +16,7 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message, hint }: FieldErrorProps) {
-  const { lineHeight } = useTypography({});
+  const { lineHeight } = useTypography({ maxScale: MAX_TEXT_SCALE });
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -25,11 +28,11 @@ export function FieldError({ message, hint }: FieldErrorProps) {
         <Icon name="alert-circle" size={20} color="error" />
       </View>
       <View style={styles.text}>
-        <Text weight="semibold" color="error">
+        <Text weight="semibold" color="error" maxScale={MAX_TEXT_SCALE}>
           {message}
         </Text>
         {hint && (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" maxScale={MAX_TEXT_SCALE}>
             {hint}
           </Text>
         )}

@@ -36,7 +36,7 @@ export function OnboardingStep({ icon, title, message, accept, skip, children }:
             {(size) => <Orb size={size} icon={icon} />}
           </OrbStage>
         )}
-        <Text role="heading" variant={isCompact ? 'headline' : 'title'}>
+        <Text role="heading" variant={isCompact ? 'headline' : 'title'} style={styles.title}>
           {title}
         </Text>
         <Text variant={isCompact ? 'body' : 'bodyLarge'} color="textSecondary">
@@ -53,5 +53,6 @@ export function OnboardingStep({ icon, title, message, accept, skip, children }:
 }
 
 const styles = StyleSheet.create({
+  title: { marginTop: spacing.xs },
   actions: { gap: spacing.xs, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
 });

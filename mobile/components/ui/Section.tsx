@@ -17,11 +17,11 @@ export function Section({ title, detail, children, style }: SectionProps) {
   return (
     <View style={[styles.section, style]}>
       <View style={styles.heading}>
-        <Text role="heading" variant="label" style={styles.title}>
+        <Text role="heading" variant="label" maxScale={1.6} style={styles.title}>
           {title}
         </Text>
         {detail && (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" maxScale={1.6}>
             {detail}
           </Text>
         )}

@@ -16,13 +16,17 @@ interface StatProps {
 export function Stat({ label, value, unit, variant = 'display', color }: StatProps) {
   return (
     <View accessible>
-      {label && <Text variant="label">{label}</Text>}
+      {label && (
+        <Text variant="label" maxScale={1.6}>
+          {label}
+        </Text>
+      )}
       <View style={styles.figure}>
         <Text variant={variant} color={color} numeric>
           {value}
         </Text>
         {unit && (
-          <Text weight="semibold" color="textSecondary" style={styles.unit}>
+          <Text weight="semibold" color="textSecondary" maxScale={1.6} style={styles.unit}>
             {unit}
           </Text>
         )}

@@ -3,12 +3,14 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, getToneColorName, radii, spacing, type Tone } from '@/theme';
+import { colors, getToneColorName, radii, spacing, type Tone, touchTargets } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
+/** A toast sits below the screen's header, whose buttons stay visible. */
+const HEADER_HEIGHT = touchTargets.minimum + spacing.md;
 
 interface Toast {
   message: string;
@@ -40,7 +42,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View style={[styles.layer, { top: top + spacing.xs }]}>
+        <View style={[styles.layer, { top: top + HEADER_HEIGHT }]}>
           <Animated.View key={toast.message} role="status" entering={FadeInUp} style={styles.toast}>
             <Icon
               name={toast.icon ?? (toast.tone === 'error' ? 'alert-circle' : 'information-circle')}
