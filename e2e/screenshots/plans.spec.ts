@@ -8,6 +8,10 @@ test('Plans: purchase outcomes', async ({ openPhone }) => {
   await openPlans(phone);
   await captureScreen(phone, 'plans');
 
+  await phone.page.getByRole('radio', { name: /^Monthly for 5/ }).click();
+  await captureScreen(phone, 'plans-monthly');
+  await phone.page.getByRole('radio', { name: /^24-hour pass/ }).click();
+
   await phone.findButton('Restore purchases').click();
   await captureScreen(phone, 'plans-nothing-to-restore');
 
@@ -32,6 +36,15 @@ test('Plans: ad outcomes', async ({ openPhone }) => {
     await phone.findButton(/^Watch an ad/).click();
     await captureScreen(phone, `plans-ad-${outcome}`);
   }
+});
+
+test('Plans: loading prices with no minutes left', async ({ openPhone }) => {
+  const phone = await openPhone('Visitor', { storedValues: createUsage(0) });
+  await phone.page.evaluate(
+    () => void (window.yamabiko.plans.billing.getProducts = () => new Promise(() => undefined)),
+  );
+  await openPlans(phone);
+  await captureScreen(phone, 'plans-loading');
 });
 
 test('Plans: store unreachable', async ({ openPhone }) => {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, Screen, ScreenHeader, Text } from '@/components/ui';
+import { Button, Screen, ScreenHeader, Text, TextScaleLimit, useIsCompactHeight } from '@/components/ui';
 import { useEntitlement } from '@/hooks/data/useEntitlement';
 import type { Purchases } from '@/plans/purchases';
 import type { Billing, ProductId } from '@/services/plans';
@@ -16,6 +16,7 @@ import { ProductList } from './ProductList';
 /** The Plans screen of a build with an app store connected. */
 export function PlanStore({ billing, purchases }: { billing: Billing; purchases: Purchases }) {
   const { t } = useTranslation('plans');
+  const isCompact = useIsCompactHeight();
   const [chosenId, setChosenId] = useState<ProductId>();
   const [lastOutcome, setLastOutcome] = useState<Outcome | null>(null);
   const { openPurchase } = useStore(purchases.store);
@@ -33,6 +34,9 @@ export function PlanStore({ billing, purchases }: { billing: Billing; purchases:
   // With a plan running, nothing is offered until the user picks a product.
   const selectedId = chosenId ?? (activeTier ? undefined : products.data?.[0]?.id);
   const shownOutcome = lastOutcome ?? openPurchase;
+  const isSubscription = selectedId !== 'day24';
+  // An outcome takes the caption's space, but a subscription's terms always stay beside its button.
+  const isCaptionShown = isSubscription || !shownOutcome;
 
   const restoreButton = (
     <Button
@@ -46,7 +50,7 @@ export function PlanStore({ billing, purchases }: { billing: Billing; purchases:
     />
   );
   const footer = (
-    <>
+    <TextScaleLimit maxScale={isCompact ? 1.25 : 1.5}>
       {shownOutcome && <OutcomeBanner outcome={shownOutcome} />}
       {selectedId && selectedId !== activeTier && (
         <>
@@ -56,18 +60,25 @@ export function PlanStore({ billing, purchases }: { billing: Billing; purchases:
             disabled={openPurchase !== null || restoration.isPending}
             onPress={() => purchase.mutate(selectedId)}
           />
-          <Text variant="caption" color="textSecondary" align="center" maxScale={1.2}>
-            {t(selectedId === 'day24' ? 'coversRoom' : 'renewsMonthly')}
-          </Text>
+          {isCaptionShown && (
+            <Text variant="caption" color="textSecondary" align="center" maxScale={1.2}>
+              {t(isSubscription ? 'renewsMonthly' : 'coversRoom')}
+            </Text>
+          )}
         </>
       )}
-    </>
+    </TextScaleLimit>
   );
 
   return (
     <Screen header={<ScreenHeader title={t('title')} right={restoreButton} />} footer={footer}>
       <CurrentPlan onAdOutcome={setLastOutcome} />
-      <ProductList products={products} selectedId={selectedId} onSelect={setChosenId} />
+      <ProductList
+        title={t(activeTier ? 'allPlans' : 'noTimeLimit')}
+        products={products}
+        selectedId={selectedId}
+        onSelect={setChosenId}
+      />
     </Screen>
   );
 }

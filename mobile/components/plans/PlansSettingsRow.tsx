@@ -14,7 +14,7 @@ export function PlansSettingsRow() {
   const subtitle = plan
     ? t('planSummary', {
         plan: t(`tier.${plan.tier}`),
-        time: formatDayAndTime(Date.parse(plan.expiresAt), i18n.language),
+        time: formatDayAndTime(plan.expiresAt, i18n.language),
       })
     : t('freeSummary', { count: remainingMin });
 

@@ -2,31 +2,22 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Card,
-  ErrorState,
-  RadioRow,
-  Section,
-  Skeleton,
-  Text,
-  useIsCompactHeight,
-  useIsLargeText,
-} from '@/components/ui';
+import { Card, ErrorState, RadioRow, Section, Skeleton, Text, useIsSpaceLimited } from '@/components/ui';
 import type { Product, ProductId } from '@/services/plans';
 import { radii, spacing } from '@/theme';
 
 const ROW_HEIGHT = 76;
 
 interface ProductListProps {
+  title: string;
   products: UseQueryResult<Product[]>;
   selectedId: ProductId | undefined;
   onSelect(id: ProductId): void;
 }
 
-export function ProductList({ products, selectedId, onSelect }: ProductListProps) {
+export function ProductList({ title, products, selectedId, onSelect }: ProductListProps) {
   const { t } = useTranslation('plans');
-  const isCompact = useIsCompactHeight();
-  const isPriceBelowTitle = useIsLargeText() && isCompact;
+  const isPriceBelowTitle = useIsSpaceLimited();
 
   if (products.isError && !products.isFetching) {
     return (
@@ -34,7 +25,7 @@ export function ProductList({ products, selectedId, onSelect }: ProductListProps
     );
   }
   return (
-    <Section title={t('noTimeLimit')}>
+    <Section title={title}>
       <View role="radiogroup" aria-label={t('title')} style={styles.list}>
         {!products.data && [0, 1, 2].map((index) => <Skeleton key={index} height={ROW_HEIGHT} radius={radii.card} />)}
         {products.data?.map(({ id, localizedPrice }) => (
@@ -44,9 +35,10 @@ export function ProductList({ products, selectedId, onSelect }: ProductListProps
               subtitle={t(`tierDetail.${id}`)}
               selected={id === selectedId}
               divider={false}
+              maxScale={1.5}
               trailing={
                 !isPriceBelowTitle && (
-                  <Text variant="bodyLarge" weight="bold" maxScale={1.3}>
+                  <Text variant="bodyLarge" weight="bold" maxScale={1.4}>
                     {localizedPrice}
                   </Text>
                 )

@@ -13,17 +13,17 @@ export function RoomSizeHint({ maxMembers }: { maxMembers: number }) {
 
   if (!isFreeRoom) {
     return (
-      <Text color="textSecondary" align="center">
+      <Text color="textSecondary" align="center" maxScale={1.4}>
         {t('roomSize.paid', { count: maxMembers })}
       </Text>
     );
   }
   return (
     <SpringPressable onPress={() => navigation.navigate('Plans')} style={styles.link}>
-      <Text color="textSecondary" align="center">
+      <Text color="textSecondary" align="center" maxScale={1.4}>
         {t('roomSize.free')}
       </Text>
-      <Text weight="semibold" color="primary">
+      <Text weight="semibold" color="primary" maxScale={1.4}>
         {t('seePlans')}
       </Text>
     </SpringPressable>
