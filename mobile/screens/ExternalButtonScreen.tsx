@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ButtonKindChoice } from '@/components/pocket/ButtonKindChoice';
 import { PairedButton } from '@/components/pocket/PairedButton';
-import { PairingActions, PairingStep } from '@/components/pocket/PairingStep';
+import { PairingActions } from '@/components/pocket/PairingActions';
+import { PairingStep } from '@/components/pocket/PairingStep';
 import { Screen, ScreenHeader } from '@/components/ui';
 import { useExternalButton, useExternalButtonState } from '@/hooks/useExternalButton';
 

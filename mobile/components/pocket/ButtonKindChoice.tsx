@@ -25,7 +25,7 @@ interface KindCardProps {
 
 function KindCard({ kind, icon, onPress }: KindCardProps) {
   const { t } = useTranslation('pocket');
-  const noteColor = kind === 'smart' ? 'success' : 'warning';
+  const noteColor = kind === 'smart' ? 'success' : 'textSecondary';
 
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -35,10 +35,11 @@ function KindCard({ kind, icon, onPress }: KindCardProps) {
         subtitle={t(`intro.${kind}Message`)}
         trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
         divider={false}
+        maxScale={1.6}
       />
       <View style={styles.note}>
         <Icon name={kind === 'smart' ? 'lock-closed' : 'information-circle'} size={16} color={noteColor} />
-        <Text variant="caption" weight="semibold" color={noteColor} style={styles.noteText}>
+        <Text variant="caption" weight="semibold" color={noteColor} maxScale={1.6} style={styles.noteText}>
           {t(`intro.${kind}Lock`)}
         </Text>
       </View>

@@ -31,6 +31,7 @@ export function ButtonTest({ isUsable, hint }: { isUsable: boolean; hint?: strin
   }
 
   const status = getStatus();
+  // The space keeps the line's height, so that the first press does not resize the orb.
   const pressSummary = isUsable && pressCount > 0 ? t('paired.pressCount', { count: pressCount }) : ' ';
 
   return (
@@ -38,7 +39,7 @@ export function ButtonTest({ isUsable, hint }: { isUsable: boolean; hint?: strin
       <OrbStage maxSize={180}>
         {(size) => <Orb size={size} label={t(`paired.${status}`)} level={ringLevel} {...APPEARANCES[status]} />}
       </OrbStage>
-      <Text aria-live="polite" variant="caption" color="textSecondary" align="center" numeric>
+      <Text aria-live="polite" variant="caption" color="textSecondary" align="center" maxScale={1.5}>
         {hint ?? pressSummary}
       </Text>
     </>

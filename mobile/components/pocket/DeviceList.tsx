@@ -14,7 +14,9 @@ const SKELETON_WIDTHS = [160, 120, 140];
 export function DeviceList({ devices, isScanning }: { devices: BluetoothDevice[]; isScanning: boolean }) {
   const { t } = useTranslation('pocket');
   const { selectDevice } = useExternalButton();
-  const skeletonWidths = isScanning ? SKELETON_WIDTHS.slice(0, Math.max(1, 3 - devices.length)) : [];
+  const skeletonWidths = isScanning
+    ? SKELETON_WIDTHS.slice(0, Math.max(1, SKELETON_WIDTHS.length - devices.length))
+    : [];
 
   return (
     <>

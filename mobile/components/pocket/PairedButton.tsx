@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, Banner, Button, ConfirmSheet, ListRow, Text } from '@/components/ui';
 import { useExternalButton, useExternalButtonState, useFormatButtonName } from '@/hooks/useExternalButton';
+import { useSystemActions } from '@/hooks/useSystemActions';
 import { isKeyboardKey, type ExternalButton } from '@/pocket/externalButtonState';
-import { useRuntime } from '@/runtime/RuntimeContext';
 import { spacing } from '@/theme';
 
 import { ButtonTest } from './ButtonTest';
@@ -28,14 +28,14 @@ function LockScreenRow({ button }: { button: ExternalButton }) {
 
 export function PairedButton({ button }: { button: ExternalButton }) {
   const { t } = useTranslation(['pocket', 'common']);
-  const { permissions } = useRuntime().services;
+  const { openSystemSettings } = useSystemActions();
   const { forgetButton } = useExternalButton();
   const name = useFormatButtonName()(button);
   const connection = useExternalButtonState((state) => state.connection ?? 'ready');
   const [isConfirmingForget, setIsConfirmingForget] = useState(false);
   const isUsable = connection === 'connected' || connection === 'ready';
   const hasBluetoothProblem = !isUsable && connection !== 'connecting';
-  const settingsAction = { label: t('common:openSettings'), onPress: () => void permissions.openSystemSettings() };
+  const settingsAction = { label: t('common:openSettings'), onPress: openSystemSettings };
 
   return (
     <>
@@ -51,7 +51,6 @@ export function PairedButton({ button }: { button: ExternalButton }) {
           />
         )}
       </View>
-      <ButtonTest isUsable={isUsable} hint={connection === 'connecting' ? t('paired.outOfRange') : undefined} />
       {hasBluetoothProblem && (
         <Banner
           icon="bluetooth"
@@ -60,6 +59,7 @@ export function PairedButton({ button }: { button: ExternalButton }) {
           action={connection === 'denied' ? settingsAction : undefined}
         />
       )}
+      <ButtonTest isUsable={isUsable} hint={connection === 'connecting' ? t('paired.outOfRange') : undefined} />
       <View>
         <ListRow icon="headset-outline" title={t('paired.withEarphones')} subtitle={t('paired.togglesMute')} />
         <ListRow

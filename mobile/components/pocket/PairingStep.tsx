@@ -1,18 +1,30 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
-import { Button, EmptyState, Orb, OrbStage, type IconName } from '@/components/ui';
-import { useExternalButton } from '@/hooks/useExternalButton';
+import { EmptyState, type IconName, Orb, OrbStage, useIsCompactHeight } from '@/components/ui';
 import type { Pairing } from '@/pocket/externalButtonState';
-import { useRuntime } from '@/runtime/RuntimeContext';
 import type { Tone } from '@/theme';
 
 import { DeviceList } from './DeviceList';
 import { StepHeading } from './StepHeading';
 
-function Prompt({ icon, tone, ...heading }: { icon: IconName; tone?: Tone; title: string; message: string }) {
+const PULSE_DURATION_MS = 900;
+
+/** A step that waits for the button; the rings pulse meanwhile. */
+function WaitingStep({ icon, tone, ...heading }: { icon: IconName; tone?: Tone; title: string; message: string }) {
+  const isCompact = useIsCompactHeight();
+  const ringLevel = useSharedValue(0);
+
+  useEffect(() => {
+    ringLevel.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [ringLevel]);
+
   return (
     <>
-      <OrbStage maxSize={150}>{(size) => <Orb size={size} icon={icon} tone={tone} />}</OrbStage>
+      <OrbStage minSize={72} maxSize={isCompact ? 132 : 180}>
+        {(size) => <Orb size={size} icon={icon} tone={tone} level={ringLevel} />}
+      </OrbStage>
       <StepHeading {...heading} />
     </>
   );
@@ -40,7 +52,7 @@ export function PairingStep({ pairing }: { pairing: Pairing }) {
     case 'connecting':
     case 'confirming':
       return (
-        <Prompt
+        <WaitingStep
           icon={pairing.step === 'connecting' ? 'bluetooth' : 'radio-button-on'}
           tone={pairing.step === 'connecting' ? 'neutral' : 'primary'}
           title={t(`${pairing.step}.title`)}
@@ -48,7 +60,7 @@ export function PairingStep({ pairing }: { pairing: Pairing }) {
         />
       );
     case 'teaching':
-      return <Prompt icon="play-skip-forward" title={t('teaching.title')} message={t('teaching.message')} />;
+      return <WaitingStep icon="play-skip-forward" title={t('teaching.title')} message={t('teaching.message')} />;
     case 'failed':
       return (
         <EmptyState
@@ -59,30 +71,4 @@ export function PairingStep({ pairing }: { pairing: Pairing }) {
         />
       );
   }
-}
-
-export function PairingActions({ pairing }: { pairing: Pairing }) {
-  const { t } = useTranslation(['pocket', 'common']);
-  const { permissions } = useRuntime().services;
-  const { startScan, startTeaching, cancelPairing } = useExternalButton();
-  const problem = pairing.step === 'unavailable' ? pairing.problem : null;
-  const failure = pairing.step === 'failed' ? pairing.failure : null;
-
-  function renderNextAction() {
-    if (problem === 'denied') {
-      return <Button label={t('common:openSettings')} onPress={() => void permissions.openSystemSettings()} />;
-    }
-    if (problem === 'unsupported') return <Button label={t('intro.remoteTitle')} onPress={startTeaching} />;
-    if (failure === 'noKey') return <Button label={t('common:retry')} onPress={startTeaching} />;
-    if (failure || pairing.step === 'scanned')
-      return <Button label={t('scan.again')} onPress={() => void startScan()} />;
-    return null;
-  }
-
-  return (
-    <>
-      {renderNextAction()}
-      <Button label={t('common:cancel')} variant="secondary" onPress={cancelPairing} />
-    </>
-  );
 }

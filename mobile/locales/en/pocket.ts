@@ -49,30 +49,30 @@ export const pocket = {
     off: { title: 'Bluetooth is off', message: 'Turn on Bluetooth and Yamabiko will look for your button.' },
     denied: {
       title: 'Bluetooth isn’t allowed',
-      message: 'Allow Bluetooth or Nearby devices for Yamabiko to use a smart button.',
+      message: 'To use a smart button, allow Bluetooth or Nearby devices in Settings.',
     },
     unsupported: {
-      title: 'No Bluetooth buttons on this phone',
-      message: 'This phone lacks Bluetooth Low Energy. You can still teach a remote key.',
+      title: 'Smart buttons not supported',
+      message: 'This phone doesn’t have Bluetooth Low Energy. You can still teach a remote key.',
     },
   },
   connecting: { title: 'Connecting…', message: 'Keep {{name}} close to the phone.' },
-  confirming: { title: 'Press your button', message: 'Hold down {{name}} for a second, then let go.' },
+  confirming: { title: 'Press your button', message: 'Hold down {{name}} for a second, then\u00A0let\u00A0go.' },
   teaching: {
     title: 'Press the key',
     message: 'Connect the remote in your phone’s Bluetooth settings, then hold the key you want for a second.',
   },
   failure: {
-    scanFailed: { title: 'Couldn’t search', message: 'Turn Bluetooth off and on, then try again.' },
+    scanFailed: { title: 'Couldn’t search', message: 'Turn Bluetooth off and on, then try\u00A0again.' },
     connectionFailed: { title: 'Couldn’t connect', message: 'Move the button closer and check its battery.' },
     notAButton: {
       title: 'That isn’t a talk button',
       message: 'Choose another device. If it works like a keyboard, go back and teach a remote key.',
     },
-    noPress: { title: 'No press came through', message: 'It may be a different device. Search again to pick another.' },
+    noPress: { title: 'No press detected', message: 'It may be a different device. Search again to pick another.' },
     noKey: {
-      title: 'No key came through',
-      message: 'Check that the remote is connected. Volume keys, which camera remotes send, don’t work on iPhone.',
+      title: 'No key detected',
+      message: 'Check that the remote is connected. Camera remotes use volume keys, which don’t work on iPhone.',
     },
   },
   keys: {
