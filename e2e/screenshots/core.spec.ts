@@ -33,6 +33,20 @@ test('Create room', async ({ openPhone }) => {
   await captureScreen(phone, 'home-rejoin');
 });
 
+test('A guest joins the created room', async ({ openPhone }) => {
+  const phone = await openPhone('Host');
+  await phone.findButton('Create room').click();
+  const code = await phone.page.getByTestId('room-code').innerText();
+  await joinRoom(await openPhone('Twenty Character Nam'), code);
+  await expect(phone.findText('Twenty Character Nam joined')).toBeVisible();
+  await captureScreen(phone, 'create-guest-joined');
+
+  await phone.findButton('Back').click();
+  await captureScreen(phone, 'home-in-call');
+  await phone.findButton('Join room').click();
+  await captureScreen(phone, 'join-in-call');
+});
+
 test('Join room refusals', async ({ openPhone }) => {
   const code = await createRoom(await openPhone('Host'));
   await joinRoom(await openPhone('Guest'), code);
@@ -52,6 +66,14 @@ test('Join room input', async ({ openPhone }) => {
   const phone = await openPhone('Guest');
   await phone.findButton('Join room').click();
   await captureScreen(phone, 'join');
+  await phone.findButton('Join').click();
+  await captureScreen(phone, 'join-incomplete');
+
+  await phone.setSignal(false);
+  await phone.page.getByRole('textbox', { name: 'Room code' }).fill('K7M4QZ');
+  await phone.findButton('Join').click();
+  await expect(phone.findText('No connection')).toBeVisible();
+  await captureScreen(phone, 'join-offline');
 
   await phone.page.getByRole('radio', { name: 'Scan QR' }).click();
   await captureScreen(phone, 'join-scan');
@@ -81,10 +103,21 @@ test('Settings', async ({ openPhone }) => {
 
   await phone.findButton('Privacy and data').click();
   await captureScreen(phone, 'privacy');
-  await phone.findButton('Back').click();
+  await phone.findButton(/^Delete my data/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'privacy-end');
+});
 
-  await phone.findButton('About').click();
-  await captureScreen(phone, 'about');
-  await phone.findText('BSD-2-Clause').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'about-licenses');
+test('Settings without a name', async ({ openPhone }) => {
+  const phone = await openPhone('');
+  await phone.page.getByRole('tab', { name: 'Settings' }).click();
+  await captureScreen(phone, 'settings-no-name');
+});
+
+test('Error boundary outside a call', async ({ openPhone }) => {
+  const phone = await openPhone('Host');
+  await phone.page.getByRole('tab', { name: 'Settings' }).click();
+  // React throws when it renders an object as text.
+  await phone.page.evaluate(() => window.yamabiko.runtime.settings.setState({ displayName: {} as string }));
+  await expect(phone.findText('This screen stopped working')).toBeVisible();
+  await captureScreen(phone, 'crash-no-call');
 });

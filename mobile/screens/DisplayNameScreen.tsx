@@ -1,9 +1,9 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Button, ConfirmSheet, Screen, ScreenHeader, TextField } from '@/components/ui';
+import { Avatar, Button, ConfirmSheet, Screen, ScreenHeader, TextField, useIsCompactHeight } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
 import { useDisplayNameField } from '@/hooks/useDisplayNameField';
 import { spacing } from '@/theme';
@@ -13,6 +13,7 @@ export function DisplayNameScreen() {
   const navigation = useNavigation();
   const isInCall = useCallState((state) => state.phase === 'active');
   const { fieldProps, submitName, isChanged } = useDisplayNameField();
+  const isCompact = useIsCompactHeight();
   const [isSaved, setIsSaved] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -29,7 +30,12 @@ export function DisplayNameScreen() {
   const saveName = () => setIsSaved(submitName() !== null);
 
   return (
-    <Screen header={<ScreenHeader title={t('start:name.label')} />} contentStyle={styles.content}>
+    <Screen header={<ScreenHeader title={t('start:name.editTitle')} />} contentStyle={styles.content}>
+      {!isCompact && (
+        <View style={styles.preview}>
+          <Avatar name={fieldProps.value?.trim() || '?'} size={80} />
+        </View>
+      )}
       <TextField
         {...fieldProps}
         hint={isInCall ? t('profile.appliesToNextCall') : t('start:name.hint')}
@@ -54,4 +60,5 @@ export function DisplayNameScreen() {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xl, paddingTop: spacing.lg },
+  preview: { alignItems: 'center' },
 });

@@ -22,6 +22,7 @@ export function JoinRoomScreen() {
   const { fieldProps, submitName } = useDisplayNameField();
   const { status, error, trackAttempt, clearError } = useRoomEntry();
   const isInCall = useCallState((state) => state.phase === 'active');
+  const [wasInCall] = useState(isInCall);
   const [method, setMethod] = useState<'type' | 'scan'>('type');
   const [code, setCode] = useState(params?.code ?? '');
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -65,7 +66,7 @@ export function JoinRoomScreen() {
         value={method}
         onChange={setMethod}
       />
-      {isInCall && status === 'idle' && <Banner icon="call" title={t('join.leavesCall')} />}
+      {wasInCall && isInCall && <Banner icon="call" title={t('join.leavesCall')} />}
       {method === 'scan' ? (
         <InviteScanner onCode={joinScannedRoom} />
       ) : (
@@ -80,7 +81,12 @@ export function JoinRoomScreen() {
             />
             {failure && <FieldError {...failure} />}
           </View>
-          <TextField {...fieldProps} returnKeyType="join" onSubmitEditing={() => joinRoom(code)} />
+          <TextField
+            {...fieldProps}
+            autoFocus={code !== '' && !fieldProps.value}
+            returnKeyType="join"
+            onSubmitEditing={() => joinRoom(code)}
+          />
           <Button label={t('join.submit')} loading={status === 'pending'} onPress={() => joinRoom(code)} />
         </>
       )}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DeleteMyDataRow } from '@/components/map/DeleteMyDataRow';
 import { Icon, type IconName, Screen, ScreenHeader, Text, useIsLargeText } from '@/components/ui';
-import { colors, spacing } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 const DATA_KINDS = [
   { kind: 'voice', icon: 'mic-outline' },
@@ -32,6 +32,28 @@ function Fact({ label, value }: { label: string; value: string }) {
   );
 }
 
+function DataEntry({ kind, icon }: (typeof DATA_KINDS)[number]) {
+  const { t } = useTranslation('settings');
+
+  return (
+    <View style={styles.entry}>
+      <View style={styles.entryHeading}>
+        <Icon name={icon} color="primary" />
+        <Text role="heading" variant="bodyLarge" weight="bold" maxScale={1.7} style={styles.flexible}>
+          {t(`privacy.data.${kind}.title`)}
+        </Text>
+      </View>
+      <Text variant="caption" color="textSecondary">
+        {t(`privacy.data.${kind}.note`)}
+      </Text>
+      <View style={styles.facts}>
+        <Fact label={t('privacy.seenBy')} value={t(`privacy.data.${kind}.seenBy`)} />
+        <Fact label={t('privacy.deleted')} value={t(`privacy.data.${kind}.deleted`)} />
+      </View>
+    </View>
+  );
+}
+
 export function PrivacyScreen() {
   const { t } = useTranslation('settings');
 
@@ -42,20 +64,8 @@ export function PrivacyScreen() {
       </Text>
       <Text color="textSecondary">{t('privacy.introduction')}</Text>
       <View>
-        {DATA_KINDS.map(({ kind, icon }) => (
-          <View key={kind} style={styles.entry}>
-            <Icon name={icon} color="primary" />
-            <View style={[styles.flexible, styles.entryText]}>
-              <Text role="heading" variant="bodyLarge" weight="semibold">
-                {t(`privacy.data.${kind}.title`)}
-              </Text>
-              <Text variant="caption" color="textSecondary">
-                {t(`privacy.data.${kind}.note`)}
-              </Text>
-              <Fact label={t('privacy.seenBy')} value={t(`privacy.data.${kind}.seenBy`)} />
-              <Fact label={t('privacy.deleted')} value={t(`privacy.data.${kind}.deleted`)} />
-            </View>
-          </View>
+        {DATA_KINDS.map((entry) => (
+          <DataEntry key={entry.kind} {...entry} />
         ))}
         <DeleteMyDataRow />
       </View>
@@ -65,13 +75,11 @@ export function PrivacyScreen() {
 
 const styles = StyleSheet.create({
   entry: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingVertical: spacing.lg,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
   },
-  entryText: { gap: 6 },
+  entryHeading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  facts: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.small, backgroundColor: colors.surface },
   factRow: { flexDirection: 'row', gap: spacing.sm },
   factLabel: { width: 68 },
   flexible: { flex: 1 },

@@ -85,6 +85,17 @@ describe('Create room', () => {
     expect(phone.services.links.sharedTexts).toEqual([expect.stringContaining(`/r/${phone.call.room?.code}`)]);
   });
 
+  it('gives the host a talk button once a guest has joined', async () => {
+    await launchApp();
+    await pressAndWait('Create room');
+
+    await act(() => void host.call.joinRoom(phone.call.room?.code ?? '', 'Friend'));
+    await advanceApp(world.clock, ROUND_TRIP_MS);
+
+    expect(screen.getByText('Friend joined')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Hold to talk' })).toBeOnTheScreen();
+  });
+
   it('asks for a name the first time and remembers it', async () => {
     await launchApp({ displayName: '' });
     await pressButton('Create room');

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeCallError } from '@/components/room/describeCallError';
-import { Button, useToast } from '@/components/ui';
+import { Button, useIsSpaceLimited, useToast } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
 import { useSettings } from '@/hooks/useSettings';
 import { formatRoomCode } from '@/lib/format';
@@ -14,6 +14,7 @@ export function RejoinButton() {
   const navigation = useNavigation();
   const { call } = useRuntime();
   const showToast = useToast();
+  const isSpaceLimited = useIsSpaceLimited();
   const displayName = useSettings((settings) => settings.displayName);
   const code = useCallState((state) => (state.phase === 'active' ? undefined : state.lastRoom?.code));
   const [isPending, setIsPending] = useState(false);
@@ -38,6 +39,7 @@ export function RejoinButton() {
   return (
     <Button
       variant="tinted"
+      size={isSpaceLimited ? 'small' : 'regular'}
       icon="return-up-back"
       label={t('home.rejoin', { code: formatRoomCode(code) })}
       loading={isPending}

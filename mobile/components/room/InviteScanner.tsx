@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { FieldError, PermissionState, Text } from '@/components/ui';
+import { FieldError, PermissionState, Text, useIsSpaceLimited } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import { useSystemActions } from '@/hooks/useSystemActions';
 import { parseInviteLink } from '@/lib/roomCode';
@@ -16,6 +16,7 @@ export function InviteScanner({ onCode }: { onCode: (code: string) => void }) {
   const { QrScanner, network, haptics } = useRuntime().services;
   const { openSystemSettings } = useSystemActions();
   const permission = usePermission('camera');
+  const isSpaceLimited = useIsSpaceLimited();
   const [isForeignCode, setIsForeignCode] = useState(false);
   const hasScannedRef = useRef(false);
 
@@ -41,7 +42,7 @@ export function InviteScanner({ onCode }: { onCode: (code: string) => void }) {
   }
   return (
     <View style={styles.scanner}>
-      <View style={styles.viewfinder}>
+      <View style={[styles.viewfinder, { aspectRatio: isSpaceLimited ? 1.6 : 1 }]}>
         {permission === 'granted' && <QrScanner onScan={handleScan} style={StyleSheet.absoluteFill} />}
         <ScanFrame />
       </View>
@@ -72,6 +73,6 @@ function ScanFrame() {
 
 const styles = StyleSheet.create({
   scanner: { gap: spacing.lg },
-  viewfinder: { aspectRatio: 1, overflow: 'hidden', borderRadius: radii.sheet, backgroundColor: colors.surfaceRaised },
+  viewfinder: { overflow: 'hidden', borderRadius: radii.sheet, backgroundColor: colors.surfaceRaised },
   frame: { position: 'absolute', left: '16%', top: '16%' },
 });

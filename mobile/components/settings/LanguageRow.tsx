@@ -29,6 +29,7 @@ export function LanguageRow() {
               key={option}
               title={t(`language.${option}`)}
               selected={option === language}
+              divider={option !== LANGUAGE_OPTIONS.at(-1)}
               onPress={() => {
                 settings.setState({ language: option });
                 setIsSheetVisible(false);

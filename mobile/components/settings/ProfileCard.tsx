@@ -2,19 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Card, ListRow } from '@/components/ui';
+import { Avatar, Card, ListRow, useIsLargeText } from '@/components/ui';
 import { useSettings } from '@/hooks/useSettings';
+import { spacing } from '@/theme';
 
 export function ProfileCard() {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const displayName = useSettings((settings) => settings.displayName);
+  const isLargeText = useIsLargeText();
 
   return (
     <Card style={styles.card}>
       <ListRow
         icon="person-add-outline"
-        leading={displayName ? <Avatar name={displayName} /> : undefined}
+        leading={displayName && !isLargeText ? <Avatar name={displayName} /> : undefined}
         title={displayName || t('profile.addName')}
         subtitle={t('profile.subtitle')}
         divider={false}
@@ -25,5 +27,5 @@ export function ProfileCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 2 },
+  card: { paddingVertical: spacing.xxs },
 });

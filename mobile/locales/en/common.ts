@@ -9,7 +9,7 @@ export const common = {
   save: 'Save',
   you: 'You',
   error: { title: 'That didn’t work', message: 'Something went wrong on our side. Try again in a moment.' },
-  offline: { title: 'No connection', message: 'Move to where you have signal, then try again.' },
+  offline: { title: 'No connection', message: 'Find a spot with signal and try again.' },
   ok: 'OK',
   tabs: { Home: 'Home', Resorts: 'Resorts', Settings: 'Settings' },
   crash: {

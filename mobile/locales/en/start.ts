@@ -8,6 +8,7 @@ export const start = {
   home: { openCall: 'Open call', roomClosed: 'That room has closed. Create a new one.', rejoin: 'Rejoin {{code}}' },
   name: {
     question: 'What’s your name?',
+    editTitle: 'Edit name',
     label: 'Your name',
     placeholder: 'Name or nickname',
     hint: 'Only people in your room see it.',
@@ -19,7 +20,7 @@ export const start = {
   create: {
     title: 'Create room',
     submit: 'Continue',
-    inProgress: 'Making your room…',
+    inProgress: 'Creating your room…',
     createdTitle: 'Your room',
     instruction: 'Friends scan this or type the code.',
     guestJoined: '{{name}} joined',
@@ -39,7 +40,7 @@ export const start = {
     leavesCall: 'Joining ends the call you’re in',
   },
   scan: {
-    instruction: 'Point the camera at your friend’s QR code.',
+    instruction: 'Point the camera at your friend’s QR\u00A0code.',
     foreignCode: 'That isn’t a Yamabiko invite',
     foreignCodeHint: 'Scan the QR code on your friend’s room screen.',
     deniedTitle: 'Camera is off',
@@ -61,6 +62,6 @@ export const start = {
     invalid_display_name: { message: 'That name can’t be used', hint: 'Try a shorter name with ordinary characters.' },
     rate_limited: { message: 'Too many tries', hint: 'Wait a little, then try again.' },
     replaced: { message: 'You joined this room again somewhere else', hint: 'Rejoin from Home to talk here.' },
-    unreachable: { message: 'No connection', hint: 'Move to where you have signal, then try again.' },
+    unreachable: { message: 'No connection', hint: 'Find a spot with signal and try again.' },
   },
 };

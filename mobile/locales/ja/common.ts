@@ -10,7 +10,7 @@ export const common: typeof en = {
   retry: 'もう一度試す',
   save: '保存',
   you: '自分',
-  error: { title: 'うまくいきませんでした', message: '問題が発生しました。少し待ってからもう一度お試しください。' },
+  error: { title: 'エラーが発生しました', message: '少し待ってから、もう一度お試しください。' },
   offline: { title: '接続できません', message: '電波の届く場所でお試しください。' },
   ok: 'OK',
   tabs: { Home: 'ホーム', Resorts: 'スキー場', Settings: '設定' },

@@ -10,10 +10,11 @@ export const start: typeof en = {
   home: {
     openCall: '通話を開く',
     roomClosed: 'このルームは終了しました。新しく作ってください。',
-    rejoin: '{{code}} に戻る',
+    rejoin: '{{code}}に戻る',
   },
   name: {
     question: 'お名前は？',
+    editTitle: '名前を変更',
     label: '名前',
     placeholder: 'ニックネーム',
     hint: '同じルームの人にだけ表示されます。',
@@ -27,7 +28,7 @@ export const start: typeof en = {
     submit: '次へ',
     inProgress: 'ルームを作成中…',
     createdTitle: 'あなたのルーム',
-    instruction: 'QRかコードで仲間が参加できます。',
+    instruction: 'QRかコードで参加できます。',
     guestJoined: '{{name}}さんが参加しました',
     goToCall: '通話へ',
   },
@@ -40,16 +41,16 @@ export const start: typeof en = {
     title: 'ルームに参加',
     method: '参加方法',
     type: 'コード入力',
-    scan: 'QR読み取り',
+    scan: 'QRを読む',
     submit: '参加する',
     leavesCall: '参加すると今の通話から退出します',
   },
   scan: {
-    instruction: '仲間のQRコードを写してください。',
+    instruction: '仲間のQRコードにカメラを向けてください。',
     foreignCode: 'Yamabikoの招待ではありません',
     foreignCodeHint: '仲間のルーム画面にあるQRコードを読み取ってください。',
     deniedTitle: 'カメラがオフです',
-    deniedMessage: '読み取るにはカメラを許可してください。コード入力でも参加できます。',
+    deniedMessage: '設定でカメラを許可するか、コードを入力して参加してください。',
   },
   callEnded: '通話が終了しました',
   errors: {
@@ -57,8 +58,7 @@ export const start: typeof en = {
     room_full: {
       message: 'ルームは満員です',
       hint: 'ホストに空きを作ってもらうか、誰かが退出するのを待ってください。',
-      upgradeHint:
-        'ホストが{{planMemberCount}}人用プランを購入すると、すぐに参加できます。プランは全員に適用されます。',
+      upgradeHint: 'ホストが{{planMemberCount}}人用プランを購入すると、すぐに参加できます。購入はホストだけでOKです。',
     },
     removed_from_room: {
       message: 'ルームから外されました',
