@@ -9,10 +9,12 @@ import (
 	"net/http"
 	"os"
 	"os/signal"
+	"sync"
 	"syscall"
 
 	"github.com/gin-gonic/gin"
 
+	"yamabiko/server/dev/fakeresorts"
 	"yamabiko/server/internal/app"
 	"yamabiko/server/internal/logging"
 	"yamabiko/server/internal/upstream/upstreamtest"
@@ -25,6 +27,10 @@ type devServer struct {
 	app     *app.App
 	// routes is the /dev route group.
 	routes gin.IRouter
+	// fakeSites is nil when LIVE_UPSTREAM is set.
+	fakeSites *fakeresorts.Sites
+	// signInTokens maps a mail address to the last token that the sink received for it.
+	signInTokens sync.Map
 }
 
 func main() {

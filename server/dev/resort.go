@@ -37,9 +37,6 @@ var simulatedWaits = map[string]time.Duration{
 	"moiwa-quad-lift":          2 * time.Minute,
 }
 
-// fakeSites is nil when LIVE_UPSTREAM is set.
-var fakeSites *fakeresorts.Sites
-
 // configureResort hands in the fake resort, weather and terrain sites, unless LIVE_UPSTREAM is true.
 func (s *devServer) configureResort(context.Context) error {
 	settings, err := env.ParseAs[struct {
@@ -53,8 +50,8 @@ func (s *devServer) configureResort(context.Context) error {
 		return nil
 	}
 	mux := http.NewServeMux()
-	fakeSites = fakeresorts.NewSites(s.options.Clock.Now)
-	fakeSites.RegisterRoutes(mux)
+	s.fakeSites = fakeresorts.NewSites(s.options.Clock.Now)
+	s.fakeSites.RegisterRoutes(mux)
 	registerPowderUpstream(mux)
 	s.options.Upstream = upstreamtest.NewClient(mux)
 	return nil
@@ -62,7 +59,7 @@ func (s *devServer) configureResort(context.Context) error {
 
 // setUpResort loads the fake sites and simulated waits before the first request, and adds the control route.
 func (s *devServer) setUpResort(ctx context.Context) error {
-	if fakeSites == nil {
+	if s.fakeSites == nil {
 		return nil
 	}
 	s.routes.POST("/resorts", handleCommand(s.changeFakeSites))
@@ -84,12 +81,12 @@ type fakeSitesChange struct {
 // changeFakeSites applies change and ingests it at once.
 func (s *devServer) changeFakeSites(ctx context.Context, change fakeSitesChange) error {
 	for liftID, status := range change.StatusesByLiftID {
-		if err := fakeSites.SetLiftStatus(liftID, status); err != nil {
+		if err := s.fakeSites.SetLiftStatus(liftID, status); err != nil {
 			return apierror.NewInvalidRequest("%v", err)
 		}
 	}
 	for resortID, text := range change.NoticesByResortID {
-		fakeSites.SetNotice(resortID, text)
+		s.fakeSites.SetNotice(resortID, text)
 	}
 	return s.app.Resort.Statuses.IngestAllSources(ctx)
 }

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"net/http"
-	"sync"
 
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
@@ -19,9 +18,6 @@ import (
 var (
 	seedGuide = guideRequest{Company: "Test Guides", Email: "guide@yamabiko.test"}
 	seedVenue = venueRequest{ResortID: "niseko-united", Name: "Grand Hirafu", Passcode: "test-passcode"}
-
-	// signInTokens maps a mail address to the last token that the sink received for it.
-	signInTokens sync.Map
 )
 
 type guideRequest struct {
@@ -43,7 +39,7 @@ func (s *devServer) configureStaff(ctx context.Context) error {
 	}
 	context.AfterFunc(ctx, storage.Close)
 	sink, err := guidetest.StartMailSink(func(invitation guidetest.Invitation) {
-		signInTokens.Store(invitation.Recipient, invitation.SignInToken)
+		s.signInTokens.Store(invitation.Recipient, invitation.SignInToken)
 		fmt.Printf("Guide Mode test login: sign-in code %s (mailed to %s)\n", invitation.SignInToken, invitation.Recipient)
 	})
 	if err != nil {
@@ -96,7 +92,7 @@ func (s *devServer) getSignInToken(c *gin.Context) {
 	email := c.Query("email")
 	err := s.app.DB.WithContext(c.Request.Context()).
 		Take(&guide.Guide{}, "email = ? AND mailed_at IS NOT NULL", email).Error
-	signInToken, isMailed := signInTokens.Load(email)
+	signInToken, isMailed := s.signInTokens.Load(email)
 	if err != nil || !isMailed {
 		httpapi.WriteError(c, apierror.ErrNotFound)
 		return

@@ -110,7 +110,7 @@ func TestBroadcastReachesListenersOnBothNodes(t *testing.T) {
 	}
 }
 
-// readBroadcasts gives up before the next heartbeat, which would deliver a change whose event was lost.
+// readBroadcasts times out before the next heartbeat, which would deliver a change whose event was lost.
 func readBroadcasts(t *testing.T, socket *websocket.Conn) []api.Broadcast {
 	t.Helper()
 	var event api.ResortEvent

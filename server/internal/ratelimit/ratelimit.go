@@ -56,15 +56,12 @@ func (l *Limiter) Consume(ctx context.Context, limit Limit, key string) error {
 	return nil
 }
 
-// Check returns the error that Consume would return, without counting an event.
-func (l *Limiter) Check(ctx context.Context, limit Limit, key string) error {
-	if current := l.addEvents(ctx, limit, key, 0); current.count >= limit.Count {
-		return l.newError(limit, current)
-	}
-	return nil
+// IsExhausted reports whether Consume would refuse an event for key. It counts no event.
+func (l *Limiter) IsExhausted(ctx context.Context, limit Limit, key string) bool {
+	return l.addEvents(ctx, limit, key, 0).count >= limit.Count
 }
 
-// Record counts one event for key, such as a failure that a later Check should see.
+// Record counts one event for key, whether or not the limit is exhausted.
 func (l *Limiter) Record(ctx context.Context, limit Limit, key string) {
 	l.addEvents(ctx, limit, key, 1)
 }

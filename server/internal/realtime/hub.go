@@ -111,7 +111,7 @@ func NewHub(options Options) *Hub {
 
 	epochTopic.Subscribe(h.Events, h.closeSupersededRoom)
 	photoTopic.Subscribe(h.Events, h.applyPhotoURL)
-	dataDeletedTopic.Subscribe(h.Events, h.forgetDevice)
+	dataDeletedTopic.Subscribe(h.Events, h.deleteLiveDeviceData)
 	entitlement.ChangedTopic.Subscribe(h.Events, func(changedDeviceID uuid.UUID) {
 		h.invalidatePlans(func(deviceID uuid.UUID) bool { return deviceID == changedDeviceID })
 	})
@@ -145,7 +145,7 @@ func (h *Hub) shutDown(ctx context.Context) {
 	h.mu.Unlock()
 
 	for _, live := range h.listRooms() {
-		live.freeze(h.Clock.Now())
+		live.closeForShutdown(h.Clock.Now())
 	}
 	ctx, cancel := context.WithTimeout(ctx, shutdownSaveTimeout)
 	defer cancel()

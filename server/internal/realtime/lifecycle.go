@@ -59,7 +59,7 @@ func (h *Hub) loadRoom(ctx context.Context, code string) (*liveRoom, error) {
 	return live, nil
 }
 
-// restoreMember adds a stored member. One stored as connected lost its socket when its node stopped or gave up the
+// restoreMember adds a stored member. One stored as connected lost its socket when its node stopped or unloaded the
 // room: within a checkpoint of LastSeen. Its grace period runs from then, or from this node's start if that is later.
 func (r *liveRoom) restoreMember(stored room.Member) {
 	member := newLiveMember(stored)
@@ -130,8 +130,8 @@ func (r *liveRoom) markCheckpoint(now time.Time) {
 	}
 }
 
-// freeze stops the room's state from changing, so that its last save is complete.
-func (r *liveRoom) freeze(now time.Time) {
+// closeForShutdown stops the room's state from changing, so that its last save is complete.
+func (r *liveRoom) closeForShutdown(now time.Time) {
 	r.mu.Lock()
 	defer r.mu.Unlock()
 	r.isClosed = true

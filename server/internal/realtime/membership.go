@@ -167,16 +167,16 @@ func (r *liveRoom) expireSlots(now time.Time) {
 
 // unlistMember ends the membership and closes the member's socket.
 func (r *liveRoom) unlistMember(member *liveMember, reason api.MemberRemovalReason) {
-	presence, closeCode, uninformed := room.PresenceLeft, websocket.CloseNormalClosure, member
+	presence, closeCode, excluded := room.PresenceLeft, websocket.CloseNormalClosure, member
 	if reason == api.MemberRemovalReasonRemovedByHost {
-		presence, closeCode, uninformed = room.PresenceRemoved, closeRemoved, nil
+		presence, closeCode, excluded = room.PresenceRemoved, closeRemoved, nil
 	}
 	r.setRecording(member, false)
 	r.broadcastMessage(typeMemberRemoved, api.MemberRemovedPayload{
 		MemberID:      member.ID.String(),
 		ParticipantID: member.ParticipantID.String(),
 		Reason:        reason,
-	}, uninformed)
+	}, excluded)
 	if member.conn != nil {
 		member.conn.closeWithCode(closeCode)
 		member.conn = nil

@@ -72,7 +72,7 @@ func (s *session) handlePositions(received message) error {
 		upload.points = append(upload.points, point)
 	}
 	if len(upload.atMs) > 0 {
-		s.withRoom(func() { s.room.addPositions(s.member, upload) })
+		s.runWithRoomLock(func() { s.room.addPositions(s.member, upload) })
 	}
 	return refusal
 }
@@ -129,8 +129,8 @@ func (r *liveRoom) updatePosition(member *liveMember, points []api.Position) {
 	}
 }
 
-// forgetDevice drops what the room holds of a device whose data is being deleted.
-func (r *liveRoom) forgetDevice(deviceID uuid.UUID) {
+// deleteDeviceData drops what the room holds of a device whose data is being deleted.
+func (r *liveRoom) deleteDeviceData(deviceID uuid.UUID) {
 	r.mu.Lock()
 	defer r.mu.Unlock()
 	member := r.members[deviceID]

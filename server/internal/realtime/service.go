@@ -2,15 +2,12 @@ package realtime
 
 import (
 	"context"
-	"time"
 
 	"github.com/google/uuid"
 
 	"yamabiko/server/internal/eventbus"
 	"yamabiko/server/internal/room"
 )
-
-const departureHandlerTimeout = 10 * time.Second
 
 const (
 	photoTopic       eventbus.Topic[photoEvent] = "room.photo"
@@ -21,14 +18,6 @@ type photoEvent struct {
 	Code     string    `json:"code"`
 	DeviceID uuid.UUID `json:"deviceId"`
 	PhotoURL *string   `json:"photoUrl"`
-}
-
-// DepartureHandler receives a member who left or was removed by the host. Its error is logged.
-type DepartureHandler func(ctx context.Context, member room.Member) error
-
-// OnMemberLeft registers a handler, before Run. The room's node calls it once the departure is committed.
-func (h *Hub) OnMemberLeft(handle DepartureHandler) {
-	h.departureHandlers = append(h.departureHandlers, handle)
 }
 
 // SaveRooms commits this node's unsaved changes, for a caller that is about to read them from PostgreSQL.
@@ -86,9 +75,9 @@ func (h *Hub) DeleteDeviceData(ctx context.Context, deviceID uuid.UUID) error {
 	return h.Rooms.DeleteDeviceData(ctx, deviceID)
 }
 
-func (h *Hub) forgetDevice(deviceID uuid.UUID) {
+func (h *Hub) deleteLiveDeviceData(deviceID uuid.UUID) {
 	for _, live := range h.listRooms() {
-		live.forgetDevice(deviceID)
+		live.deleteDeviceData(deviceID)
 	}
 }
 
@@ -101,19 +90,5 @@ func (h *Hub) applyPhotoURL(event photoEvent) {
 	defer live.mu.Unlock()
 	if member := live.members[event.DeviceID]; member != nil && member.Presence.IsListed() {
 		live.updateMember(member, func() { member.PhotoURL = event.PhotoURL })
-	}
-}
-
-func (h *Hub) reportDepartures(members []room.Member) {
-	for _, member := range members {
-		for _, handle := range h.departureHandlers {
-			h.departureCalls.Go(func() {
-				ctx, cancel := context.WithTimeout(context.Background(), departureHandlerTimeout)
-				defer cancel()
-				if err := handle(ctx, member); err != nil {
-					h.Logger.Error("handle member's departure", "error", err)
-				}
-			})
-		}
 	}
 }

@@ -30,7 +30,7 @@ type session struct {
 
 func (s *session) run() {
 	defer s.hub.finishConnection(s.conn)
-	defer s.withRoom(func() { s.room.disconnectMember(s.member) })
+	defer s.runWithRoomLock(func() { s.room.disconnectMember(s.member) })
 	defer s.recoverPanic()
 
 	var err error
@@ -54,8 +54,8 @@ func (s *session) recoverPanic() {
 	}
 }
 
-// withRoom runs action with the room locked, unless the connection has been replaced or detached.
-func (s *session) withRoom(action func()) {
+// runWithRoomLock runs action with the room locked, unless the connection has been replaced or detached.
+func (s *session) runWithRoomLock(action func()) {
 	s.room.mu.Lock()
 	defer s.room.mu.Unlock()
 	if s.member.conn == s.conn && !s.room.isClosed {
@@ -65,7 +65,7 @@ func (s *session) withRoom(action func()) {
 
 func (s *session) handleFrame(messageType int, data []byte) {
 	now := s.hub.Clock.Now()
-	s.withRoom(func() { s.member.LastSeen = now })
+	s.runWithRoomLock(func() { s.member.LastSeen = now })
 	if messageType == websocket.TextMessage {
 		s.handleTextFrame(data, now)
 		return
@@ -97,7 +97,7 @@ func (s *session) handleVoice(frame clientFrame, now time.Time) {
 	s.voiceCount++
 	s.hub.metrics.voiceReceived.Inc()
 	if s.member.voiceLimiter.AllowN(now, len(frame.voiceBody)) {
-		s.withRoom(func() { s.room.relayVoice(s.member, frame.voiceBody) })
+		s.runWithRoomLock(func() { s.room.relayVoice(s.member, frame.voiceBody) })
 	} else {
 		s.hub.metrics.voiceDrops.rateLimited.Inc()
 	}
@@ -159,7 +159,7 @@ func (s *session) handleMessage(received message) error {
 func applyMessage[T any](s *session, received message, handle func(sender *liveMember, payload T) error) error {
 	payload, err := decodePayload[T](received)
 	if err == nil {
-		s.withRoom(func() { err = handle(s.member, payload) })
+		s.runWithRoomLock(func() { err = handle(s.member, payload) })
 	}
 	return err
 }

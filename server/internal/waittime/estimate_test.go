@@ -162,6 +162,8 @@ func TestInsufficientEvidenceGivesNoWait(t *testing.T) {
 		"two riders":                    createRiders(t, 2, stay, boardedAgo, gondolaSpeedMps),
 		"people who never ride":         createRiders(t, 5, stay, boardedAgo, 0),
 		"people who walk up the line":   createRiders(t, 5, stay, boardedAgo, 1),
+		"people slower than the lift":   createRiders(t, 5, stay, boardedAgo, 2),
+		"people faster than the lift":   createRiders(t, 5, stay, boardedAgo, 8.5),
 		"rides over twenty minutes ago": createRiders(t, 5, stay, 21*time.Minute, gondolaSpeedMps),
 		"stays over forty minutes":      createRiders(t, 5, 46*time.Minute, boardedAgo, gondolaSpeedMps),
 		"three rides by two tokens": slices.Concat(
@@ -173,6 +175,10 @@ func TestInsufficientEvidenceGivesNoWait(t *testing.T) {
 			createTrack(t, "first", 30*time.Minute, boardedAgo, gondolaSpeedMps),
 			createTrack(t, "second", 30*time.Minute, boardedAgo, gondolaSpeedMps),
 			createTrack(t, "third", 30*time.Minute, boardedAgo, gondolaSpeedMps),
+		),
+		"three riders of whom two agree": slices.Concat(
+			createRiders(t, 2, 2*time.Minute, 16*time.Minute, gondolaSpeedMps),
+			createRiders(t, 1, 10*time.Minute, 6*time.Minute, gondolaSpeedMps),
 		),
 		"three riders who disagree": slices.Concat(
 			createRiders(t, 1, 2*time.Minute, 18*time.Minute, gondolaSpeedMps),

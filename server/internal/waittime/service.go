@@ -88,7 +88,7 @@ func (s *Service) CreateWaitPing(
 // admitToken counts an unknown token against the client's address. The two counters have separate
 // keys, so nothing stored links a token to an address.
 func (s *Service) admitToken(ctx context.Context, dailyToken string) error {
-	if isKnown := s.limiter.Check(ctx, knownTokenMarker, dailyToken) != nil; isKnown {
+	if s.limiter.IsExhausted(ctx, knownTokenMarker, dailyToken) {
 		return nil
 	}
 	if err := s.limiter.Consume(ctx, s.newTokensLimit, httpapi.GetClientAddress(ctx)); err != nil {
