@@ -26,6 +26,8 @@ const SLOPE = { lat: 42.8648, lng: 140.6905 };
 const PING_FRAME = Uint8Array.of(1, 0, 0, 0, 0);
 const CUSTOMER_NAMES = ['Wwwwwwwwwwwwwwwwwwww', 'おきゃくさま', ...[...'ABCDEFGH'].map((letter) => `Skier ${letter}`)];
 const VENUES_URL_PATTERN = /\/venues$/;
+/** The broadcast socket counts as lost after 60 s of silence. */
+const OFFLINE_DETECTION_TIMEOUT_MS = 90_000;
 const LONG_MESSAGE =
   'The slopestyle final starts at 15:00 below the terrace. Please keep the landing area clear, and use the left side of the run to get down. ';
 
@@ -154,6 +156,7 @@ test('Guide Mode after signing out and after a revocation', async ({ openPhone }
   const socket = await joinCustomer(guide, 2);
   await guide.page.evaluate(() => window.yamabiko.runtime.staff.guide.signOut());
   await expect(guide.findText('Photos are hidden')).toBeVisible();
+  await expect(findPin(guide, 'You')).toBeVisible();
   await captureScreen(guide, 'staff-console-signed-out');
 
   await guide.findButton(/^Photos are hidden/).click();
@@ -228,8 +231,12 @@ test('Several live broadcasts', async ({ openPhone }) => {
   await visitor.findButton(/花火/).click();
   await captureScreen(visitor, 'staff-broadcasts');
   await visitor.setSignal(false);
-  await expect(visitor.findText('No connection')).toBeVisible();
+  await expect(visitor.findText('No connection')).toBeVisible({ timeout: OFFLINE_DETECTION_TIMEOUT_MS });
   await captureScreen(visitor, 'staff-broadcasts-offline');
+  await visitor.setLocked(true);
+  await visitor.setLocked(false);
+  await expect(visitor.findText(/^Live broadcasts appear here/)).toBeVisible();
+  await captureScreen(visitor, 'staff-broadcasts-offline-empty');
 });
 
 test('MC Broadcast without venues', async ({ openPhone }) => {

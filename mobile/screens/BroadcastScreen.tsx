@@ -19,7 +19,15 @@ export function BroadcastScreen() {
   if (broadcasts?.length === 1) return <SingleBroadcast broadcast={broadcasts[0]} notice={offlineNotice} />;
   return (
     <Screen header={<ScreenHeader title={t('broadcast.title')} />}>
-      {offlineNotice}
+      {broadcasts !== null && offlineNotice}
+      {broadcasts === null && isOffline && (
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="warning"
+          title={t('common:offline.title')}
+          message={t('broadcast.offlineEmpty')}
+        />
+      )}
       {broadcasts === null && !isOffline && <Skeleton height={160} radius={radii.card} />}
       {broadcasts?.map((broadcast) => (
         <BroadcastCard key={broadcast.id} broadcast={broadcast} />

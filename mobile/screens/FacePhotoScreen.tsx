@@ -14,6 +14,7 @@ import {
   Screen,
   ScreenHeader,
   Text,
+  TextScaleLimit,
   useToast,
 } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
@@ -75,7 +76,7 @@ export function FacePhotoScreen() {
   }
 
   const footer = photo ? (
-    <>
+    <TextScaleLimit maxScale={1.4}>
       {errorText && <FieldError message={errorText} />}
       <ActionRow
         secondaryAction={{
@@ -87,7 +88,7 @@ export function FacePhotoScreen() {
       >
         <Button label={t('photo.share')} loading={upload.isPending} onPress={() => sharePhoto(photo.jpeg)} />
       </ActionRow>
-    </>
+    </TextScaleLimit>
   ) : (
     <Button icon="camera" label={t('photo.take')} disabled={!isReady} loading={isTaking} onPress={takePhoto} />
   );

@@ -56,7 +56,7 @@ export function BroadcastComposer({ venue, isEdit, isOffline, onDone }: Broadcas
     <McLayout venue={venue} isLive={isEdit} isOffline={isOffline} footer={footer}>
       <TextField
         multiline
-        label={t('mc.message')}
+        label={t(isEdit ? 'mc.liveMessage' : 'mc.message')}
         placeholder={t('mc.placeholder')}
         value={draftText}
         hint={t('mc.length', counts)}

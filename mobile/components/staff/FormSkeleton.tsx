@@ -4,12 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { Skeleton } from '@/components/ui';
 import { radii, spacing, touchTargets } from '@/theme';
 
-/** The outline of a heading, a field and a button, at the bottom of the free height. */
+const ORB_SIZE = 140;
+
+/** The outline of a sign-in form: its orb, heading, field and button. */
 export function FormSkeleton() {
   const { t } = useTranslation('common');
 
   return (
     <View accessible role="progressbar" aria-label={t('loading')} style={styles.form}>
+      <View style={styles.orb}>
+        <Skeleton width={ORB_SIZE} height={ORB_SIZE} radius={radii.pill} />
+      </View>
       <Skeleton width="65%" height={36} />
       <Skeleton width="30%" height={16} />
       <Skeleton height={touchTargets.primary} radius={radii.field} />
@@ -19,6 +24,7 @@ export function FormSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  form: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.md },
+  form: { flexGrow: 1, gap: spacing.md },
+  orb: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   button: { marginTop: spacing.xl },
 });

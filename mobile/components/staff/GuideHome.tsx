@@ -76,6 +76,7 @@ export function GuideHome({ account }: { account: GuideAccount }) {
       <StaffOrb {...FEATURE_APPEARANCES.guide} />
       <StaffHeading title={profile.companyName} subtitle={profile.email} />
       {isInCall && !isGuiding && <Banner icon="call" title={t('guide.leavesCall')} />}
+      {!isGuiding && <TextField {...fieldProps} hint={t('guide.nameHint')} returnKeyType="done" />}
       <View>
         <ListRow
           icon="people-outline"
@@ -91,7 +92,6 @@ export function GuideHome({ account }: { account: GuideAccount }) {
           divider={false}
         />
       </View>
-      {!isGuiding && <TextField {...fieldProps} hint={t('guide.nameHint')} returnKeyType="done" />}
     </Screen>
   );
 }

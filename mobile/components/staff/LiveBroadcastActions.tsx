@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { ActionRow, Button, FieldError } from '@/components/ui';
+import { ActionRow, Button, FieldError, TextScaleLimit } from '@/components/ui';
 import { useStaffErrorText } from '@/hooks/useStaff';
 import { useRuntime } from '@/runtime/RuntimeContext';
 
@@ -13,11 +13,10 @@ export function LiveBroadcastActions({ onEdit }: { onEdit(): void }) {
 
   return (
     <>
-      {errorText && <FieldError message={errorText} />}
+      <TextScaleLimit maxScale={1.4}>{errorText && <FieldError message={errorText} />}</TextScaleLimit>
       <ActionRow secondaryAction={{ icon: 'create-outline', label: t('mc.edit'), onPress: onEdit }}>
         <Button
           variant="destructive"
-          icon="stop"
           label={t('mc.stop')}
           loading={stopRequest.isPending}
           onPress={() => stopRequest.mutate()}

@@ -36,7 +36,7 @@ export function McLayout({ venue, isLive, isOffline, footer, children }: McLayou
       <StaffOrb
         icon="megaphone"
         tone={isLive ? 'transmitting' : 'neutral'}
-        label={isLive === undefined ? undefined : t(isLive ? 'mc.onAir' : 'mc.offAir')}
+        label={isLive === undefined || isOffline ? undefined : t(isLive ? 'mc.onAir' : 'mc.offAir')}
       />
       <StaffHeading title={venue.name} subtitle={t('mc.audience', { resort })} />
       {isOffline && <Banner icon="cloud-offline" title={t('common:offline.title')} />}

@@ -4,6 +4,6 @@ import type { Tone } from '@/theme';
 export type StaffRole = 'guide' | 'mc';
 
 export const FEATURE_APPEARANCES = {
-  guide: { icon: 'people', tone: 'primary' },
+  guide: { icon: 'flag', tone: 'primary' },
   mc: { icon: 'megaphone', tone: 'transmitting' },
 } as const satisfies Record<StaffRole, { icon: IconName; tone: Tone }>;

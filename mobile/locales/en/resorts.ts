@@ -93,7 +93,7 @@ export const resorts = {
   permission: {
     title: 'Location is off',
     sending: 'Allow location for Yamabiko to use lift waits and announcements.',
-    picker: 'Allow location for Yamabiko, or choose a resort below.',
+    picker: 'Allow it, or choose a resort below.',
   },
   speech: {
     separator: ', ',

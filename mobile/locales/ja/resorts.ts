@@ -84,7 +84,7 @@ export const resorts: typeof en = {
     title: '待ち時間用の位置送信',
     detail: '個人と結びつけず、スキー場内のみ',
     sheetTitle: '位置情報の送信',
-    heading: 'リフトの待ち時間がわかる',
+    heading: 'リフト待ちがわかる',
     message: '位置情報を送ると、リフトの待ち時間がみんなに届き、運行の変化も音声で聞けます。',
     announcementsMessage: 'アナウンスには位置情報の送信が必要です。リフトの待ち時間の推定にも使われます。',
     what: '位置、時刻、毎日変わる番号を送ります。個人とは結びつきませんが、1日の間は同じ番号です。',
@@ -94,8 +94,8 @@ export const resorts: typeof en = {
   },
   permission: {
     title: '位置情報がオフです',
-    sending: '待ち時間とアナウンスを使うには、Yamabikoに位置情報を許可してください。',
-    picker: 'Yamabikoに位置情報を許可するか、下からスキー場を選んでください。',
+    sending: '設定で許可すると、待ち時間とアナウンスを使えます。',
+    picker: '設定で許可するか、下から選んでください。',
   },
   speech: {
     separator: '、',
