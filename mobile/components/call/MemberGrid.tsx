@@ -12,7 +12,7 @@ import { useCallLayout } from './useCallLayout';
 const GRID_MARGIN = spacing.sm;
 /** At a text scale of 1. */
 const TILE_WIDTHS = { minSmall: 50, minRegular: 68, max: 100 } as const;
-const MAX_TILE_COUNT_IN_ONE_ROW = 5;
+export const MAX_TILE_COUNT_IN_ONE_ROW = 5;
 const WRAPPED_COLUMN_COUNT = 4;
 /** The part of a tile that shows at the edge of a row that scrolls. */
 const PARTIAL_TILE_RATIO = 0.4;

@@ -11,8 +11,6 @@ import { spacing } from '@/theme';
 import { MemberAvatar } from './MemberAvatar';
 import { RemoveMemberAction } from './RemoveMemberAction';
 
-export { RemoveMemberAction };
-
 export function MemberSheet({ member, onClose }: { member: CallMember; onClose: () => void }) {
   const { t } = useTranslation('call');
   const isOwnRoom = useCallState((state) => state.members.some(({ isSelf, isHost }) => isSelf && isHost));

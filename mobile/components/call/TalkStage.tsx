@@ -8,6 +8,7 @@ import { useTalkControl } from '@/hooks/useTalkControl';
 import { radii, spacing } from '@/theme';
 
 import { CallActionButton } from './CallActionButton';
+import { MAX_TILE_COUNT_IN_ONE_ROW } from './MemberGrid';
 import { useCallLayout } from './useCallLayout';
 import { useMicrophoneLevel } from './useMicrophoneLevel';
 
@@ -29,6 +30,7 @@ export function TalkStage() {
   const { t } = useTranslation('call');
   const call = useCallActions();
   const { isDense } = useCallLayout();
+  const hasSeveralMemberRows = useCallState((state) => state.members.length > MAX_TILE_COUNT_IN_ONE_ROW);
   const windowWidth = useWindowDimensions().width;
   const { mode, label, icon, tone, gesture, pressableProps } = useTalkControl();
   const isSpeaking = useCallState(({ talkingParticipantIds, ownParticipantId }) =>
@@ -39,6 +41,7 @@ export function TalkStage() {
   const [stageHeight, setStageHeight] = useState<number>(ORB_SIZES.preferred);
 
   const canMuteAll = mode === 'open' || mode === 'muted';
+  const isMuteAllBesideOrb = isDense || hasSeveralMemberRows;
   const maxOrbSize = canMuteAll ? Math.min(ORB_SIZES.preferred, windowWidth - SIDE_BUTTON_WIDTH) : ORB_SIZES.maximum;
   const orbSize = getOrbSize(stageHeight, maxOrbSize);
   const fittingRingCount = Math.floor((stageHeight - orbSize) / RING_HEIGHT);
@@ -75,10 +78,10 @@ export function TalkStage() {
               level={level}
             />
           </SpringPressable>
-          {canMuteAll && isDense && <CallActionButton {...muteAllProps} />}
+          {canMuteAll && isMuteAllBesideOrb && <CallActionButton {...muteAllProps} />}
         </View>
       </View>
-      {canMuteAll && !isDense && <Button variant="secondary" style={styles.muteAll} {...muteAllProps} />}
+      {canMuteAll && !isMuteAllBesideOrb && <Button variant="secondary" style={styles.muteAll} {...muteAllProps} />}
     </>
   );
 }

@@ -42,18 +42,21 @@ export function DirectModeSheet() {
 
   return (
     <Sheet visible={isSheetVisible} onClose={() => setSheetVisible(false)} title={t('title')}>
-      <Card style={styles.switchCard}>
-        <SwitchRow
-          title={t('switchLabel')}
-          subtitle={t(unavailableReason ? `status.${unavailableReason}` : 'sheet.requirement')}
-          value={isActive}
-          disabled={unavailableReason !== null}
-          onValueChange={changeSwitch}
-          divider={false}
-          maxScale={MEMBER_ROW_MAX_TEXT_SCALE}
-        />
-      </Card>
-      {problem && (
+      {unavailableReason ? (
+        <Banner icon="information-circle-outline" tone="neutral" title={t(`status.${unavailableReason}`)} />
+      ) : (
+        <Card style={styles.switchCard}>
+          <SwitchRow
+            title={t('switchLabel')}
+            subtitle={t('sheet.requirement')}
+            value={isActive}
+            onValueChange={changeSwitch}
+            divider={false}
+            maxScale={MEMBER_ROW_MAX_TEXT_SCALE}
+          />
+        </Card>
+      )}
+      {problem && !unavailableReason && (
         <Banner
           icon="alert-circle-outline"
           title={t(`problem.${problem}.title`)}

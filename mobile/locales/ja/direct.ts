@@ -15,15 +15,15 @@ export const direct: typeof en = {
     searching: '仲間を探しています…',
     unpaired: '{{name}}さんとペアリング',
     awaitingPeer: '{{name}}さんの確認待ち',
-    partlyLinked: '{{name}}さんと接続中',
-    linked: '全員と接続中',
+    partlyLinked: '{{name}}さんと接続済み',
+    linked: '全員と接続済み',
   },
   turnedOff: 'ダイレクトモードは3人までのため、オフになりました。',
   sheet: {
     explanation: '全員がオンにすると、近くのスマホと直接つながり、圏外でも話せます。離れると通常の通信に戻ります。',
     requirement: 'Wi-FiとBluetoothが必要',
     members: 'メンバー',
-    forget: 'ペアリングをすべて解除',
+    forget: 'ペアリングを解除',
     forgotten: 'ペアリングを解除しました',
   },
   problem: {
@@ -42,7 +42,7 @@ export const direct: typeof en = {
     pair: 'ペアリング',
     pairWith: '{{name}}さんとペアリング',
   },
-  link: { networkOnly: 'ネットのみ', peerOff: 'オフ', searching: '検索中', awaitingPeer: '待機中', linked: '接続中' },
+  link: { networkOnly: 'ネットのみ', peerOff: 'オフ', searching: '検索中', awaitingPeer: '待機中', linked: '接続済み' },
   resume: {
     title: 'ダイレクトモードで再開',
     subtitle: '{{code}}・圏外でも通話',

@@ -42,10 +42,9 @@ export const location: typeof en = {
     title: '画面オフでも位置を共有',
     subtitle: '通話中に「常に許可」の位置情報を使います',
     sheetTitle: '画面オフでも共有',
-    explanation:
-      '通話中は、ポケットの中でも位置を共有し、ルートを記録します。電池の消費が増えます。\n\n次の画面で「常に許可」を選んでください。',
+    explanation: '通話中はポケットの中でも位置を共有します。電池の消費が増えます。\n\n次に「常に許可」を選びます。',
     continue: '続ける',
-    refused: '「常に許可」になっていません。端末の設定から変更できます。',
+    refused: '端末の設定で、位置情報を「常に許可」に変更してください。',
   },
   deleteData: {
     title: 'データを削除',
@@ -54,7 +53,7 @@ export const location: typeof en = {
     leavesCall: '参加中の通話からは退出します。',
     confirm: '削除する',
     done: 'データを削除しました',
-    offline: '電波のある場所でお試しください。',
+    offline: '接続できません。電波をご確認ください。',
     failed: 'データを削除できませんでした。もう一度お試しください。',
   },
   notification: {
