@@ -6,8 +6,7 @@ import type { Phone } from './Phone';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 const DISABLED_RULES = [
-  // These two concern the keyboard's tab order in a browser.
-  'aria-hidden-focus',
+  // A browser scrolls by keyboard only what has the focus. Phone screen readers scroll any scroll view.
   'scrollable-region-focusable',
   // Experimental: it takes an avatar's initial for part of the visible label.
   'label-content-name-mismatch',
