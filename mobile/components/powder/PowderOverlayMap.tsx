@@ -10,8 +10,8 @@ import { readSnowCm } from '@/lib/powder/surface';
 import { getResort, listResortLifts, type ResortId } from '@/lib/resortCatalog';
 import { colors } from '@/theme';
 
-/** Clears the attribution, with room for a pin's caption. */
-const BOTTOM_INSET = 44;
+/** The share of the estimate's height that is kept free below it, for the attribution and a pin's caption. */
+const SOUTH_MARGIN_RATIO = 0.22;
 /** About as far as the estimate reaches beyond the lifts, so that the camera hardly moves when it arrives. */
 const LIFT_MARGIN_M = 450;
 
@@ -31,6 +31,10 @@ function getLiftBounds(resortId: ResortId): Bounds {
       [-LIFT_MARGIN_M, LIFT_MARGIN_M].map((marginM) => offsetCoordinate(station, marginM, marginM)),
     ),
   );
+}
+
+function addSouthMargin(bounds: Bounds): Bounds {
+  return { ...bounds, south: bounds.south - (bounds.north - bounds.south) * SOUTH_MARGIN_RATIO };
 }
 
 /** The colour bands under the lifts and runs. One pin reads the deepest spot until the user taps another. */
@@ -54,8 +58,8 @@ export function PowderOverlayMap({ resortId, layer, topInset, accessibilityLabel
   return (
     <SceneMap
       overlay={{ areas: layer?.areas, pins }}
-      focus={layer?.bounds ?? getLiftBounds(resortId)}
-      insets={{ top: topInset, bottom: BOTTOM_INSET }}
+      focus={addSouthMargin(layer?.bounds ?? getLiftBounds(resortId))}
+      insets={{ top: topInset }}
       runStyle="muted"
       credits={t('credits')}
       accessibilityLabel={accessibilityLabel}

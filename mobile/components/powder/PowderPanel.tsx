@@ -20,7 +20,7 @@ export function PowderPanel({ view, windowHours, onWindowChange }: PowderPanelPr
   const { layer, isLoading, observedTime } = view;
 
   return (
-    <BottomPanel style={[styles.panel, isCompact && styles.compactPanel]}>
+    <BottomPanel style={styles.panel}>
       <SegmentedControl
         label={t('windowPicker')}
         options={POWDER_WINDOWS.map((hours) => ({ value: hours, label: t('window', { hours }) }))}
@@ -48,5 +48,4 @@ export function PowderPanel({ view, windowHours, onWindowChange }: PowderPanelPr
 
 const styles = StyleSheet.create({
   panel: { maxHeight: '46%' },
-  compactPanel: { gap: spacing.sm, paddingTop: spacing.md },
 });

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
   },
   inline: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.sm },
-  stacked: { flex: 1, paddingVertical: spacing.xxs, borderRadius: radii.card },
+  stacked: { flex: 1, paddingVertical: spacing.xs, borderRadius: radii.card },
   selected: { borderColor: colors.primary },
   trial: { letterSpacing: 0.3 },
 });

@@ -48,11 +48,11 @@ export function LiftRow({ name, lift }: { name: string; lift: Lift }) {
       style={[styles.row, !isLargeText && styles.inline]}
     >
       <View style={!isLargeText && styles.text}>
-        <Text weight="semibold" maxScale={1.6}>
+        <Text weight="semibold" maxScale={1.5}>
           {name}
         </Text>
         {details.length > 0 && (
-          <Text variant="caption" color="textSecondary" maxScale={1.6}>
+          <Text variant="caption" color="textSecondary" maxScale={1.5}>
             {details.join(' · ')}
           </Text>
         )}

@@ -57,6 +57,6 @@ export function NoticeCard({ resort, notice }: { resort: Resort; notice: ResortN
 const styles = StyleSheet.create({
   card: { paddingTop: 14, paddingBottom: spacing.xs },
   toggle: { marginTop: spacing.xs },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.xxs },
   origin: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

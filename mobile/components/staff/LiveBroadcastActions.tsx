@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { ActionRow, Button, FieldError, TextScaleLimit } from '@/components/ui';
+import { ActionRow, Button, FieldError } from '@/components/ui';
 import { useStaffErrorText } from '@/hooks/useStaff';
 import { useRuntime } from '@/runtime/RuntimeContext';
 
@@ -13,7 +13,7 @@ export function LiveBroadcastActions({ onEdit }: { onEdit(): void }) {
 
   return (
     <>
-      <TextScaleLimit maxScale={1.4}>{errorText && <FieldError message={errorText} />}</TextScaleLimit>
+      {errorText && <FieldError message={errorText} />}
       <ActionRow secondaryAction={{ icon: 'create-outline', label: t('mc.edit'), onPress: onEdit }}>
         <Button
           variant="destructive"

@@ -21,5 +21,5 @@ export function StaffHeading({ title, subtitle }: { title: string; subtitle?: st
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xxs },
+  heading: { gap: spacing.xxs, marginBottom: spacing.xs },
 });

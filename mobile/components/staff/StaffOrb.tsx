@@ -4,7 +4,7 @@ import { Orb, OrbStage } from '@/components/ui';
 
 const MIN_VISIBLE_SIZE = 44;
 const MIN_LABELLED_SIZE = 96;
-const MAX_SIZE = 176;
+const MAX_SIZE = 168;
 
 /** Fills the free height above a form. It disappears when the keyboard or the content leaves too little. */
 export function StaffOrb({ label, ...orbProps }: Pick<ComponentProps<typeof Orb>, 'icon' | 'tone' | 'label'>) {

@@ -120,7 +120,7 @@ export const staff = {
     discard: 'Discard changes',
     stop: 'Stop broadcast',
     notEmergency: 'Not an emergency channel',
-    notEmergencyDetail: 'Some phones won’t get it. Call ski patrol or 119 for help.',
+    notEmergencyDetail: 'Some phones won’t get it. In an emergency, call ski patrol or\u00a0119.',
   },
   broadcast: {
     title: 'Broadcast',

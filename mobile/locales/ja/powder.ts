@@ -30,7 +30,7 @@ export const powder: typeof en = {
   failedTitle: '読み込めません',
   offlineMessage: '電波のある場所で一度開くと、端末に保存されます。',
   card: {
-    deepest: '{{resort}}・24時間の最大',
+    deepest: '{{resort}}・24時間最大',
     deepestUntil: '{{resort}}・{{time}} までの24時間',
     noEstimate: '{{resort}}周辺の観測が不足',
     offline: '電波が戻ると表示します',
@@ -38,7 +38,7 @@ export const powder: typeof en = {
     tagline: '雪がたまった場所',
   },
   about: {
-    title: 'このマップについて',
+    title: 'マップについて',
     method: {
       title: '推定のしかた',
       message:

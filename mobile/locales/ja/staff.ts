@@ -131,7 +131,7 @@ export const staff: typeof en = {
     endsAt: '{{time}}まで',
     notSent: '未送信',
     spokenIntro: '{{venue}}からのお知らせです。',
-    offline: '最新の内容ではない可能性があります',
+    offline: '古い情報の可能性あり',
     offlineEmpty: '電波が戻ると、放送中のお知らせを表示します。',
     endedTitle: '放送は終了しました',
     endedMessage: '次の放送はホームに表示されます。',
