@@ -55,8 +55,8 @@ func TestRoomsRegroupWhenANodeIsAdded(t *testing.T) {
 	c.reloadHAProxy(configPath)
 	c.reconnectUntilNodeHasRoom(2)
 
+	c.waitUntil("the other members have followed", func() bool { return c.countSockets()[2] >= loadtest.RoomSize })
 	c.requireRecovery(addedAt)
-	assert.GreaterOrEqual(t, c.countSockets()[2], loadtest.RoomSize)
 	c.requireSameMembersAndCompleteRoutes()
 }
 
