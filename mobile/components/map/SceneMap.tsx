@@ -26,8 +26,8 @@ interface SceneMapProps extends Pick<MapRendererProps, 'onPress' | 'onPinPress'>
   focus: Bounds | null;
   /** A new value returns the camera to `focus`. By default, new bounds do. */
   focusKey?: string | number;
-  /** Height of the controls that the screen draws over the map. */
-  insets?: { top?: number; bottom?: number };
+  /** Height of the header that the screen draws over the map. */
+  insets?: { top: number };
   runStyle?: RunStyle;
   /** Data sources to name after OpenStreetMap. */
   credits?: string;
@@ -39,7 +39,7 @@ function SizedSceneMap({
   overlay: { areas, lines, pins },
   focus,
   focusKey = JSON.stringify(focus),
-  insets: { top = 0, bottom = 0 } = {},
+  insets: { top } = { top: 0 },
   runStyle = 'difficulty',
   credits,
   onPress,
@@ -55,7 +55,7 @@ function SizedSceneMap({
   const padding = hasAvatars ? { ...PIN_PADDING, bottom: PIN_PADDING.bottom + getFooterHeight(size) } : AREA_PADDING;
   const fitInsets = {
     top: top + padding.top,
-    bottom: bottom + padding.bottom,
+    bottom: padding.bottom,
     left: padding.side,
     right: padding.side,
   };
@@ -72,10 +72,10 @@ function SizedSceneMap({
       left: 0,
       top,
       right: viewport.width,
-      bottom: viewport.height - bottom - getFooterHeight(viewport),
+      bottom: viewport.height - getFooterHeight(viewport),
     };
     return composeScene(terrain, pins ?? [], viewport, visibleBox, language);
-  }, [terrain, pins, viewport, top, bottom, language]);
+  }, [terrain, pins, viewport, top, language]);
 
   const changeCamera = (camera: MapCamera) => setUserCamera({ camera, focusKey });
   return (
