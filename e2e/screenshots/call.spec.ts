@@ -98,7 +98,7 @@ test('Call on hold', async ({ openPhone }) => {
 test('The talk button is at least 184 points wide in every state at 320 × 568', async ({ openPhone }) => {
   const phone = await openPhone('Host');
   await phone.page.setViewportSize({ width: 320, height: 568 });
-  const talkButton = phone.findButton(/^(Hold to talk|Mute me|Unmute|Open Settings)$/);
+  const talkButton = phone.findButton(/^(Hold to talk|Talking|Not sending|Mute me|Unmute|Open Settings)$/);
 
   for (const [stateName, state] of Object.entries(CALL_STATES)) {
     await showCallState(phone, state);
