@@ -108,6 +108,15 @@ test('The talk button is at least 184 points wide in every state at 320 × 568',
   }
 });
 
+test('A talking member scrolls into view at 320 × 568', async ({ openPhone }) => {
+  const phone = await openPhone('Host');
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+
+  await showCallState(phone, { members: [buildOwnMember(), ...FULL_ROOM], talkingParticipantIds: ['Cyclist'] });
+
+  await expect(findMember(phone, 'Cyclist')).toBeInViewport({ ratio: 0.99 });
+});
+
 test('Call sheets and the return-to-call bar', async ({ openPhone }) => {
   const phone = await openPhone('Host');
   await showCallState(phone, { members: [buildOwnMember(ON_SPEAKER), ...FULL_ROOM] });

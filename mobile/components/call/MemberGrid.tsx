@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFontScale, useIsCompactHeight } from '@/components/ui';
 import { useCallState } from '@/hooks/useCall';
@@ -7,6 +7,7 @@ import { spacing } from '@/theme';
 
 import { MemberSheet } from './MemberSheet';
 import { InviteTile, MemberTile } from './MemberTile';
+import { ScrollingMemberRow } from './ScrollingMemberRow';
 import { useCallLayout } from './useCallLayout';
 
 const GRID_MARGIN = spacing.sm;
@@ -62,9 +63,9 @@ export function MemberGrid({ onInvite }: { onInvite: () => void }) {
   return (
     <View style={styles.fullWidth}>
       {isDense ? (
-        <ScrollView horizontal alwaysBounceHorizontal={false} indicatorStyle="white" contentContainerStyle={styles.row}>
+        <ScrollingMemberRow members={selfFirstMembers} tileWidth={tileLayout.width} contentStyle={styles.row}>
           {tiles}
-        </ScrollView>
+        </ScrollingMemberRow>
       ) : (
         <View style={[styles.row, styles.wrapped]}>{tiles}</View>
       )}
