@@ -48,7 +48,7 @@ test('Resorts tab', async ({ openPhone }) => {
   await captureScreen(phone, 'resorts-settings');
 });
 
-test('Resorts tab while loading and offline', async ({ openPhone }) => {
+test('Resorts tab while loading, offline and after a failure', async ({ openPhone }) => {
   const phone = await openPhone('Visitor');
   await phone.page.route(/\/resorts\/kiroro$/, () => undefined);
   await openTab(phone, 'Resorts');
@@ -63,6 +63,12 @@ test('Resorts tab while loading and offline', async ({ openPhone }) => {
   await phone.setSignal(true);
   await selectResort(phone, 'Kiroro');
   await captureScreen(phone, 'resorts-loading');
+  await phone.page.route(/\/resorts\/niseko-moiwa$/, (route) =>
+    route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' }, json: { code: 'internal' } }),
+  );
+  await selectResort(phone, 'Niseko Moiwa');
+  await expect(phone.findText('That didn’t work')).toBeVisible();
+  await captureScreen(phone, 'resorts-error');
 });
 
 test('Resorts tab with stale and missing data', async ({ openPhone }) => {

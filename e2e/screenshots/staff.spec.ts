@@ -5,7 +5,7 @@ import WebSocket from 'ws';
 import { offsetCoordinate } from '@/lib/geometry';
 import { buildSocketUrl } from '@/lib/webSocket';
 
-import { createRoom, submitRoomCode } from '../support/call';
+import { createRoom, expectCallScreen, submitRoomCode } from '../support/call';
 import { expect, getApiUrl, test } from '../support/fixtures';
 import { findPin, setPosition } from '../support/location';
 import type { Phone } from '../support/Phone';
@@ -164,9 +164,15 @@ test('Guide Mode after signing out and after a revocation', async ({ openPhone }
   await expect(guide.findButton('Open Guide console')).toBeVisible();
   await captureScreen(guide, 'staff-guide-home-guiding');
   await guide.findButton('Open Guide console').click();
+  await guide.page.evaluate(() => window.yamabiko.runtime.call.store.getState().leaveCall());
+  await openStaffFeature(guide, 'Guide Mode');
+  await expect(guide.findButton(/^Rejoin/)).toBeVisible();
+  await captureScreen(guide, 'staff-guide-home-rejoin');
+  await guide.findButton(/^Rejoin/).click();
+  await expectCallScreen(guide);
   await revokeGuide();
   await guide.findButton('OK').click();
-  await openStaffFeature(guide, 'Guide Mode');
+  await guide.findButton('Start guide call').click();
   await expect(guide.findText('You’ve been signed out')).toBeVisible();
   await captureScreen(guide, 'staff-guide-refused');
   socket.terminate();
