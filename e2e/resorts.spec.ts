@@ -114,7 +114,9 @@ test('a hold published by the resort is announced', async ({ openPhone, request 
   await openTab(phone, 'Resorts');
   await findSwitch(phone, 'Voice announcements').click();
   await phone.findButton('Send my location').click();
-  await phone.page.waitForFunction(() => window.yamabiko.storage.getItem('announcementBaselines'));
+  await expect
+    .poll(() => phone.page.evaluate(() => window.yamabiko.storage.getItem('announcementBaselines')))
+    .toContain('kiroro');
   await expect(findLift(phone, 'Center Express, Open')).toBeVisible();
 
   await request.post(`${getApiUrl()}/dev/resorts`, { data: { lifts: { 'kiroro-center-express': 'hold' } } });
