@@ -69,7 +69,6 @@ export function useTalkControl() {
   const label = t(`talk.${mode}`);
   const pressableProps: SpringPressableProps = isPushToTalk
     ? {
-        'aria-label': t('talk.ready'),
         accessibilityHint: t('talk.screenReaderHint'),
         accessibilityActions: [{ name: 'activate' }],
         onAccessibilityAction: toggleHolding,
@@ -80,7 +79,7 @@ export function useTalkControl() {
         onPressIn: () => setHolding(true),
         onPressOut: () => setHolding(false),
       }
-    : { 'aria-label': label, disabled: mode === 'outOfMinutes', onPress: handleTap };
+    : { disabled: mode === 'outOfMinutes', onPress: handleTap };
 
   return {
     mode,
@@ -89,6 +88,6 @@ export function useTalkControl() {
     /** Use as the pressable's `key`: a hold that began in push-to-talk must not end as a tap on Unmute. */
     gesture: isPushToTalk ? 'hold' : 'tap',
     // The call plays its own haptic for every change of the microphone.
-    pressableProps: { ...pressableProps, haptic: false },
+    pressableProps: { ...pressableProps, 'aria-label': label, haptic: false },
   };
 }

@@ -76,7 +76,7 @@ describe('talk control', () => {
     await fireEvent(screen.getByRole('button', { name: 'Hold to talk' }), 'accessibilityTap');
     expect(host.call.pttHeld).toBe(true);
 
-    await fireEvent(screen.getByRole('button', { name: 'Hold to talk' }), 'accessibilityTap');
+    await fireEvent(screen.getByRole('button', { name: 'Talking' }), 'accessibilityTap');
     expect(host.call.pttHeld).toBe(false);
   });
 
