@@ -61,7 +61,7 @@ function createPeerBridge(controller: CallController): PeerBridge {
     restoreMember: (member) => controller.session?.restorePeer(member),
     setDirectStatus: (directStatus) => controller.updateState({ directStatus }),
     async resumeCall(snapshot, displayName) {
-      await controller.startCall({ displayName, snapshot, getRoomCode: async () => snapshot.room.code });
+      await controller.joinRoom(snapshot.room.code, { displayName, snapshot });
     },
   };
 }

@@ -44,6 +44,8 @@ export interface CallRequest {
 interface Membership {
   code?: string;
   session?: CallSession;
+  /** Whether a mute or a route change followed the request. It then overrides the join's initial mute state. */
+  hasMuteStateChanged?: boolean;
   settleJoin(hasJoined: boolean): void;
 }
 
@@ -80,6 +82,9 @@ export class CallController {
     const previous = this.getState();
     const next = replaceEqualDeep(previous, mergeOwnMember({ ...previous, ...change }));
     if (next === previous) return;
+    if (this.pendingMembership && next.muteState !== previous.muteState) {
+      this.pendingMembership.hasMuteStateChanged = true;
+    }
     this.store.setState(next);
     this.applyState();
   }
@@ -124,6 +129,13 @@ export class CallController {
         this.endMembership(membership, toCallError(error));
       });
     });
+  }
+
+  /** A second membership of the active call's room is never started, because the first one's leave would end both. */
+  async joinRoom(code: string, request: Omit<CallRequest, 'getRoomCode'>): Promise<boolean> {
+    if (code !== this.activeMembership?.code) return this.startCall({ ...request, getRoomCode: async () => code });
+    this.cancelJoin();
+    return true;
   }
 
   cancelJoin(): void {
@@ -174,7 +186,9 @@ export class CallController {
       takeJoinSequence: this.dependencies.history.takeJoinSequence,
       code,
       displayName: request.displayName,
-      initialState: getDeclaredState(this.activeMembership ? getSwitchState(this.getState()) : this.getState()),
+      initialState: getDeclaredState(
+        this.activeMembership ? getSwitchState(this.getState(), membership) : this.getState(),
+      ),
       listener: {
         onViewChange: (view) => this.applyView(membership, view),
         onVoice: (participantId, message) => this.audio?.receiveVoice(participantId, message),
@@ -210,7 +224,7 @@ export class CallController {
     this.pendingMembership = null;
     if (this.activeMembership) {
       this.releaseMembership(this.activeMembership, null);
-      this.updateState(getSwitchState(this.getState()));
+      this.updateState(getSwitchState(this.getState(), membership));
     }
     this.activeMembership = membership;
     history.rememberRoom(view.room.code);
@@ -245,7 +259,8 @@ export class CallController {
     if (isCueEnabled) this.playCue('callEnded');
     this.previousAudio = this.audio;
     this.audio = undefined;
-    if (isCueEnabled) this.previousAudio?.closeAfterCue();
+    // An interrupted device plays nothing, and may deliver no callback that runs the closing timeout.
+    if (isCueEnabled && !this.getState().suspensions.includes('interruption')) this.previousAudio?.closeAfterCue();
     else this.previousAudio?.close();
   }
 
@@ -273,9 +288,10 @@ export class CallController {
 }
 
 /** The state between two rooms: that of a first join whose audio has started. */
-function getSwitchState(state: CallData): CallData {
-  const { isListenOnly, audioRoute } = state;
-  return { ...state, ...IDLE_CALL_STATE, phase: 'joining', isListenOnly, ...applyInitialRoute(state, audioRoute) };
+function getSwitchState(state: CallData, { hasMuteStateChanged }: Membership): CallData {
+  const { isListenOnly, audioRoute, muteState } = state;
+  const microphone = hasMuteStateChanged ? { audioRoute, muteState } : applyInitialRoute(state, audioRoute);
+  return { ...state, ...IDLE_CALL_STATE, phase: 'joining', isListenOnly, ...microphone };
 }
 
 /** This phone's entry shows the local state at once, not the server's echo of it. */

@@ -50,10 +50,7 @@ function createCallActions(controller: CallController, dependencies: CallDepende
         displayName,
         getRoomCode: async () => (await unwrapResponse(api.deviceClient.POST('/rooms'))).code,
       }),
-    async joinRoom(code, displayName) {
-      if (controller.getState().room?.code === code) return true;
-      return controller.startCall({ displayName, getRoomCode: async () => code });
-    },
+    joinRoom: (code, displayName) => controller.joinRoom(code, { displayName }),
     cancelJoin: () => controller.cancelJoin(),
     leaveCall: () => controller.leaveCall(),
     muteAll() {

@@ -126,6 +126,16 @@ describe('a call that the host ends for a member', () => {
     expect(guest.services.audio.isRunning).toBe(false);
   });
 
+  test('releases the audio device at once during an interruption', async () => {
+    const { clock, host, guest } = await startPair();
+    guest.call.suspendAudio('interruption');
+
+    host.call.removeMember(host.findMember(guest)!.id);
+    await clock.advanceTime(0);
+
+    expect(guest.services.audio.isRunning).toBe(false);
+  });
+
   test('does not stop the audio of a call that starts during the cue', async () => {
     const { clock, guest } = await removeGuest();
 

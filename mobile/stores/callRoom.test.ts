@@ -1,4 +1,4 @@
-import { EARPHONES, startTestCall, TestWorld } from '../../dev/fakes/testCall';
+import { EARPHONES, SPEAKER, startTestCall, TestWorld } from '../../dev/fakes/testCall';
 
 async function createLonePhone() {
   const world = new TestWorld();
@@ -169,6 +169,52 @@ describe('joining another room during a call', () => {
     expect(await joining).toBe(false);
     expect(guest.call).toMatchObject({ phase: 'active', room: { code } });
     expect(otherHost.findMember(guest)).toBeUndefined();
+  });
+
+  test('opens a microphone that was muted before the join', async () => {
+    const { world, guest, otherCode } = await startCallBesideOtherRoom();
+    guest.call.toggleMute();
+
+    await world.joinRoom(guest, otherCode);
+
+    expect(guest.call.muteState).toBe('open');
+  });
+
+  test('keeps a mute made while the join is pending', async () => {
+    const { clock, guest, otherHost, otherCode } = await startCallBesideOtherRoom();
+    guest.link.setRoundTripMs(400);
+    void guest.call.joinRoom(otherCode, guest.name);
+    await clock.advanceTime(100);
+
+    guest.call.toggleMute();
+    await clock.advanceTime(2000);
+
+    expect(otherHost.findMember(guest)?.muteState).toBe('muted');
+  });
+
+  test('starts muted on earphones connected while the join is pending', async () => {
+    const { clock, guest, otherCode } = await startCallBesideOtherRoom();
+    guest.services.audio.setRoute(SPEAKER);
+    guest.link.setRoundTripMs(400);
+    void guest.call.joinRoom(otherCode, guest.name);
+    await clock.advanceTime(100);
+
+    guest.services.audio.setRoute(EARPHONES);
+    await clock.advanceTime(2000);
+
+    expect(guest.call).toMatchObject({ room: { code: otherCode }, muteState: 'muted' });
+  });
+
+  test('is cancelled by a join to the current room', async () => {
+    const { world, clock, guest, code, otherCode } = await startCallBesideOtherRoom();
+    guest.link.setRoundTripMs(400);
+    void guest.call.joinRoom(otherCode, guest.name);
+    await clock.advanceTime(100);
+
+    await world.joinRoom(guest, code);
+    await clock.advanceTime(2000);
+
+    expect(guest.call.room?.code).toBe(code);
   });
 
   test('is cancelled by Leave', async () => {

@@ -40,6 +40,16 @@ test('cancelling a join to another room keeps the direct links', async () => {
   expect(onChange).not.toHaveBeenCalled();
 });
 
+test('resuming the room of the active call keeps its membership', async () => {
+  const { world, clock, phones } = await startDirectCall();
+  const memberId = phones[0].findMember(phones[1])?.id;
+
+  await world.waitForResult(phones[1].runtime.direct.controller.resumeLastRoom());
+  await clock.advanceTime(SETTLE_MS);
+
+  expect(phones[0].findMember(phones[1])?.id).toBe(memberId);
+});
+
 describe('with the server cut off', () => {
   async function startOfflineCall() {
     const testCall = await startDirectCall();
