@@ -14,7 +14,7 @@ import (
 var sensitiveText = regexp.MustCompile(strings.Join([]string{
 	// An IPv4 or IPv6 host, as in a net.OpError. Its port remains, and identifies a dependency.
 	`\b\d{1,3}(\.\d{1,3}){3}\b`,
-	`\[[0-9a-f]*:[0-9a-f:.]+(%[^\]]+)?\]`,
+	`\[[0-9a-f]*:[0-9a-f]*:[0-9a-f:.]*(%[^\]]+)?\]`,
 	// A mail address, as in an SMTP reply.
 	`[\w.+-]+@([\w-]+\.)+[A-Za-z]{2,}\b`,
 	// A JSON Web Token.

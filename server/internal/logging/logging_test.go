@@ -38,7 +38,7 @@ func TestPersonalDataInAMessageOrAnErrorIsRedacted(t *testing.T) {
 }
 
 func TestDiagnosticTextIsUnchanged(t *testing.T) {
-	const text = "gorm.io/gorm@v1.31.1/callbacks.go:130 +0x3b2 at 2027-01-15T10:00:00Z: index out of range [3] (SQLSTATE 23514)"
+	const text = "gorm.io/gorm@v1.31.1/callbacks.go:130 +0x3b2 at 2027-01-15T10:00:00Z: slice bounds out of range [3:1] (SQLSTATE 23514)"
 
 	assert.Equal(t, text, writeRecord(t, "failed", errors.New(text)).Error)
 }
