@@ -10,7 +10,7 @@ test('a sheet closes when a prompt above it opens another screen', async ({ open
   await expect(resortPicker).toBeVisible();
   await phone.page.evaluate(() => void window.yamabiko.runtime.plans.meter.startActivity());
 
-  await phone.findButton('See plans').click();
+  await phone.findButton('Get more minutes').click();
 
   await expect(phone.findButton(/^Watch an ad/)).toBeVisible();
   await expect(resortPicker).toBeHidden();

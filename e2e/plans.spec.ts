@@ -48,7 +48,7 @@ test('a purchase resumes a call that ran out of minutes and raises its room size
   const code = await startCall(host, guest);
   await expect(findMember(guest, 'Host', 'Out of minutes')).toBeVisible();
 
-  await host.findButton('See plans').click();
+  await host.findButton('Get more minutes').click();
   await host.findButton('Get the 24-hour pass').click();
 
   await host.setSpeaking(true);

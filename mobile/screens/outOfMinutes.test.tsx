@@ -20,7 +20,7 @@ test('on Home, a prompt opens and leads to Plans', async () => {
   const { exhaustAllowance } = await renderCall(REMAINING_S);
 
   await exhaustAllowance();
-  await pressButton('See plans');
+  await pressButton('Get more minutes');
 
   expect(await screen.findByRole('button', { name: /^Watch an ad/ })).toBeOnTheScreen();
 });
@@ -31,7 +31,7 @@ test.each(['Map', 'Camera'])('on %s, a banner leads to Plans and no sheet opens'
   await pressButton(screenName);
 
   await exhaustAllowance();
-  await pressButton(/See plans/);
+  await pressButton(/Get more minutes/);
 
   expect(await screen.findByRole('button', { name: /^Watch an ad/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Not now' })).toBeNull();

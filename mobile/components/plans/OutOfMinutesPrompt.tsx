@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui';
 
+import { useOutOfMinutesLabel } from './useOutOfMinutesLabel';
+
 export function OutOfMinutesPrompt() {
   const { t } = useTranslation('plans');
+  const actionLabel = useOutOfMinutesLabel();
   const navigation = useNavigation();
 
   return (
@@ -13,7 +16,7 @@ export function OutOfMinutesPrompt() {
       tone="warning"
       title={t('outOfMinutes.title')}
       message={t('outOfMinutes.message')}
-      action={{ label: t('seePlans'), onPress: () => navigation.navigate('Plans') }}
+      action={{ label: actionLabel, onPress: () => navigation.navigate('Plans') }}
     />
   );
 }

@@ -7,11 +7,14 @@ import { useCallState } from '@/hooks/useCall';
 import type { RootRouteParams } from '@/navigation/routes';
 import { useRuntime } from '@/runtime/RuntimeContext';
 
+import { useOutOfMinutesLabel } from './useOutOfMinutesLabel';
+
 const ROUTES_WITH_INLINE_PROMPT: readonly string[] = ['Call', 'CallMap', 'Camera', 'Plans'];
 
 /** The Plans prompt for the screens that have none of their own. It opens at the moment the allowance is exhausted. */
 export function OutOfMinutesSheet({ navigationRef }: { navigationRef: NavigationContainerRef<RootRouteParams> }) {
   const { t } = useTranslation(['plans', 'common']);
+  const actionLabel = useOutOfMinutesLabel();
   const { plans, call } = useRuntime();
   const isInCall = useCallState((state) => state.phase === 'active');
   const [isVisible, setIsVisible] = useState(false);
@@ -38,7 +41,7 @@ export function OutOfMinutesSheet({ navigationRef }: { navigationRef: Navigation
       visible={isVisible}
       title={t('outOfMinutes.title')}
       message={t(isInCall ? 'outOfMinutes.message' : 'resetsAtMidnight')}
-      confirmLabel={t('seePlans')}
+      confirmLabel={actionLabel}
       cancelLabel={t('common:notNow')}
       onConfirm={openPlans}
       onClose={() => setIsVisible(false)}

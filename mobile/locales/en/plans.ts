@@ -1,6 +1,7 @@
 export const plans = {
   title: 'Plans',
   seePlans: 'See plans',
+  getMoreMinutes: 'Get more minutes',
   tier: { free: 'Free plan', day24: '24-hour pass', month2: 'Monthly for 2', month5: 'Monthly for 5' },
   tierDetail: { day24: 'Up to 5 people, one\u00A0payment', month2: 'Up to 2 people', month5: 'Up to 5 people' },
   buy: { day24: 'Get the 24-hour pass', month2: 'Get Monthly for 2', month5: 'Get Monthly for 5' },

@@ -3,6 +3,7 @@ import type { plans as en } from '../en/plans';
 export const plans: typeof en = {
   title: 'プラン',
   seePlans: 'プランを見る',
+  getMoreMinutes: '時間を追加',
   tier: { free: '無料プラン', day24: '24時間パス', month2: '月額2人プラン', month5: '月額5人プラン' },
   tierDetail: { day24: '5人まで・1回払い', month2: '2人まで', month5: '5人まで' },
   buy: { day24: '24時間パスを購入', month2: '月額2人プランに登録', month5: '月額5人プランに登録' },
