@@ -26,8 +26,6 @@ const SLOPE = { lat: 42.8648, lng: 140.6905 };
 const PING_FRAME = Uint8Array.of(1, 0, 0, 0, 0);
 const CUSTOMER_NAMES = ['Wwwwwwwwwwwwwwwwwwww', 'おきゃくさま', ...[...'ABCDEFGH'].map((letter) => `Skier ${letter}`)];
 const VENUES_URL_PATTERN = /\/venues$/;
-/** The broadcast socket counts as lost after 60 s of silence. */
-const OFFLINE_DETECTION_TIMEOUT_MS = 90_000;
 const LONG_MESSAGE =
   'The slopestyle final starts at 15:00 below the terrace. Please keep the landing area clear, and use the left side of the run to get down. ';
 
@@ -237,7 +235,7 @@ test('Several live broadcasts', async ({ openPhone }) => {
   await visitor.findButton(/花火/).click();
   await captureScreen(visitor, 'staff-broadcasts');
   await visitor.setSignal(false);
-  await expect(visitor.findText('No connection')).toBeVisible({ timeout: OFFLINE_DETECTION_TIMEOUT_MS });
+  await expect(visitor.findText('No connection')).toBeVisible();
   await captureScreen(visitor, 'staff-broadcasts-offline');
   await visitor.setLocked(true);
   await visitor.setLocked(false);

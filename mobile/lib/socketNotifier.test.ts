@@ -44,6 +44,15 @@ it('reports a socket that is silent for 60 s, and opens another', async () => {
   expect(sockets).toHaveLength(2);
 });
 
+it('reports the socket as soon as the phone goes offline', () => {
+  const { network, sockets, listener } = registerListener();
+  sockets[0].onMessage(ALERT_FRAME);
+
+  network.setSignal(false);
+
+  expect(listener.onUnreachable).toHaveBeenCalledTimes(1);
+});
+
 it('reconnects at once when signal returns', () => {
   const { network, sockets } = registerListener();
   sockets[0].onClose(1006);

@@ -67,6 +67,8 @@ function keepSocketOpen({ network, clock }: Dependencies, topic: ResortId, liste
   openSocket();
   const unsubscribe = network.subscribeToConnectivity(({ isOnline }) => {
     if (isOnline && !socket) openSocket();
+    // The retries continue while offline, so a wrong report costs one reconnection.
+    else if (!isOnline && socket) handleFailure();
   });
   return () => {
     unsubscribe();
