@@ -60,7 +60,7 @@ export function MemberMap({ title, locations, pins, focus, onPinPress, children 
         overlay={{ lines, pins }}
         focus={framedCoordinates.length > 0 ? getBounds(framedCoordinates) : null}
         focusKey={focus.requestCount}
-        insets={{ top: headerTop + headerHeight }}
+        topInset={headerTop + headerHeight}
         accessibilityLabel={t('map.label')}
         onPinPress={onPinPress}
       />

@@ -27,7 +27,7 @@ interface SceneMapProps extends Pick<MapRendererProps, 'onPress' | 'onPinPress'>
   /** A new value returns the camera to `focus`. By default, new bounds do. */
   focusKey?: string | number;
   /** Height of the header that the screen draws over the map. */
-  insets?: { top: number };
+  topInset?: number;
   runStyle?: RunStyle;
   /** Data sources to name after OpenStreetMap. */
   credits?: string;
@@ -39,7 +39,7 @@ function SizedSceneMap({
   overlay: { areas, lines, pins },
   focus,
   focusKey = JSON.stringify(focus),
-  insets: { top } = { top: 0 },
+  topInset = 0,
   runStyle = 'difficulty',
   credits,
   onPress,
@@ -54,7 +54,7 @@ function SizedSceneMap({
   const hasAvatars = pins?.some((pin) => pin.avatarName !== undefined);
   const padding = hasAvatars ? { ...PIN_PADDING, bottom: PIN_PADDING.bottom + getFooterHeight(size) } : AREA_PADDING;
   const fitInsets = {
-    top: top + padding.top,
+    top: topInset + padding.top,
     bottom: padding.bottom,
     left: padding.side,
     right: padding.side,
@@ -70,12 +70,12 @@ function SizedSceneMap({
   const scene = useMemo(() => {
     const visibleBox = {
       left: 0,
-      top,
+      top: topInset,
       right: viewport.width,
       bottom: viewport.height - getFooterHeight(viewport),
     };
     return composeScene(terrain, pins ?? [], viewport, visibleBox, language);
-  }, [terrain, pins, viewport, top, language]);
+  }, [terrain, pins, viewport, topInset, language]);
 
   const changeCamera = (camera: MapCamera) => setUserCamera({ camera, focusKey });
   return (

@@ -59,7 +59,7 @@ export function PowderOverlayMap({ resortId, layer, topInset, accessibilityLabel
     <SceneMap
       overlay={{ areas: layer?.areas, pins }}
       focus={addSouthMargin(layer?.bounds ?? getLiftBounds(resortId))}
-      insets={{ top: topInset }}
+      topInset={topInset}
       runStyle="muted"
       credits={t('credits')}
       accessibilityLabel={accessibilityLabel}
