@@ -1,6 +1,14 @@
 import { createRoom, joinRoom, submitRoomCode } from '../support/call';
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureStartupScreen } from '../support/screenshots';
+
+test('Stored settings that cannot be read', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.addInitScript(() => sessionStorage.setItem('storage.settings', '{'));
+  await page.goto(process.env.E2E_APP_URL as string);
+  await expect(page.getByRole('heading', { name: 'Yamabiko' })).toBeVisible();
+  await captureStartupScreen(page, 'startup-error');
+});
 
 test('Onboarding and Home', async ({ openPhone }) => {
   const phone = await openPhone('Host', { isFreshInstall: true });
@@ -31,6 +39,11 @@ test('Create room', async ({ openPhone }) => {
   await phone.findButton('Go to call').click();
   await phone.findButton('Leave').click();
   await captureScreen(phone, 'home-rejoin');
+
+  await phone.setSignal(false);
+  await phone.findButton(/^Rejoin/).click();
+  await expect(phone.findText(/^No connection/).first()).toBeVisible();
+  await captureScreen(phone, 'home-rejoin-failed');
 });
 
 test('A guest joins the created room', async ({ openPhone }) => {

@@ -28,6 +28,35 @@ test('Plans: purchase outcomes', async ({ openPhone }) => {
   await captureScreen(phone, 'plans-active');
 });
 
+test('Plans: a purchase that the server refuses or cannot confirm', async ({ openPhone }) => {
+  const phone = await openPhone('Visitor');
+  await openPlans(phone);
+  await phone.page.route('**/purchases', (route) =>
+    route.continue({ postData: JSON.stringify({ receipt: 'invalid' }) }),
+  );
+  await phone.findButton('Get the 24-hour pass').click();
+  await captureScreen(phone, 'plans-refused');
+
+  await phone.page.unrouteAll();
+  await phone.setSignal(false);
+  await phone.findButton('Get the 24-hour pass').click();
+  await captureScreen(phone, 'plans-unconfirmed');
+});
+
+test('Plans: restore outcomes', async ({ openPhone }) => {
+  const phone = await openPhone('Visitor');
+  await phone.page.evaluate(() => window.yamabiko.plans.billing.purchaseProduct('month5'));
+  await openPlans(phone);
+  await phone.setSignal(false);
+  await phone.findButton('Restore purchases').click();
+  await captureScreen(phone, 'plans-restore-failed');
+
+  await phone.setSignal(true);
+  await phone.findButton('Restore purchases').click();
+  await expect(phone.findText('Your plan')).toBeVisible();
+  await captureScreen(phone, 'plans-restored');
+});
+
 test('Plans: ad outcomes', async ({ openPhone }) => {
   const phone = await openPhone('Visitor');
   await openPlans(phone);

@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import type { Page } from '@playwright/test';
+
 import { REPOSITORY_ROOT } from '../../scripts/lib/paths';
 import { expectAccessibleScreen } from './accessibility';
 import type { Phone } from './Phone';
@@ -22,11 +24,19 @@ type VariantName = keyof typeof VARIANTS;
 
 const LAYOUT_SETTLE_MS = 350;
 
+async function applySize(page: Page, { width, height, insets }: typeof SMALL): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize({ width, height });
+}
+
+async function saveScreenshot(page: Page, variantName: VariantName, screenName: string): Promise<void> {
+  await page.screenshot({ path: path.join(REPOSITORY_ROOT, 'screenshots', variantName, `${screenName}.png`) });
+}
+
 async function applyVariant({ page }: Phone, variantName: VariantName): Promise<void> {
   const { language, size, fontScale } = VARIANTS[variantName];
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: size.insets });
-  await page.setViewportSize({ width: size.width, height: size.height });
+  await applySize(page, size);
   await page.evaluate((value) => window.yamabiko.runtime.i18n.changeLanguage(value).then(() => undefined), language);
   await page.evaluate((value) => window.yamabiko.setFontScale(value), fontScale);
   await page.waitForTimeout(LAYOUT_SETTLE_MS);
@@ -40,8 +50,17 @@ export async function captureScreen(phone: Phone, screenName: string): Promise<v
   const variantNames = (process.env.SCREENSHOT_VARIANTS?.split(',') ?? Object.keys(VARIANTS)) as VariantName[];
   for (const variantName of variantNames) {
     await applyVariant(phone, variantName);
-    await phone.page.screenshot({ path: path.join(REPOSITORY_ROOT, 'screenshots', variantName, `${screenName}.png`) });
+    await saveScreenshot(phone.page, variantName, screenName);
   }
   await applyVariant(phone, 'en-regular');
   await expectAccessibleScreen(phone, screenName);
+}
+
+/** Saves a screen that shows before the runtime exists, and so has no language or text size, at each phone size. */
+export async function captureStartupScreen(page: Page, screenName: string): Promise<void> {
+  for (const variantName of ['en-regular', 'en-small', 'en-large'] as const) {
+    await applySize(page, VARIANTS[variantName].size);
+    await page.waitForTimeout(LAYOUT_SETTLE_MS);
+    await saveScreenshot(page, variantName, screenName);
+  }
 }
