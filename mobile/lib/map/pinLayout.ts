@@ -1,4 +1,11 @@
-import { type Box, createSquareBox, doBoxesOverlap, estimateTextWidth, isBoxInside } from '@/lib/map/boxes';
+import {
+  type Box,
+  createSquareBox,
+  doBoxesOverlap,
+  estimateTextWidth,
+  isBoxInside,
+  translateBox,
+} from '@/lib/map/boxes';
 import type { Point, Projection } from '@/lib/map/projection';
 import type { MapPin, MapShapes } from '@/lib/map/scene';
 
@@ -61,24 +68,52 @@ function findFreePoint(pin: MapPin, origin: Point, occupiedBoxes: Box[], boundar
   for (let distance = MIN_DISPLACEMENT; distance <= maxDistance; distance += SEARCH_STEP) {
     for (const angleOffset of SEARCH_ANGLES) {
       const angle = preferredAngle + angleOffset;
-      const point = { x: origin.x + distance * Math.cos(angle), y: origin.y + distance * Math.sin(angle) };
-      if (isFree(getPinBox(pin, point))) return point;
+      const offset = { x: distance * Math.cos(angle), y: distance * Math.sin(angle) };
+      if (isFree(translateBox(originBox, offset))) return { x: origin.x + offset.x, y: origin.y + offset.y };
     }
   }
   return null;
 }
 
-/** Lays out `pins` in order. A pin that finds no free point stays at its position, and `hasOverflow` is true. */
-function separatePins(pins: readonly MapPin[], projection: Projection, visibleBox: Box) {
-  const layout: PinLayout = { pins: [], leaders: { areas: [], lines: [], dots: [] }, boxes: [] };
-  let hasOverflow = false;
-  for (const pin of pins) {
+interface Placement {
+  pin: MapPin;
+  origin: Point;
+  point: Point;
+  box: Box;
+}
+
+/** Places `pins` in order. When one finds no free point, the last captioned pin loses its caption and is placed again. */
+function placePins(pins: readonly MapPin[], projection: Projection, visibleBox: Box): Placement[] {
+  const placements: Placement[] = [];
+  let captionCount = pins.length;
+  while (placements.length < pins.length) {
+    const index = placements.length;
+    const pin = index < captionCount ? pins[index] : { ...pins[index], isCaptionHidden: true };
     const origin = projection.toPoint(pin.coordinate);
     const isInView = isBoxInside(createSquareBox(origin, 0), visibleBox);
-    const point = findFreePoint(pin, origin, layout.boxes, isInView ? visibleBox : UNBOUNDED_BOX);
-    hasOverflow ||= point === null;
-    layout.boxes.push(getPinBox(pin, point ?? origin));
-    if (point === null || point === origin) {
+    const occupiedBoxes = placements.map(({ box }) => box);
+    const freePoint = findFreePoint(pin, origin, occupiedBoxes, isInView ? visibleBox : UNBOUNDED_BOX);
+    if (freePoint === null && captionCount > 0) {
+      // The captions after `index` take no room yet, so hiding only those would fail in the same way.
+      captionCount = Math.min(index, captionCount - 1);
+      placements.length = captionCount;
+    } else {
+      const point = freePoint ?? origin;
+      placements.push({ pin, origin, point, box: getPinBox(pin, point) });
+    }
+  }
+  return placements;
+}
+
+/**
+ * Moves pins apart and wholly into `visibleBox`, and ties each moved pin to its true position.
+ * Until they all fit, pins lose their captions, the last one first.
+ */
+export function layOutPins(pins: readonly MapPin[], projection: Projection, visibleBox: Box): PinLayout {
+  const layout: PinLayout = { pins: [], leaders: { areas: [], lines: [], dots: [] }, boxes: [] };
+  for (const { pin, origin, point, box } of placePins(pins, projection, visibleBox)) {
+    layout.boxes.push(box);
+    if (point === origin) {
       layout.pins.push(pin);
       continue;
     }
@@ -88,18 +123,5 @@ function separatePins(pins: readonly MapPin[], projection: Projection, visibleBo
     layout.leaders.lines.push({ id, path: [pin.coordinate, coordinate], color, opacity: 0.9, width: 2 });
     layout.leaders.dots.push({ id, coordinate: pin.coordinate, color, radius: 4.5 });
   }
-  return { layout, hasOverflow };
-}
-
-/**
- * Moves pins apart and wholly into `visibleBox`, and ties each moved pin to its true position.
- * Until they all fit, pins lose their captions, the last one first.
- */
-export function layOutPins(pins: readonly MapPin[], projection: Projection, visibleBox: Box): PinLayout {
-  const { layout, hasOverflow } = separatePins(pins, projection, visibleBox);
-  const lastCaptionedPin = pins.filter((pin) => !pin.isCaptionHidden).at(-1);
-  if (!hasOverflow || !lastCaptionedPin) return layout;
-
-  const smallerPins = pins.map((pin) => (pin === lastCaptionedPin ? { ...pin, isCaptionHidden: true } : pin));
-  return layOutPins(smallerPins, projection, visibleBox);
+  return layout;
 }
