@@ -6,7 +6,7 @@ test('Stored settings that cannot be read', async ({ page }) => {
   await page.setViewportSize({ width: 390, height: 844 });
   await page.addInitScript(() => sessionStorage.setItem('storage.settings', '{'));
   await page.goto(process.env.E2E_APP_URL as string);
-  await expect(page.getByRole('heading', { name: 'Yamabiko' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Yamabiko couldn’t start' })).toBeVisible();
   await captureStartupScreen(page, 'startup-error');
 });
 

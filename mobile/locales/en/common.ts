@@ -18,5 +18,5 @@ export const common = {
     messageInCall: 'Your call is still on, and you can keep talking.',
     action: 'Back to Home',
   },
-  startupError: 'Yamabiko couldn’t start. Close the app and open it again.',
+  startupError: { title: 'Yamabiko couldn’t start', message: 'Close the app and open it again.' },
 };

@@ -20,5 +20,5 @@ export const common: typeof en = {
     messageInCall: '通話は続いています。',
     action: 'ホームに戻る',
   },
-  startupError: '起動できませんでした。アプリを終了して、もう一度開いてください。',
+  startupError: { title: '起動できませんでした', message: 'アプリを終了して、もう一度開いてください。' },
 };
