@@ -171,6 +171,7 @@ func (r *liveRoom) unlistMember(member *liveMember, reason api.MemberRemovalReas
 	if reason == api.MemberRemovalReasonRemovedByHost {
 		presence, closeCode, excluded = room.PresenceRemoved, closeRemoved, nil
 	}
+	r.markOccupied(r.hub.Clock.Now())
 	r.setRecording(member, false)
 	r.broadcastMessage(typeMemberRemoved, api.MemberRemovedPayload{
 		MemberID:      member.ID.String(),
@@ -185,7 +186,6 @@ func (r *liveRoom) unlistMember(member *liveMember, reason api.MemberRemovalReas
 	member.Unlist(presence)
 	r.listed = slices.DeleteFunc(r.listed, func(m *liveMember) bool { return m == member })
 	r.markMemberUnsaved(member)
-	r.markOccupied(r.hub.Clock.Now())
 	r.unsaved.departures = appendBounded(r.unsaved.departures, member.Member)
 }
 
