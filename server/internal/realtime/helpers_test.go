@@ -47,6 +47,17 @@ func startCall(t *testing.T, tier api.PlanTier, configure ...func(*app.Options))
 	return c
 }
 
+// startCallWithAddressLimit returns a free call in which the address has no failed join counted.
+func startCallWithAddressLimit(t *testing.T, failedJoinsPerMinute int) *call {
+	t.Helper()
+	c := startCall(t, api.PlanTierFree, func(o *app.Options) {
+		o.Config.FailedJoinsPerAddressPerMinute = failedJoinsPerMinute
+	})
+	// The host's attempt is refunded after joinAccepted is sent, and before the socket's next frame is read.
+	c.host.ReadPendingMessages()
+	return c
+}
+
 func (c *call) grantPlan(device api.DeviceRegistration, tier api.PlanTier) {
 	c.t.Helper()
 	require.NoError(c.t, c.Entitlement.Store.Grant(c.t.Context(), device.DeviceID, tier, planDuration))

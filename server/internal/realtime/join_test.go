@@ -145,7 +145,7 @@ func TestEleventhFailedJoinOfADeviceIsLimitedForAMinute(t *testing.T) {
 }
 
 func TestSuccessfulJoinsAreNotCountedAsFailures(t *testing.T) {
-	c := startCall(t, api.PlanTierFree, func(o *app.Options) { o.Config.FailedJoinsPerAddressPerMinute = 1 })
+	c := startCallWithAddressLimit(t, 1)
 	device := c.RegisterDevice()
 
 	for range 11 {
@@ -156,7 +156,7 @@ func TestSuccessfulJoinsAreNotCountedAsFailures(t *testing.T) {
 }
 
 func TestAddressLimitOnFailedJoinsLastsAMinute(t *testing.T) {
-	c := startCall(t, api.PlanTierFree, func(o *app.Options) { o.Config.FailedJoinsPerAddressPerMinute = 1 })
+	c := startCallWithAddressLimit(t, 1)
 	c.SendJoin(unknownCode, c.RegisterDevice()).RequireRejection(api.RejectionReasonRoomNotFound)
 
 	c.Clock.Advance(time.Minute - time.Second)
@@ -167,7 +167,7 @@ func TestAddressLimitOnFailedJoinsLastsAMinute(t *testing.T) {
 }
 
 func TestAddressLimitBlocksNewMembersButNotReconnects(t *testing.T) {
-	c := startCall(t, api.PlanTierFree, func(o *app.Options) { o.Config.FailedJoinsPerAddressPerMinute = 2 })
+	c := startCallWithAddressLimit(t, 2)
 	for range 2 {
 		c.SendJoin(unknownCode, c.RegisterDevice()).RequireRejection(api.RejectionReasonRoomNotFound)
 	}
@@ -177,7 +177,7 @@ func TestAddressLimitBlocksNewMembersButNotReconnects(t *testing.T) {
 }
 
 func TestJoinRefusedByTheAddressLimitIsNotCountedAsAFailure(t *testing.T) {
-	c := startCall(t, api.PlanTierFree, func(o *app.Options) { o.Config.FailedJoinsPerAddressPerMinute = 1 })
+	c := startCallWithAddressLimit(t, 1)
 	addressLimit := ratelimit.Limit{Name: "failed_joins_per_address", Count: 1, Window: time.Minute}
 	device := c.RegisterDevice()
 	// This stands for another phone's join, which is in flight and then succeeds.
